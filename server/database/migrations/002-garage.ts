@@ -1,0 +1,46 @@
+import {createBikeRecordTable, createRecordTable} from './createRecordTable';
+
+export default [
+  createRecordTable(
+    'bikes',
+    `make text NOT NULL,
+     model text NOT NULL,
+     year integer NOT NULL,
+     type text NOT NULL,
+     engine_cc integer NOT NULL,
+     stroke text NOT NULL,
+     vin text,
+     photo_url text,
+     front_tire_size text NOT NULL,
+     rear_tire_size text NOT NULL,
+     created_at timestamptz NOT NULL,
+     starting_hours numeric(6, 1) NOT NULL,
+     nickname text,
+     archived_at timestamptz`,
+  ),
+  createBikeRecordTable(
+    'hour_readings',
+    `hours numeric(6, 1) NOT NULL,
+     read_at timestamptz NOT NULL,
+     source text NOT NULL`,
+  ),
+  createBikeRecordTable(
+    'service_plans',
+    `task text NOT NULL,
+     interval_hours numeric(6, 1),
+     interval_days integer,
+     last_done_hours numeric(6, 1),
+     last_done_date date`,
+  ),
+  createBikeRecordTable(
+    'service_records',
+    `date date NOT NULL,
+     hours numeric(6, 1) NOT NULL,
+     plan_ids jsonb NOT NULL,
+     parts jsonb NOT NULL,
+     cost numeric,
+     currency text NOT NULL,
+     notes text NOT NULL,
+     photo_urls jsonb NOT NULL`,
+  ),
+].join('\n');

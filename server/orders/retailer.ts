@@ -1,0 +1,3 @@
+export interface Retailer {
+  name: string;
+}

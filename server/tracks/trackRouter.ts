@@ -1,0 +1,68 @@
+import {fromApiPoint, pointBatchSchema, toApiPoint} from '@roostline/core/api/trackPoints';
+import {idField} from '@roostline/core/records/fields';
+import {type Request, Router} from 'express';
+import type {Transaction} from 'sequelize';
+import {z} from 'zod';
+import type {ServerContext} from '../context';
+import {createNotFoundError} from '../http/HttpError';
+import {parseIdParameter} from '../http/parseIdParameter';
+import {parseInput} from '../http/parseInput';
+import {runRiderTransaction} from '../records/changeLog';
+import {countRidePoints, readRidePoints, storeRidePoints} from './ridePoints';
+import {readRoutePoints} from './routePoints';
+
+const BATCHES_PER_PAGE = 4;
+
+export const pointQuerySchema = z.object({after: z.coerce.number().int().optional()});
+const routeVersionSchema = z.object({id: idField, version: idField});
+
+export function createTrackRouter({database}: ServerContext): Router {
+  async function requireOwnRideId(
+    request: Request,
+    ownerId: string,
+    transaction?: Transaction,
+  ): Promise<string> {
+    const id = parseIdParameter(request);
+    if ((await database.records.rides.count({where: {id, ownerId}, transaction})) === 0) {
+      throw createNotFoundError('That ride');
+    }
+    return id;
+  }
+
+  return Router()
+    .post('/rides/:id/points', async (request, response) => {
+      const points = parseInput(pointBatchSchema, request.body).points.map(fromApiPoint);
+      const pointCount = await runRiderTransaction(database, response.locals.userId, async scope =>
+        storeRidePoints(
+          scope,
+          await requireOwnRideId(request, scope.ownerId, scope.transaction),
+          points,
+        ),
+      );
+      response.json({pointCount});
+    })
+    .get('/rides/:id/points', async (request, response) => {
+      const rideId = await requireOwnRideId(request, response.locals.userId);
+      const {after} = parseInput(pointQuerySchema, request.query);
+      const {points, hasMore} = await readRidePoints(database, rideId, {
+        afterTime: after,
+        batchCount: BATCHES_PER_PAGE,
+      });
+      response.json({
+        items: points.map(toApiPoint),
+        next: hasMore ? String(points.at(-1)?.t) : null,
+      });
+    })
+    .get('/rides/:id/points/count', async (request, response) => {
+      const rideId = await requireOwnRideId(request, response.locals.userId);
+      response.json({pointCount: await countRidePoints(database, rideId)});
+    })
+    .get('/routes/:id/points/:version', async (request, response) => {
+      const {id, version} = parseInput(routeVersionSchema, request.params);
+      const points = await readRoutePoints(database, response.locals.userId, id, version);
+      if (!points) {
+        throw createNotFoundError('That route');
+      }
+      response.json({points});
+    });
+}
