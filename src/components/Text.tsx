@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {type ColorName, type TextVariant, colors, typography} from '../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+/** Text of 22 points and more is legible already, so large system text scales it less. */
+function getMaxFontScale(variant: TextVariant): number {
+  return typography[variant].fontSize >= 22 ? 1.2 : 2;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[typography[variant], {color: colors[color], textAlign: align}, style]}
+      {...props}
+    />
+  );
+}

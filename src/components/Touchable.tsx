@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button role, and visible pressed and disabled states. */
+export function Touchable({style, role = 'button', ...props}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      style={({pressed}) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.7},
+  disabled: {opacity: 0.45},
+});

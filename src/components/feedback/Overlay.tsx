@@ -1,0 +1,59 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, StyleSheet, useWindowDimensions} from 'react-native';
+import Modal from 'react-native-modal';
+import {colors} from '../../theme';
+import {ToastHost} from './toast';
+
+const ANIMATION_MS = 180;
+
+export interface OverlayProps {
+  label: string;
+  position: 'bottom' | 'center';
+  isVisible: boolean;
+  onClose: () => void;
+  onClosed?: () => void;
+  children: ReactNode;
+}
+
+/** The only user of react-native-modal; sheets and dialogs build on it. */
+export function Overlay({
+  label,
+  position,
+  isVisible,
+  onClose,
+  onClosed,
+  children,
+}: OverlayProps): ReactElement {
+  const {width, height} = useWindowDimensions();
+  const isAtBottom = position === 'bottom';
+  return (
+    <Modal
+      aria-label={label}
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalHide={() => onClosed?.()}
+      animationIn={isAtBottom ? 'slideInUp' : 'fadeIn'}
+      animationOut={isAtBottom ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={ANIMATION_MS}
+      animationOutTiming={ANIMATION_MS}
+      backdropTransitionInTiming={ANIMATION_MS}
+      backdropTransitionOutTiming={ANIMATION_MS}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
+      }
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      style={[styles.modal, isAtBottom && styles.bottom]}>
+      {children}
+      {/* Unmounted as closing starts, so a toast shown at that moment goes to the root host. */}
+      {isVisible && <ToastHost />}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
+  modal: {margin: 0, alignItems: 'center'},
+  bottom: {justifyContent: 'flex-end'},
+});

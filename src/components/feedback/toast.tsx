@@ -1,0 +1,85 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
+import {ApiError} from '../../api/ApiError';
+import {type Tone, colors, radii, sizes, spacing} from '../../theme';
+import {Button} from '../Button';
+import {Row} from '../layout/Row';
+import {Text} from '../Text';
+
+const RENDER_DELAY_MS = 50;
+
+export interface ToastOptions {
+  tone?: Tone;
+  action?: {label: string; onPress: () => void};
+}
+
+export function showToast(message: string, {tone = 'ok', action}: ToastOptions = {}): void {
+  const visibilityTime = action || tone !== 'ok' ? 6000 : 3000;
+  // Deferred past the next render, so a modal that closes in the same handler does not take the toast with it.
+  setTimeout(
+    () => Toast.show({type: 'message', text1: message, visibilityTime, props: {tone, action}}),
+    RENDER_DELAY_MS,
+  );
+}
+
+/** Returns text for the rider: an API error's own message, else a general one. */
+export function describeError(error: unknown): string {
+  return error instanceof ApiError ? error.message : 'That did not work. Try again.';
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(describeError(error), {tone: 'danger'});
+}
+
+function renderToast({
+  text1,
+  isVisible,
+  hide,
+  props: {tone = 'ok', action},
+}: ToastConfigParams<ToastOptions>): ReactElement | null {
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Row role="alert" aria-live="polite" style={[styles.toast, {borderLeftColor: colors[tone]}]}>
+      <Text variant="bodyMedium" style={styles.message}>
+        {text1}
+      </Text>
+      {action && (
+        <Button
+          variant="link"
+          label={action.label}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const toastConfig: ToastConfig = {message: renderToast, success: () => null};
+const HEADER_HEIGHT = 68;
+
+/** Mounted at the root, and again in each modal, which would cover the root one. Clears the header's buttons. */
+export function ToastHost(): ReactElement {
+  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '92%',
+    maxWidth: 480,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.small,
+    borderWidth: 1,
+    borderLeftWidth: 10,
+    borderColor: colors.outline,
+    backgroundColor: colors.inset,
+  },
+  message: {flex: 1, paddingVertical: spacing.sm},
+});

@@ -1,0 +1,82 @@
+import {useNavigation} from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import {type ReactElement, type ReactNode, useRef, useState} from 'react';
+import {type FieldValues, type UseFormReturn, useFormState} from 'react-hook-form';
+import {Button} from '../Button';
+import {ConfirmDialog} from '../feedback/ConfirmDialog';
+import {useAsyncAction} from '../hooks/useAsyncAction';
+import {Screen} from '../layout/Screen';
+import {ScreenHeader} from '../layout/ScreenHeader';
+import {useDiscardGuard} from './useDiscardGuard';
+
+export interface FormScreenProps<Values extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel?: string;
+  /** Stores the validated values. Return false to stay on the form, as after `form.setError`. */
+  onSave: (values: Output) => void | false | Promise<void | false>;
+  /** Navigates after a save; goes back by default. */
+  onSaved?: () => void;
+  /** Adds a delete button with a confirmation. `onDelete` also navigates. */
+  deletion?: {label: string; title: string; message: string; onDelete: () => void};
+  children: ReactNode;
+}
+
+/** A form with its save button at the foot. It saves once, and asks before dropping changes. */
+export function FormScreen<Values extends FieldValues, Output>({
+  title,
+  form,
+  submitLabel = 'Save',
+  onSave,
+  onSaved,
+  deletion,
+  children,
+}: FormScreenProps<Values, Output>): ReactElement {
+  const navigation = useNavigation();
+  const guard = useDiscardGuard(useFormState({control: form.control}).isDirty);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  // The screen stays pressable during its exit animation.
+  const hasSaved = useRef(false);
+
+  async function saveValues(values: Output): Promise<void> {
+    if (!hasSaved.current && (await onSave(values)) !== false) {
+      hasSaved.current = true;
+      guard.allowLeaving();
+      (onSaved ?? navigation.goBack)();
+    }
+  }
+  const submit = useAsyncAction(() => form.handleSubmit(saveValues)());
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} />}
+      footer={<Button label={submitLabel} isBusy={submit.isRunning} onPress={submit.run} />}>
+      {children}
+      {deletion && (
+        <>
+          <Button
+            variant="danger"
+            icon={Trash}
+            label={deletion.label}
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+          <ConfirmDialog
+            isVisible={isConfirmingDeletion}
+            icon={Trash}
+            title={deletion.title}
+            message={deletion.message}
+            confirmLabel="Delete"
+            isDestructive
+            onConfirm={() => {
+              setIsConfirmingDeletion(false);
+              guard.allowLeaving();
+              deletion.onDelete();
+            }}
+            onCancel={() => setIsConfirmingDeletion(false)}
+          />
+        </>
+      )}
+      {guard.dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import {useEffect, useState} from 'react';
+
+export type AsyncResult<Value> =
+  {status: 'loading'} | {status: 'failed'; error: unknown} | {status: 'loaded'; value: Value};
+
+/** Runs `loadValue` whenever its identity changes (wrap it in `useCallback`), and drops the result of a superseded run. */
+export function useAsyncValue<Value>(
+  loadValue: (signal: AbortSignal) => Promise<Value>,
+): AsyncResult<Value> & {reload: () => void} {
+  const [attempt, setAttempt] = useState(0);
+  const [settled, setSettled] = useState<{
+    loadValue: unknown;
+    attempt: number;
+    result: AsyncResult<Value>;
+  }>();
+
+  useEffect(() => {
+    const controller = new AbortController();
+    function settle(result: AsyncResult<Value>): void {
+      if (!controller.signal.aborted) {
+        setSettled({loadValue, attempt, result});
+      }
+    }
+    loadValue(controller.signal).then(
+      value => settle({status: 'loaded', value}),
+      (error: unknown) => settle({status: 'failed', error}),
+    );
+    return () => controller.abort();
+  }, [loadValue, attempt]);
+
+  const isCurrent = settled?.loadValue === loadValue && settled.attempt === attempt;
+  return {
+    ...(isCurrent ? settled.result : {status: 'loading'}),
+    reload: () => setAttempt(count => count + 1),
+  };
+}

@@ -1,0 +1,51 @@
+import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {useIsLandscape} from '../components/hooks/useIsLandscape';
+import {GarageScreen} from '../screens/garage/GarageScreen';
+import {ReminderListener} from '../screens/garage/ReminderListener';
+import {MapScreen} from '../screens/map/MapScreen';
+import {PartsScreen} from '../screens/parts/PartsScreen';
+import {ProfileScreen} from '../screens/profile/ProfileScreen';
+import {RecordingBar} from '../screens/recording/RecordingBar';
+import {RecoveryPrompt} from '../screens/recording/RecoveryPrompt';
+import {OpenedFileListener} from '../screens/rides/OpenedFileListener';
+import {RidesScreen} from '../screens/rides/RidesScreen';
+import type {TabParams} from './params';
+import {ScreenBoundary} from './ScreenBoundary';
+import {TabBar} from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+function renderTabLayout({children}: {children: ReactElement}): ReactElement {
+  return (
+    <>
+      <ScreenBoundary>{children}</ScreenBoundary>
+      <RecordingBar />
+    </>
+  );
+}
+
+export function MainTabs(): ReactElement {
+  const tabBarPosition = useIsLandscape() ? 'left' : 'bottom';
+  return (
+    <>
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenLayout={renderTabLayout}
+        screenOptions={{headerShown: false, tabBarPosition}}>
+        <Tabs.Screen name="Garage" component={GarageScreen} />
+        <Tabs.Screen name="Rides" component={RidesScreen} />
+        <Tabs.Screen name="Map" component={MapScreen} />
+        <Tabs.Screen name="Parts" component={PartsScreen} />
+        <Tabs.Screen name="Profile" component={ProfileScreen} />
+      </Tabs.Navigator>
+      <RecoveryPrompt />
+      <ReminderListener />
+      <OpenedFileListener />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import {DarkTheme, NavigationContainer, type Theme} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ComponentType, ReactElement} from 'react';
+import {colors} from '../theme';
+import type {StackParams} from './params';
+import {guestScreens, riderScreens} from './routeTable';
+import {ScreenBoundary} from './ScreenBoundary';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.inset,
+  },
+};
+
+function renderScreenLayout({children}: {children: ReactElement}): ReactElement {
+  return <ScreenBoundary>{children}</ScreenBoundary>;
+}
+
+export function RootStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
+  const screens = Object.entries(isSignedIn ? riderScreens : guestScreens) as [
+    keyof StackParams,
+    ComponentType,
+  ][];
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={renderScreenLayout}>
+        {screens.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export function ReminderListener(): null {
+  return null;
+}

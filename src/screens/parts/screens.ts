@@ -1,0 +1,4 @@
+import type {ScreenTable} from '../../navigation/params';
+import type {PartsParams} from './params';
+
+export const partsScreens: ScreenTable<PartsParams> = {};

@@ -1,0 +1,7 @@
+import type {ReactElement} from 'react';
+import {Screen} from '../../components/layout/Screen';
+import {TabHeader} from '../../components/layout/TabHeader';
+
+export function ProfileScreen(): ReactElement {
+  return <Screen header={<TabHeader title="Profile" caption="Roostline" />}>{null}</Screen>;
+}

@@ -1,0 +1,3 @@
+export function RecoveryPrompt(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+import type {ScreenTable} from '../../navigation/params';
+import type {RecordingParams} from './params';
+
+export const recordingScreens: ScreenTable<RecordingParams> = {};

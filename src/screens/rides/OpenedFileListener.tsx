@@ -1,0 +1,3 @@
+export function OpenedFileListener(): null {
+  return null;
+}

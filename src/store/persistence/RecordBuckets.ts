@@ -1,0 +1,126 @@
+import {type AnyRecord, RECORD_KINDS, type RecordKind} from '@roostline/core/records/kinds';
+import {type QueueEntry, type RecordsState, createEmptyRecordsState} from '../records/state';
+
+// A bucket accepts new records up to both limits. The count bounds it when its records grow later.
+const MAX_BUCKET_RECORDS = 50;
+const MAX_BUCKET_CHARACTERS = 16_000;
+
+/** A record and its queue entry share one value, so a kill cannot store one without the other. */
+interface BucketItem {
+  record?: AnyRecord;
+  queueEntry?: QueueEntry;
+}
+
+export type BucketValue = Record<string, BucketItem>;
+
+interface Bucket {
+  key: string;
+  kind: RecordKind;
+  items: BucketValue;
+}
+
+function listChangedIds(previous: Record<string, object>, next: Record<string, object>): string[] {
+  if (previous === next) {
+    return [];
+  }
+  return [
+    ...Object.keys(next).filter(id => previous[id] !== next[id]),
+    ...Object.keys(previous).filter(id => !(id in next)),
+  ];
+}
+
+function hasCapacity({items}: Bucket): boolean {
+  return (
+    Object.keys(items).length < MAX_BUCKET_RECORDS &&
+    JSON.stringify(items).length < MAX_BUCKET_CHARACTERS
+  );
+}
+
+/** Assigns records to bounded buckets, keyed `records/<kind>/<index>`, and tracks which need writing. */
+export class RecordBuckets {
+  /** The state that the buckets reflect. */
+  state: RecordsState = createEmptyRecordsState();
+  private readonly bucketsByKey = new Map<string, Bucket>();
+  private readonly bucketsByRecordId = new Map<string, Bucket>();
+  private readonly lastIndexByKind = new Map<RecordKind, number>();
+  private readonly dirtyBuckets = new Set<Bucket>();
+
+  /** Adds a stored value if `key` names a bucket, and returns whether it does. */
+  loadValue(key: string, value: unknown, needsRewrite: boolean): boolean {
+    const [, kindName, index] = /^records\/(\w+)\/(\d+)$/.exec(key) ?? [];
+    const kind = RECORD_KINDS.find(candidate => candidate === kindName);
+    if (!kind) {
+      return false;
+    }
+    const bucket = this.getBucket(kind, Number(index));
+    bucket.items = value as BucketValue;
+    for (const [id, {record, queueEntry}] of Object.entries(bucket.items)) {
+      this.bucketsByRecordId.set(id, bucket);
+      if (record) {
+        this.state.tables[kind][id] = record;
+      }
+      if (queueEntry) {
+        this.state.queue[id] = queueEntry;
+      }
+    }
+    if (needsRewrite) {
+      this.dirtyBuckets.add(bucket);
+    }
+    return true;
+  }
+
+  applyState(next: RecordsState): void {
+    const previous = this.state;
+    this.state = next;
+    const changedQueueIds = listChangedIds(previous.queue, next.queue);
+    for (const kind of RECORD_KINDS) {
+      const queueIds = changedQueueIds.filter(
+        id => (next.queue[id] ?? previous.queue[id])?.kind === kind,
+      );
+      for (const id of new Set([
+        ...listChangedIds(previous.tables[kind], next.tables[kind]),
+        ...queueIds,
+      ])) {
+        this.setItem(kind, id, {record: next.tables[kind][id], queueEntry: next.queue[id]});
+      }
+    }
+  }
+
+  /** Writes parents before children, so a kill cannot store a record without the one it refers to. */
+  async writeDirtyBuckets(
+    writeValue: (key: string, value: BucketValue) => Promise<void>,
+  ): Promise<void> {
+    const buckets = [...this.dirtyBuckets].sort(
+      (a, b) => RECORD_KINDS.indexOf(a.kind) - RECORD_KINDS.indexOf(b.kind),
+    );
+    for (const bucket of buckets) {
+      await writeValue(bucket.key, bucket.items);
+      this.dirtyBuckets.delete(bucket);
+    }
+  }
+
+  private setItem(kind: RecordKind, id: string, item: BucketItem): void {
+    const bucket = this.bucketsByRecordId.get(id) ?? this.findBucketWithCapacity(kind);
+    this.bucketsByRecordId.set(id, bucket);
+    if (item.record || item.queueEntry) {
+      bucket.items[id] = item;
+    } else {
+      delete bucket.items[id];
+    }
+    this.dirtyBuckets.add(bucket);
+  }
+
+  private findBucketWithCapacity(kind: RecordKind): Bucket {
+    const lastIndex = this.lastIndexByKind.get(kind) ?? 0;
+    const lastBucket = this.getBucket(kind, lastIndex);
+    return hasCapacity(lastBucket) ? lastBucket : this.getBucket(kind, lastIndex + 1);
+  }
+
+  private getBucket(kind: RecordKind, index: number): Bucket {
+    const key = `records/${kind}/${index}`;
+    const bucket = this.bucketsByKey.get(key) ?? {key, kind, items: {}};
+    this.bucketsByKey.set(key, bucket);
+    this.lastIndexByKind.set(kind, Math.max(index, this.lastIndexByKind.get(kind) ?? 0));
+    return bucket;
+  }
+}

@@ -1,0 +1,64 @@
+import type {AnyRecord, RecordKind} from '@roostline/core/records/kinds';
+import {listMediaIds} from '@roostline/core/records/photos';
+import type {AccountContext, AccountService} from '../account/accountContext';
+import type {RecordsState} from '../store/records/state';
+import {getPhotoPath} from './photoFiles';
+import {getRoutePath} from './routeFiles';
+import {getTrackPath} from './trackFiles';
+
+type Tables = RecordsState['tables'];
+
+const KINDS_WITH_FILES: RecordKind[] = ['rides', 'routes', 'bikes', 'serviceRecords'];
+
+function listFilePaths(
+  account: AccountContext,
+  kind: RecordKind,
+  record: AnyRecord | undefined,
+): string[] {
+  if (!record) {
+    return [];
+  }
+  if (kind === 'rides') {
+    return [getTrackPath(account, record.id)];
+  }
+  if (kind === 'routes') {
+    return [getRoutePath(account, record)];
+  }
+  return listMediaIds(record).flatMap(mediaId => [
+    getPhotoPath(account, 'pending', mediaId),
+    getPhotoPath(account, 'uploaded', mediaId),
+  ]);
+}
+
+function listReleasedPaths(account: AccountContext, previous: Tables, next: Tables): string[] {
+  return KINDS_WITH_FILES.filter(kind => previous[kind] !== next[kind]).flatMap(kind =>
+    Object.values(previous[kind])
+      .filter(record => record !== next[kind][record.id])
+      .flatMap(record => {
+        const retainedPaths = listFilePaths(account, kind, next[kind][record.id]);
+        return listFilePaths(account, kind, record).filter(path => !retainedPaths.includes(path));
+      }),
+  );
+}
+
+/** Removes tracks, route points and photos once the change that released them is in storage. */
+export function startFileCleanup(account: AccountContext): AccountService {
+  const {store, devices} = account;
+  let observedTables = store.getState().records.tables;
+
+  async function removeFiles(paths: string[]): Promise<void> {
+    await account.flushStore();
+    await Promise.all(paths.map(path => devices.files.removePath(path)));
+  }
+
+  const unsubscribe = store.subscribe(() => {
+    const {tables} = store.getState().records;
+    const paths = listReleasedPaths(account, observedTables, tables);
+    observedTables = tables;
+    if (paths.length > 0) {
+      // A leftover file only occupies space until sign-out.
+      removeFiles(paths).catch(() => undefined);
+    }
+  });
+  return {stop: async () => unsubscribe()};
+}
