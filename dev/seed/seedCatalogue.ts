@@ -1,0 +1,3 @@
+import type {Stack} from '../server/startStack';
+
+export async function seedCatalogue(_stack: Stack): Promise<void> {}

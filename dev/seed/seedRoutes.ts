@@ -1,0 +1,4 @@
+import type {ApiRider} from '../server/signInRider';
+import type {Stack} from '../server/startStack';
+
+export async function seedRoutes(_stack: Stack, _rider: ApiRider): Promise<void> {}
