@@ -1,1 +1,1 @@
-export type PitCardParams = {PitCard: undefined};
+export type PitCardParams = {PitCard: {bikeId?: string} | undefined};
