@@ -1,0 +1,33 @@
+import type {GeoPoint} from '@roostline/core/geo/point';
+import type {MapLine} from '../../device/mapView';
+import {mapColors} from '../../theme/map';
+
+const CASING_WIDTH = 3;
+
+export interface LineStyle {
+  color: string;
+  casingColor: string;
+  width: number;
+  isDashed?: boolean;
+}
+
+export const lineStyles = {
+  /** A planned route. */
+  route: {color: mapColors.route, casingColor: mapColors.routeCasing, width: 5},
+  /** A route shown for reference: already ridden, or not selected. */
+  inactiveRoute: {color: mapColors.inactiveRoute, casingColor: mapColors.routeCasing, width: 3},
+  /** A recorded track. */
+  track: {color: mapColors.track, casingColor: mapColors.trackCasing, width: 5},
+} satisfies Record<string, LineStyle>;
+
+/** Returns a line over its casing, which keeps it visible on any layer. */
+export function createCasedLine(
+  id: string,
+  points: readonly GeoPoint[],
+  {color, casingColor, width, isDashed}: LineStyle,
+): MapLine[] {
+  return [
+    {id: `${id}-casing`, points, color: casingColor, width: width + CASING_WIDTH},
+    {id, points, color, width, isDashed},
+  ];
+}
