@@ -1,16 +1,16 @@
 @font-face {
   font-family: 'Poppins-Regular';
-  src: url('@expo-google-fonts/poppins/400Regular/Poppins_400Regular.ttf');
+  src: url('../../src/assets/fonts/Poppins-Regular.ttf');
 }
 @font-face {
   font-family: 'Poppins-Medium';
-  src: url('@expo-google-fonts/poppins/500Medium/Poppins_500Medium.ttf');
+  src: url('../../src/assets/fonts/Poppins-Medium.ttf');
 }
 @font-face {
   font-family: 'Poppins-SemiBold';
-  src: url('@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf');
+  src: url('../../src/assets/fonts/Poppins-SemiBold.ttf');
 }
 @font-face {
   font-family: 'Poppins-Bold';
-  src: url('@expo-google-fonts/poppins/700Bold/Poppins_700Bold.ttf');
+  src: url('../../src/assets/fonts/Poppins-Bold.ttf');
 }
