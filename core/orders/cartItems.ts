@@ -1,0 +1,45 @@
+import {type CartItem, MAX_CART_ITEMS, MAX_ITEM_QUANTITY} from '../records/parts';
+
+type Quantity = Pick<CartItem, 'sku' | 'qty'>;
+
+export function toMinorUnits(amount: number): number {
+  return Math.round(amount * 100);
+}
+
+export function calculateTotal(items: readonly Pick<CartItem, 'qty' | 'price'>[]): number {
+  return items.reduce((sum, item) => sum + toMinorUnits(item.price) * item.qty, 0) / 100;
+}
+
+export function countUnits(items: readonly Quantity[]): number {
+  return items.reduce((count, item) => count + item.qty, 0);
+}
+
+export function getQuantity(items: readonly Quantity[], sku: string): number {
+  return items.find(item => item.sku === sku)?.qty ?? 0;
+}
+
+/** Merges `addedItem` into `items`. Returns undefined if the result would exceed a cart limit. */
+export function addItem(items: readonly CartItem[], addedItem: CartItem): CartItem[] | undefined {
+  const existingQuantity = getQuantity(items, addedItem.sku);
+  const qty = existingQuantity + addedItem.qty;
+  const mergedItems =
+    existingQuantity > 0
+      ? items.map(item => (item.sku === addedItem.sku ? {...addedItem, qty} : item))
+      : [...items, addedItem];
+  return qty <= MAX_ITEM_QUANTITY && mergedItems.length <= MAX_CART_ITEMS ? mergedItems : undefined;
+}
+
+/** A `qty` of 0 removes the item. */
+export function setQuantity(items: readonly CartItem[], sku: string, qty: number): CartItem[] {
+  return items.map(item => (item.sku === sku ? {...item, qty} : item)).filter(item => item.qty > 0);
+}
+
+/** Removes the ordered quantities, keeping whatever was added after the order was placed. */
+export function subtractItems(
+  items: readonly CartItem[],
+  orderedItems: readonly Quantity[],
+): CartItem[] {
+  return items
+    .map(item => ({...item, qty: item.qty - getQuantity(orderedItems, item.sku)}))
+    .filter(item => item.qty > 0);
+}
