@@ -12,7 +12,7 @@ import {
   recordSchema,
 } from './fields';
 
-/** `currentHours` is derived from the readings: the API adds it to responses and ignores it in writes. */
+/** `currentHours` is derived from the hour ledger; the API adds it to responses. */
 export const bikeSchema = recordSchema.extend({
   make: createTextField(40).min(1, 'Enter the make'),
   model: createTextField(60).min(1, 'Enter the model'),
@@ -34,6 +34,8 @@ export const bikeSchema = recordSchema.extend({
   startingHours: hoursField.default(0),
   nickname: createTextField(40).optional(),
   archivedAt: instantField.optional(),
+  /** Where the bike was added. Gives the rider's calendar day to code that runs in another time zone. */
+  utcOffsetMin: z.int().min(-720).max(840).default(0),
 });
 
 export const hourReadingSchema = recordSchema.extend({
@@ -41,15 +43,38 @@ export const hourReadingSchema = recordSchema.extend({
   hours: hoursField,
   readAt: instantField,
   source: z.enum(['manual', 'ride']),
+  /** If set, the reading adds this amount to the meter, and `hours` is only the result at entry. */
+  addedHours: hoursField.optional(),
+  /** Not a foreign key: the hours remain after the ride is deleted. */
+  rideId: idField.optional(),
+  correction: z.enum(['wrongReading', 'newMeter']).optional(),
+  /** Undo voids instead of deleting, because a ride's reading must be able to reuse its id. */
+  voidedAt: instantField.optional(),
 });
 
+/** `status`, `lastDoneHours` and `lastDoneDate` are derived; the API adds them to responses. */
 export const servicePlanSchema = recordSchema.extend({
   bikeId: idField,
   task: createTextField(80).min(1, 'Name the job'),
-  intervalHours: hoursField.optional(),
-  intervalDays: z.int().min(1).max(3650).optional(),
-  lastDoneHours: hoursField.optional(),
-  lastDoneDate: calendarDateField.optional(),
+  intervalHours: hoursField.min(0.1, 'Enter 0.1 h or more').optional(),
+  intervalDays: z
+    .int('Use whole days')
+    .min(1, 'Enter 1 day or more')
+    .max(3650, 'Enter 3650 days at most')
+    .optional(),
+  /** The last-done values that the rider typed. They apply until a service record covers the plan. */
+  baselineHours: hoursField.optional(),
+  baselineDate: calendarDateField.optional(),
+  baselineMeterId: idField.optional(),
+  /** Links a suggested plan to its guide, also after a rename. */
+  taskKey: createTextField(40).optional(),
+});
+
+export const MAX_PARTS_PER_SERVICE = 50;
+
+export const servicePartSchema = z.object({
+  name: createTextField(120).min(1, 'Name the part'),
+  qty: z.int('1 to 999').min(1, '1 to 999').max(999, '1 to 999'),
 });
 
 export const serviceRecordSchema = recordSchema.extend({
@@ -57,13 +82,15 @@ export const serviceRecordSchema = recordSchema.extend({
   date: calendarDateField,
   hours: hoursField,
   planIds: z.array(idField).max(100),
-  parts: z
-    .array(z.object({name: createTextField(120).min(1), qty: z.int().min(1).max(999)}))
-    .max(50),
+  parts: z.array(servicePartSchema).max(MAX_PARTS_PER_SERVICE),
   cost: moneyField.optional(),
   currency: currencyField,
   notes: createTextField(2000),
   photoUrls: z.array(photoUrlField).max(MAX_PHOTOS_PER_RECORD),
+  /** The meter on which `hours` was read. */
+  meterId: idField.optional(),
+  /** Orders the service among the readings of its date. */
+  readAt: instantField.optional(),
 });
 
 export type Bike = z.output<typeof bikeSchema>;

@@ -1,0 +1,73 @@
+import {type CalendarDate, MS_PER_DAY} from '../calendar/calendarDate';
+import {getEndOfBikeDate} from './bikeCalendar';
+import type {HourLedger, LedgerEntry} from './hourLedger';
+
+const WINDOW_DAYS = 90;
+const MIN_HISTORY_DAYS = 14;
+const MIN_SAMPLE_COUNT = 3;
+
+/** A bike's recent use. A field is undefined when there is too little history for it. */
+export interface Usage {
+  tenthsPerDay?: number;
+  tenthsPerRide?: number;
+}
+
+/** Hours ridden between two consecutive ledger entries. */
+export interface UsageInterval {
+  startMs: number;
+  endMs: number;
+  tenths: number;
+  isRide: boolean;
+}
+
+/** Newest first. Neither a correction nor the part of a reading that was later corrected counts as use. */
+export function listUsageIntervals({entries, latestEntry}: HourLedger): UsageInterval[] {
+  const intervals: UsageInterval[] = [];
+  let later: LedgerEntry = latestEntry;
+  let laterTenths = later.lifetimeTenths;
+  for (const earlier of entries.slice(0, -1).reverse()) {
+    const earlierTenths = Math.min(earlier.lifetimeTenths, laterTenths);
+    const isRide = later.kind === 'ride';
+    if (later.kind !== 'wrongReading' && laterTenths > earlierTenths) {
+      intervals.push({
+        startMs: isRide ? later.timeMs : Math.min(earlier.timeMs, later.timeMs),
+        endMs: later.timeMs,
+        tenths: laterTenths - earlierTenths,
+        isRide,
+      });
+    }
+    later = earlier;
+    laterTenths = earlierTenths;
+  }
+  return intervals;
+}
+
+/** Prorates an interval that began before `sinceMs`. */
+function countTenthsSince({startMs, endMs, tenths}: UsageInterval, sinceMs: number): number {
+  return startMs >= sinceMs ? tenths : (tenths * (endMs - sinceMs)) / (endMs - startMs);
+}
+
+function getMedian(values: number[]): number | undefined {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
+}
+
+export function measureUsage(ledger: HourLedger, today: CalendarDate): Usage {
+  const windowEndMs = getEndOfBikeDate(ledger.bike, today);
+  const allIntervals = listUsageIntervals(ledger);
+  const windowStartMs = Math.max(
+    windowEndMs - WINDOW_DAYS * MS_PER_DAY,
+    allIntervals.at(-1)?.startMs ?? windowEndMs,
+  );
+  const intervals = allIntervals.filter(interval => interval.endMs >= windowStartMs);
+  const rideTenths = intervals.filter(interval => interval.isRide).map(ride => ride.tenths);
+  const dayCount = (windowEndMs - windowStartMs) / MS_PER_DAY;
+  const totalTenths = intervals.reduce(
+    (sum, interval) => sum + countTenthsSince(interval, windowStartMs),
+    0,
+  );
+  const hasHistory = intervals.length >= MIN_SAMPLE_COUNT && dayCount >= MIN_HISTORY_DAYS;
+  return {
+    tenthsPerDay: hasHistory ? totalTenths / dayCount : undefined,
+    tenthsPerRide: rideTenths.length >= MIN_SAMPLE_COUNT ? getMedian(rideTenths) : undefined,
+  };
+}

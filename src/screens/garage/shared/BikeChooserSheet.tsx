@@ -1,0 +1,72 @@
+import {describeBike, getBikeName} from '@roostline/core/garage/bikeName';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Sheet, type SheetProps} from '../../../components/feedback/Sheet';
+import {Fill} from '../../../components/layout/Row';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useActiveBikes} from '../../../garage/hooks';
+import {colors, radii, spacing} from '../../../theme';
+import {BikePicture} from './BikePicture';
+
+export interface BikeChooserSheetProps extends Omit<SheetProps, 'title' | 'children'> {
+  selectedBikeId: string | undefined;
+  /** `onClose` follows it. */
+  onSelect: (bikeId: string) => void;
+}
+
+/** Lists the active bikes. Put any other choice, such as "No bike", in `footer`. */
+export function BikeChooserSheet({
+  selectedBikeId,
+  onSelect,
+  ...sheetProps
+}: BikeChooserSheetProps): ReactElement {
+  const bikes = useActiveBikes();
+  return (
+    <Sheet title="Choose a bike" {...sheetProps}>
+      {bikes.length === 0 && (
+        <Text color="muted" align="center">
+          Add a bike in the Garage first.
+        </Text>
+      )}
+      {bikes.map(bike => (
+        <Touchable
+          key={bike.id}
+          role="radio"
+          aria-label={getBikeName(bike)}
+          aria-checked={bike.id === selectedBikeId}
+          onPress={() => {
+            onSelect(bike.id);
+            sheetProps.onClose();
+          }}
+          style={[styles.row, bike.id === selectedBikeId && styles.selected]}>
+          <BikePicture bike={bike} width={72} />
+          <Fill>
+            <Text variant="subheading" numberOfLines={2}>
+              {getBikeName(bike)}
+            </Text>
+            <Text variant="caption" color="muted">
+              {describeBike(bike)}
+            </Text>
+          </Fill>
+          {bike.id === selectedBikeId && <CircleCheck size={24} color={colors.accent} />}
+        </Touchable>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1.5,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  selected: {borderColor: colors.accent},
+});
