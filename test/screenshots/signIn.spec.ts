@@ -4,7 +4,10 @@ import {captureScreen} from '../support/captureScreen';
 test('sign-in', async ({phone, page, stack}) => {
   const email = 'rider@roostline.example';
   await phone.openAsGuest();
-  await phone.pressButton('Skip');
+  for (const [index, buttonLabel] of ['Next', 'Next', 'Get started'].entries()) {
+    await captureScreen(page, `onboarding-${index + 1}`);
+    await phone.pressButton(buttonLabel);
+  }
   await captureScreen(page, 'sign-in-email');
   await phone.getField('E-mail').fill(email);
   await phone.pressButton('Send code');

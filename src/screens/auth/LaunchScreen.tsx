@@ -4,9 +4,9 @@ import {StyleSheet} from 'react-native';
 import {useSession} from '../../account/useAccount';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {Logo} from '../../components/illustrations/Logo';
 import {Fill} from '../../components/layout/Row';
 import {Screen} from '../../components/layout/Screen';
-import {BrandHeader} from './BrandHeader';
 
 /** Shown while the account opens, and if it cannot. */
 export function LaunchScreen({hasFailed}: {hasFailed: boolean}): ReactElement {
@@ -22,7 +22,7 @@ export function LaunchScreen({hasFailed}: {hasFailed: boolean}): ReactElement {
         </EmptyState>
       ) : (
         <Fill style={styles.centered}>
-          <BrandHeader />
+          <Logo size={120} />
         </Fill>
       )}
     </Screen>

@@ -1,0 +1,76 @@
+import {TILE_PIXELS, fromMercator, toMercator} from '@roostline/core/geo/mercator';
+import type {GeoPoint} from '@roostline/core/geo/point';
+import {type PlanePoint, wrapDegrees} from '@roostline/core/geo/projection';
+import type {MapCamera} from '../../mapView';
+
+const MAX_FIT_ZOOM = 17;
+const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
+
+export interface ViewSize {
+  width: number;
+  height: number;
+}
+
+export interface Viewport {
+  center: GeoPoint;
+  zoom: number;
+}
+
+function getWorldPixels(zoom: number): number {
+  return TILE_PIXELS * 2 ** zoom;
+}
+
+export function toScreenPoint(
+  point: GeoPoint,
+  {center, zoom}: Viewport,
+  size: ViewSize,
+): PlanePoint {
+  const target = toMercator(point);
+  const origin = toMercator(center);
+  return {
+    x: (target.x - origin.x) * getWorldPixels(zoom) + size.width / 2,
+    y: (target.y - origin.y) * getWorldPixels(zoom) + size.height / 2,
+  };
+}
+
+export function fromScreenPoint(
+  {x, y}: PlanePoint,
+  {center, zoom}: Viewport,
+  size: ViewSize,
+): GeoPoint {
+  const origin = toMercator(center);
+  const {lat, lon} = fromMercator({
+    x: origin.x + (x - size.width / 2) / getWorldPixels(zoom),
+    y: origin.y + (y - size.height / 2) / getWorldPixels(zoom),
+  });
+  return {lat, lon: wrapDegrees(lon)};
+}
+
+/** Returns the viewport that shows all of the camera's points inside its padding; undefined if it has none. */
+export function fitViewport(
+  {points, padding = NO_PADDING}: Extract<MapCamera, {kind: 'fit'}>,
+  size: ViewSize,
+): Viewport | undefined {
+  if (points.length === 0) {
+    return undefined;
+  }
+  const min = {x: Infinity, y: Infinity};
+  const max = {x: -Infinity, y: -Infinity};
+  for (const {x, y} of points.map(toMercator)) {
+    min.x = Math.min(min.x, x);
+    min.y = Math.min(min.y, y);
+    max.x = Math.max(max.x, x);
+    max.y = Math.max(max.y, y);
+  }
+  const innerWidth = Math.max(1, size.width - padding.left - padding.right);
+  const innerHeight = Math.max(1, size.height - padding.top - padding.bottom);
+  const worldPixels = Math.min(innerWidth / (max.x - min.x), innerHeight / (max.y - min.y));
+  const zoom = Math.min(MAX_FIT_ZOOM, Math.log2(worldPixels / TILE_PIXELS));
+
+  const centered = {center: fromMercator({x: (min.x + max.x) / 2, y: (min.y + max.y) / 2}), zoom};
+  const shiftedCenter = {
+    x: (size.width + padding.right - padding.left) / 2,
+    y: (size.height + padding.bottom - padding.top) / 2,
+  };
+  return {center: fromScreenPoint(shiftedCenter, centered, size), zoom};
+}
