@@ -13,6 +13,7 @@ import {createNotFoundError} from '../http/HttpError';
 import {parseIdParameter} from '../http/parseIdParameter';
 import {parseInput} from '../http/parseInput';
 import {readRoutePoints, writeRoute} from '../tracks/routePoints';
+import {acceptDerivedFields} from './acceptDerivedFields';
 import {addDerivedFields} from './addDerivedFields';
 import {deleteRecord} from './deleteRecord';
 import {findRecords} from './findRecords';
@@ -67,7 +68,13 @@ function createKindRouter(context: ServerContext, kind: RecordKind): Router {
     })
     .put('/:id', async (request, response) => {
       const ownerId = response.locals.userId;
-      const incoming = parseRecord(kind, request);
+      const incoming = await acceptDerivedFields(
+        context,
+        ownerId,
+        kind,
+        parseRecord(kind, request),
+        request.body,
+      );
       const stored =
         kind === 'routes'
           ? await writeRoute(context, ownerId, incoming, request.body.points)

@@ -21,6 +21,11 @@ function createDeletedError(): HttpError {
   return new HttpError(410, ERROR_CODES.recordDeleted, 'This was deleted on another phone.');
 }
 
+/** A ride's reading has a fixed id. If it went with its bike, the ride's hours may still go to another bike. */
+function canRecreate(entry: ChangeEntry, record: AnyRecord): boolean {
+  return entry.kind === 'hourReadings' && record.rideId !== undefined;
+}
+
 function listParentIds(kind: RecordKind, record: AnyRecord): string[] {
   return getParentReferences(kind).flatMap(
     ({field}) => (record[field] as string | undefined) ?? [],
@@ -100,7 +105,7 @@ export function writeRecord(
     if (entry && !isOwnEntry(scope, kind, entry)) {
       throw createNotFoundError();
     }
-    if (entry?.isDeleted) {
+    if (entry?.isDeleted && !canRecreate(entry, incoming)) {
       throw createDeletedError();
     }
 

@@ -3,6 +3,8 @@ import {ERROR_CODES} from '@roostline/core/api/errors';
 import {createApiClient} from '../api/createApiClient';
 import {createTokenStore} from '../api/tokenStore';
 import type {Devices} from '../device/devices';
+import {type CatalogueCache, startCatalogueCache} from '../parts/startCatalogueCache';
+import {type OrderService, startOrderService} from '../parts/startOrderService';
 import {type Recorder, startRecorder} from '../recording/startRecorder';
 import {type Reminders, startReminders} from '../reminders/startReminders';
 import {type RouteServices, startRouteServices} from '../routes/startRouteServices';
@@ -17,6 +19,8 @@ export interface Account extends AccountContext {
   recorder: Recorder;
   reminders: Reminders;
   routes: RouteServices;
+  catalogue: CatalogueCache;
+  orders: OrderService;
   /** Resumes syncing after the rider has signed in again. */
   renewSignIn(tokens: Tokens): Promise<void>;
   /** Stops all services. With `isErasing`, also removes the rider's data from this phone. */
@@ -67,6 +71,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const recorder = await startRecorder(context);
   const routes = startRouteServices(context, recorder);
   const reminders = startReminders(context);
+  const catalogue = startCatalogueCache(context);
+  const orders = startOrderService(context);
   const fileCleanup = startFileCleanup(context);
   const sync = startSync(context);
 
@@ -76,13 +82,15 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     recorder,
     reminders,
     routes,
+    catalogue,
+    orders,
     async renewSignIn(renewedTokens) {
       await tokens.saveTokens(renewedTokens);
       store.dispatch(syncStatusChanged({isSignInExpired: false}));
       void sync.syncNow();
     },
     async close({isErasing}) {
-      for (const service of [sync, fileCleanup, reminders, routes, recorder]) {
+      for (const service of [sync, fileCleanup, orders, catalogue, reminders, routes, recorder]) {
         await service.stop({isErasing});
       }
       if (isErasing) {
