@@ -152,3 +152,9 @@ export function countHoursSince(ledger: HourLedger, recorded: RecordedHours): nu
 export function stampReading(ledger: HourLedger, nowMs: number): string {
   return new Date(Math.max(nowMs, ledger.latestEntry.timeMs + 1)).toISOString();
 }
+
+/** Returns what the meter read at `timeMs`. */
+export function getHoursAt({entries, bike}: HourLedger, timeMs: number): number {
+  const entry = entries.filter(candidate => candidate.timeMs <= timeMs).at(-1);
+  return entry ? toHours(entry.meterTenths) : bike.startingHours;
+}

@@ -1,5 +1,8 @@
+import type {CalendarDate} from '../calendar/calendarDate';
 import type {ServicePlan} from '../records/garage';
 import type {Formatter} from '../units/createFormatter';
+import type {BikeSummary} from './bikeSummary';
+import {forecastPlan} from './forecast';
 import type {MaintenanceStatus, PlanProgress} from './planStatus';
 import {toHours} from './tenths';
 
@@ -43,4 +46,46 @@ export function describeInterval(
     intervalDays && describeDays(intervalDays, formatter),
   ].filter(Boolean);
   return intervals.length > 0 ? `Every ${intervals.join(' or ')}` : 'As needed';
+}
+
+/** Omits the year if it is the current one. */
+export function describeDate(date: CalendarDate, today: CalendarDate, formatter: Formatter): string {
+  return formatter.formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full');
+}
+
+/** `about 3 rides`, `about 16 May` or `due 16 May`. */
+export function describeForecast(
+  progress: PlanProgress,
+  {usage, today}: BikeSummary,
+  formatter: Formatter,
+): string | undefined {
+  const forecast = forecastPlan(progress, usage, today);
+  if (!forecast) {
+    return undefined;
+  }
+  if (forecast.kind === 'rides') {
+    return `about ${formatter.formatCount(forecast.rideCount, 'ride')}`;
+  }
+  return `${forecast.kind === 'dueDate' ? 'due' : 'about'} ${describeDate(forecast.date, today, formatter)}`;
+}
+
+/** `last at 65.0 h`, `last on 8 Mar`, or `from 12.0 h` for a plan that was never done. */
+export function describeLastDone(
+  {plan, lastDone}: PlanProgress,
+  {ledger, today}: BikeSummary,
+  formatter: Formatter,
+): string {
+  const wasDone = lastDone.source !== 'start';
+  // A figure from a replaced meter would look wrong beside the current reading.
+  if (plan.intervalHours === undefined || lastDone.meterId !== ledger.meterId) {
+    return `${wasDone ? 'last on' : 'from'} ${describeDate(lastDone.date, today, formatter)}`;
+  }
+  return `${wasDone ? 'last at' : 'from'} ${formatter.formatHours(lastDone.hours).text}`;
+}
+
+/** `A`, `A and B`, or `A, B and 2 more` when there are more than `maxCount`. */
+export function joinNames(names: readonly string[], maxCount: number): string {
+  const shownNames =
+    names.length > maxCount ? [...names.slice(0, maxCount), `${names.length - maxCount} more`] : names;
+  return [shownNames.slice(0, -1).join(', '), shownNames.at(-1)].filter(Boolean).join(' and ');
 }

@@ -42,9 +42,16 @@ export function listUsageIntervals({entries, latestEntry}: HourLedger): UsageInt
   return intervals;
 }
 
-/** Prorates an interval that began before `sinceMs`. */
-function countTenthsSince({startMs, endMs, tenths}: UsageInterval, sinceMs: number): number {
-  return startMs >= sinceMs ? tenths : (tenths * (endMs - sinceMs)) / (endMs - startMs);
+/** Sums the use after `fromMs` up to `toMs`, prorating intervals that cross either bound. */
+export function countTenthsBetween(intervals: readonly UsageInterval[], fromMs: number, toMs: number): number {
+  let totalTenths = 0;
+  for (const {startMs, endMs, tenths} of intervals) {
+    if (endMs > fromMs && startMs <= toMs) {
+      const overlapMs = Math.min(endMs, toMs) - Math.max(startMs, fromMs);
+      totalTenths += endMs === startMs ? tenths : (tenths * overlapMs) / (endMs - startMs);
+    }
+  }
+  return totalTenths;
 }
 
 function getMedian(values: number[]): number | undefined {
@@ -53,18 +60,12 @@ function getMedian(values: number[]): number | undefined {
 
 export function measureUsage(ledger: HourLedger, today: CalendarDate): Usage {
   const windowEndMs = getEndOfBikeDate(ledger.bike, today);
-  const allIntervals = listUsageIntervals(ledger);
-  const windowStartMs = Math.max(
-    windowEndMs - WINDOW_DAYS * MS_PER_DAY,
-    allIntervals.at(-1)?.startMs ?? windowEndMs,
-  );
-  const intervals = allIntervals.filter(interval => interval.endMs >= windowStartMs);
+  const windowStartMs = windowEndMs - WINDOW_DAYS * MS_PER_DAY;
+  const intervals = listUsageIntervals(ledger).filter(interval => interval.endMs > windowStartMs);
   const rideTenths = intervals.filter(interval => interval.isRide).map(ride => ride.tenths);
-  const dayCount = (windowEndMs - windowStartMs) / MS_PER_DAY;
-  const totalTenths = intervals.reduce(
-    (sum, interval) => sum + countTenthsSince(interval, windowStartMs),
-    0,
-  );
+  const historyStartMs = Math.min(Date.parse(ledger.bike.createdAt), intervals.at(-1)?.startMs ?? Infinity);
+  const dayCount = Math.min(WINDOW_DAYS, (windowEndMs - historyStartMs) / MS_PER_DAY);
+  const totalTenths = countTenthsBetween(intervals, windowStartMs, Infinity);
   const hasHistory = intervals.length >= MIN_SAMPLE_COUNT && dayCount >= MIN_HISTORY_DAYS;
   return {
     tenthsPerDay: hasHistory ? totalTenths / dayCount : undefined,

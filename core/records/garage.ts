@@ -12,6 +12,11 @@ import {
   recordSchema,
 } from './fields';
 
+const MAX_PLANS_PER_SERVICE = 100;
+export const MAX_PARTS_PER_SERVICE = 50;
+
+const taskField = createTextField(80).min(1, 'Name the job');
+
 /** `currentHours` is derived from the hour ledger; the API adds it to responses. */
 export const bikeSchema = recordSchema.extend({
   make: createTextField(40).min(1, 'Enter the make'),
@@ -55,7 +60,7 @@ export const hourReadingSchema = recordSchema.extend({
 /** `status`, `lastDoneHours` and `lastDoneDate` are derived; the API adds them to responses. */
 export const servicePlanSchema = recordSchema.extend({
   bikeId: idField,
-  task: createTextField(80).min(1, 'Name the job'),
+  task: taskField,
   intervalHours: hoursField.min(0.1, 'Enter 0.1 h or more').optional(),
   intervalDays: z
     .int('Use whole days')
@@ -70,7 +75,6 @@ export const servicePlanSchema = recordSchema.extend({
   taskKey: createTextField(40).optional(),
 });
 
-export const MAX_PARTS_PER_SERVICE = 50;
 
 export const servicePartSchema = z.object({
   name: createTextField(120).min(1, 'Name the part'),
@@ -81,12 +85,17 @@ export const serviceRecordSchema = recordSchema.extend({
   bikeId: idField,
   date: calendarDateField,
   hours: hoursField,
-  planIds: z.array(idField).max(100),
+  planIds: z.array(idField).max(MAX_PLANS_PER_SERVICE, `Tick ${MAX_PLANS_PER_SERVICE} jobs at most`),
   parts: z.array(servicePartSchema).max(MAX_PARTS_PER_SERVICE),
   cost: moneyField.optional(),
   currency: currencyField,
   notes: createTextField(2000),
   photoUrls: z.array(photoUrlField).max(MAX_PHOTOS_PER_RECORD),
+  /** The name of each covered plan by id, so that the history outlives a deleted plan. */
+  taskNames: z
+    .record(idField, taskField)
+    .refine(names => Object.keys(names).length <= MAX_PLANS_PER_SERVICE, 'Too many jobs')
+    .optional(),
   /** The meter on which `hours` was read. */
   meterId: idField.optional(),
   /** Orders the service among the readings of its date. */

@@ -49,6 +49,7 @@ export default [
      currency text NOT NULL,
      notes text NOT NULL,
      photo_urls jsonb NOT NULL,
+     task_names jsonb,
      meter_id uuid,
      read_at timestamptz`,
   ),

@@ -1,0 +1,66 @@
+import {toMinorUnits} from '../../orders/cartItems';
+import type {ServiceRecord} from '../../records/garage';
+import {getBikeDate, getEndOfBikeDate} from '../bikeCalendar';
+import type {BikeSummary} from '../bikeSummary';
+import {toHours} from '../tenths';
+import {countTenthsBetween, listUsageIntervals} from '../usage';
+
+export interface CostTotal {
+  currency: string;
+  amount: number;
+  /** Undefined if no hours were ridden. */
+  amountPerHour?: number;
+}
+
+export interface ServiceTotals {
+  serviceCount: number;
+  riddenHours: number;
+  /** One total for each currency; currencies are never converted. */
+  costs: CostTotal[];
+}
+
+/** A season is a calendar year. */
+export interface SeasonTotals extends ServiceTotals {
+  year: number;
+}
+
+function sumServices(services: readonly ServiceRecord[], riddenTenths: number): ServiceTotals {
+  const riddenHours = toHours(Math.round(riddenTenths));
+  const minorUnitsByCurrency = new Map<string, number>();
+  for (const {cost, currency} of services) {
+    if (cost) {
+      minorUnitsByCurrency.set(currency, (minorUnitsByCurrency.get(currency) ?? 0) + toMinorUnits(cost));
+    }
+  }
+  const costs = [...minorUnitsByCurrency].map(([currency, minorUnits]) => {
+    const amount = minorUnits / 100;
+    return {currency, amount, amountPerHour: riddenHours > 0 ? amount / riddenHours : undefined};
+  });
+  return {serviceCount: services.length, riddenHours, costs};
+}
+
+export function sumAllSeasons({ledger, services}: BikeSummary): ServiceTotals {
+  return sumServices(services, countTenthsBetween(listUsageIntervals(ledger), -Infinity, Infinity));
+}
+
+/** Lists the seasons with any riding or service, newest first. */
+export function listSeasonTotals({bike, ledger, services}: BikeSummary): SeasonTotals[] {
+  const intervals = listUsageIntervals(ledger);
+  const boundaryTimes = [intervals.at(-1)?.startMs ?? ledger.latestEntry.timeMs, ledger.latestEntry.timeMs];
+  const boundaryYears = [
+    ...boundaryTimes.map(timeMs => getBikeDate(bike, timeMs)),
+    ...[services[0], services.at(-1)].flatMap(service => service?.date ?? []),
+  ].map(date => Number(date.slice(0, 4)));
+
+  const seasons: SeasonTotals[] = [];
+  for (let year = Math.max(...boundaryYears); year >= Math.min(...boundaryYears); year -= 1) {
+    const riddenTenths = countTenthsBetween(
+      intervals,
+      getEndOfBikeDate(bike, `${year - 1}-12-31`),
+      getEndOfBikeDate(bike, `${year}-12-31`),
+    );
+    const seasonServices = services.filter(service => service.date.startsWith(String(year)));
+    seasons.push({year, ...sumServices(seasonServices, riddenTenths)});
+  }
+  return seasons.filter(season => season.serviceCount > 0 || season.riddenHours > 0);
+}
