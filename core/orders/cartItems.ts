@@ -1,9 +1,15 @@
+import {type Part, formatPartName} from '../catalogue/part';
 import {type CartItem, MAX_CART_ITEMS, MAX_ITEM_QUANTITY} from '../records/parts';
 
 type Quantity = Pick<CartItem, 'sku' | 'qty'>;
 
 export function toMinorUnits(amount: number): number {
   return Math.round(amount * 100);
+}
+
+export function toCartItem(part: Part, qty: number): Required<CartItem> {
+  const {sku, price, category} = part;
+  return {sku, qty, price, name: formatPartName(part), category};
 }
 
 export function calculateTotal(items: readonly Pick<CartItem, 'qty' | 'price'>[]): number {

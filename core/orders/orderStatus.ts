@@ -21,11 +21,11 @@ export interface TimelineStep {
 }
 
 /** Whether the status can still change. */
-export function isOrderOpen({status}: OrderState): boolean {
+export function isOrderOpen({status}: Pick<Order, 'status'>): boolean {
   return OPEN_STATUSES.includes(status);
 }
 
-export function isOrderUnsuccessful({status}: OrderState): boolean {
+export function isOrderUnsuccessful({status}: Pick<Order, 'status'>): boolean {
   return status === 'failed' || status === 'cancelled';
 }
 

@@ -26,7 +26,7 @@ export const tireSetupSchema = recordSchema.extend({
   fittedAt: calendarDateField,
   fittedHours: hoursField,
   pressureBar: z.number().min(0).max(5, 'That pressure is too high. Check the unit').optional(),
-  /** The meter that `fittedHours` was read on; undefined for the bike's first meter. */
+  /** The meter that `fittedHours` was read on. Undefined means the meter in use on `fittedAt`. */
   meterId: idField.optional(),
   /** Orders the fittings of one day. */
   createdAt: instantField.optional(),

@@ -1,0 +1,39 @@
+import {readFile, stat} from 'node:fs/promises';
+import {z} from 'zod';
+import {openDatabase} from '../database/openDatabase';
+import {parseEnvironment} from '../settings';
+import {parseFeed} from './feed/parseFeed';
+import {importCatalogue} from './importCatalogue';
+
+const MAX_FEED_MEGABYTES = 200;
+
+async function readFeedFile(feedPath: string): Promise<Uint8Array> {
+  if ((await stat(feedPath)).size > MAX_FEED_MEGABYTES * 1024 * 1024) {
+    throw new Error(`${feedPath} is larger than the limit of ${MAX_FEED_MEGABYTES} MB.`);
+  }
+  return readFile(feedPath);
+}
+
+async function main(): Promise<void> {
+  const [feedPath, ...extraArguments] = process.argv.slice(2);
+  if (feedPath === undefined || extraArguments.length > 0) {
+    throw new Error('Usage: DATABASE_URL=postgres://… npm run import:catalogue -- FEED.csv');
+  }
+  const {DATABASE_URL} = parseEnvironment(z.object({DATABASE_URL: z.string()}), process.env);
+  const feed = parseFeed(await readFeedFile(feedPath));
+  const database = await openDatabase(DATABASE_URL);
+  try {
+    const summary = await importCatalogue(database, feed, new Date());
+    console.log(
+      `Imported ${summary.tireCount} tires and ${summary.partCount} parts in ${feed.currency}: ` +
+        `${summary.changedCount} new or changed, ${summary.retiredCount} retired.`,
+    );
+  } finally {
+    await database.sequelize.close();
+  }
+}
+
+main().catch((error: Error) => {
+  console.error(`${error.message}\nNothing was imported.`);
+  process.exitCode = 1;
+});
