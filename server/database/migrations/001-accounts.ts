@@ -19,6 +19,7 @@ export default `
   );
 
   CREATE TABLE deleted_accounts (user_hash text PRIMARY KEY);
+  CREATE TABLE pending_erasures (owner_id uuid PRIMARY KEY);
 
   CREATE TABLE sign_in_codes (
     email_hash text PRIMARY KEY,
@@ -55,7 +56,8 @@ export default `
     id uuid PRIMARY KEY,
     owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     size_bytes integer NOT NULL,
-    created_at timestamptz NOT NULL
+    created_at timestamptz NOT NULL,
+    unreferenced_since timestamptz
   );
   CREATE INDEX ON media (owner_id);
 
