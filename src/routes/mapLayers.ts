@@ -10,7 +10,7 @@ export function getTileDirectory(account: AccountContext, layerId: string): stri
   return `${getTileRoot(account)}/${layerId}`;
 }
 
-export function isDownloadable(layer: MapLayer): boolean {
+export function isDownloadable(layer: MapLayer): layer is Required<MapLayer> {
   return layer.allowsPrecaching && layer.urlTemplate !== undefined;
 }
 

@@ -8,7 +8,9 @@ const routes = createRecordTable(
    is_loop boolean NOT NULL,
    bike_id uuid REFERENCES bikes ON DELETE SET NULL,
    created_at timestamptz NOT NULL,
-   points_version uuid`,
+   points_version uuid,
+   overview jsonb NOT NULL,
+   plan jsonb`,
 );
 
 export default `

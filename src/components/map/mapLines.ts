@@ -16,6 +16,9 @@ export const lineStyles = {
   route: {color: mapColors.route, casingColor: mapColors.routeCasing, width: 5},
   /** A route shown for reference: already ridden, or not selected. */
   inactiveRoute: {color: mapColors.inactiveRoute, casingColor: mapColors.routeCasing, width: 3},
+  /** A route under the track of the ride that followed it. */
+  planned: {color: mapColors.inactiveRoute, casingColor: mapColors.routeCasing, width: 12},
+  wayBack: {color: mapColors.wayBack, casingColor: mapColors.trackCasing, width: 5, isDashed: true},
   /** A recorded track. */
   track: {color: mapColors.track, casingColor: mapColors.trackCasing, width: 5},
 } satisfies Record<string, LineStyle>;
@@ -25,7 +28,7 @@ export function createCasedLine(
   id: string,
   points: readonly GeoPoint[],
   {color, casingColor, width, isDashed}: LineStyle,
-): MapLine[] {
+): [casing: MapLine, line: MapLine] {
   return [
     {id: `${id}-casing`, points, color: casingColor, width: width + CASING_WIDTH},
     {id, points, color, width, isDashed},

@@ -1,1 +1,3 @@
-export type MapParams = {};
+export type MapParams = {
+  RouteDetail: {routeId: string};
+};

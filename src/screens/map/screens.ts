@@ -1,4 +1,5 @@
 import type {ScreenTable} from '../../navigation/params';
 import type {MapParams} from './params';
+import {RouteDetailScreen} from './RouteDetailScreen';
 
-export const mapScreens: ScreenTable<MapParams> = {};
+export const mapScreens: ScreenTable<MapParams> = {RouteDetail: RouteDetailScreen};

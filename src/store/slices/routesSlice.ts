@@ -15,9 +15,11 @@ export interface RoutesState {
   isHeadingUp: boolean;
   /** Keyed by route id. */
   offlineMaps: Record<string, OfflineMap>;
+  /** Routes saved on this phone with missing heights, which the server has not been asked for yet. */
+  pendingHeightRouteIds: string[];
 }
 
-const initialState: RoutesState = {isHeadingUp: false, offlineMaps: {}};
+const initialState: RoutesState = {isHeadingUp: false, offlineMaps: {}, pendingHeightRouteIds: []};
 
 export const routesSlice = createSlice({
   name: 'routes',
@@ -29,14 +31,31 @@ export const routesSlice = createSlice({
     headingUpToggled(state) {
       state.isHeadingUp = !state.isHeadingUp;
     },
-    offlineMapUpdated(state, {payload}: PayloadAction<{routeId: string; map: OfflineMap}>) {
+    offlineMapAdded(state, {payload}: PayloadAction<{routeId: string; map: OfflineMap}>) {
       state.offlineMaps[payload.routeId] = payload.map;
+    },
+    /** Ignored for a map that was removed while its tiles were being counted. */
+    offlineMapUpdated(state, {payload}: PayloadAction<{routeId: string; map: OfflineMap}>) {
+      state.offlineMaps[payload.routeId] &&= payload.map;
     },
     offlineMapRemoved(state, {payload: routeId}: PayloadAction<string>) {
       delete state.offlineMaps[routeId];
     },
+    heightsRequested(state, {payload: routeId}: PayloadAction<string>) {
+      state.pendingHeightRouteIds = [...new Set([...state.pendingHeightRouteIds, routeId])];
+    },
+    heightsResolved(state, {payload: routeId}: PayloadAction<string>) {
+      state.pendingHeightRouteIds = state.pendingHeightRouteIds.filter(id => id !== routeId);
+    },
   },
 });
 
-export const {layerSelected, headingUpToggled, offlineMapUpdated, offlineMapRemoved} =
-  routesSlice.actions;
+export const {
+  layerSelected,
+  headingUpToggled,
+  offlineMapAdded,
+  offlineMapUpdated,
+  offlineMapRemoved,
+  heightsRequested,
+  heightsResolved,
+} = routesSlice.actions;

@@ -1,0 +1,61 @@
+import type {GeoPoint} from '../geo/point';
+import {simplifyLine} from '../geo/simplifyLine';
+import {createLineIndex} from './lineIndex';
+import {
+  type MeasuredLine,
+  findPointAt,
+  getLengthM,
+  listMidpointDistances,
+  measureLine,
+} from './measuredLine';
+import {OFF_ROUTE_DISTANCE_M} from './routeTracker';
+
+const SAMPLE_COUNT = 1000;
+const SIMPLIFY_TOLERANCE_M = 5;
+
+export interface RouteComparison {
+  /** The share of the route, from 0 to 1, that the ride passed within the off-route distance. */
+  coveredFraction: number;
+  /** The distance ridden beyond the off-route distance. */
+  offRouteM: number;
+}
+
+function prepareLines(lines: readonly (readonly GeoPoint[])[]): MeasuredLine[] {
+  return lines
+    .filter(line => line.length > 1)
+    .map(line => measureLine(simplifyLine(line, SIMPLIFY_TOLERANCE_M)));
+}
+
+function sumLengthsM(lines: MeasuredLine[]): number {
+  return lines.reduce((sum, line) => sum + getLengthM(line), 0);
+}
+
+/** Estimates the length of `lines` that is far from all of `otherLines`. */
+function measureDistantLengthM(lines: MeasuredLine[], otherLines: MeasuredLine[]): number {
+  const indexes = otherLines.map(createLineIndex);
+  const spacingM = Math.max(1, sumLengthsM(lines) / SAMPLE_COUNT);
+  let distantM = 0;
+  for (const line of lines) {
+    const sampleCount = Math.ceil(getLengthM(line) / spacingM);
+    for (const alongM of listMidpointDistances(line, sampleCount)) {
+      const point = findPointAt(line, alongM);
+      if (!indexes.some(index => index.isWithin(index.project(point), OFF_ROUTE_DISTANCE_M))) {
+        distantM += getLengthM(line) / sampleCount;
+      }
+    }
+  }
+  return distantM;
+}
+
+export function compareWithRoute(
+  routePoints: readonly GeoPoint[],
+  riddenLines: readonly (readonly GeoPoint[])[],
+): RouteComparison {
+  const planned = prepareLines([routePoints]);
+  const ridden = prepareLines(riddenLines);
+  const missedFraction = measureDistantLengthM(planned, ridden) / (sumLengthsM(planned) || 1);
+  return {
+    coveredFraction: Math.max(0, 1 - missedFraction),
+    offRouteM: measureDistantLengthM(ridden, planned),
+  };
+}

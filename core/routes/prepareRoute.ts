@@ -1,0 +1,48 @@
+import {isLoop, measureRoute} from '../geo/measureRoute';
+import type {RoutePoint} from '../geo/point';
+import {MAX_ROUTE_POINTS, type Route, type RoutePlan} from '../records/routes';
+import {isCounterClockwise} from './direction';
+import {createOverview, limitPointCount} from './overview';
+
+// Files mark an unknown height with values such as -32768.
+const MIN_ELEVATION_M = -500;
+const MAX_ELEVATION_M = 9000;
+
+export interface PreparedRoute {
+  points: RoutePoint[];
+  fields: Pick<Route, 'distanceM' | 'ascentM' | 'isLoop' | 'overview' | 'plan'>;
+}
+
+/** Rounds to about 0.1 m, and drops every field that a route does not store. */
+function roundPoint({lat, lon, ele}: RoutePoint): RoutePoint {
+  const point: RoutePoint = {lat: Math.round(lat * 1e6) / 1e6, lon: Math.round(lon * 1e6) / 1e6};
+  if (ele !== undefined && ele >= MIN_ELEVATION_M && ele <= MAX_ELEVATION_M) {
+    point.ele = Math.round(ele * 10) / 10;
+  }
+  return point;
+}
+
+/** Returns the points as they are stored, a loop clockwise, and the record fields that follow from them. */
+export function prepareRoute(
+  drawnPoints: readonly RoutePoint[],
+  segments?: RoutePlan['segments'],
+): PreparedRoute {
+  const points = limitPointCount(drawnPoints, MAX_ROUTE_POINTS).map(roundPoint);
+  const isReversed = isLoop(points) && isCounterClockwise(points);
+  if (isReversed) {
+    points.reverse();
+  }
+  const measures = measureRoute(points);
+  // Simplifying invalidates the segments' indices.
+  const plan =
+    segments && points.length === drawnPoints.length ? {isReversed, segments} : undefined;
+  return {
+    points,
+    fields: {
+      ...measures,
+      isLoop: measures.isLoop || isReversed,
+      overview: createOverview(points),
+      plan,
+    },
+  };
+}

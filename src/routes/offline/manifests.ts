@@ -1,0 +1,72 @@
+import type {TileKey} from '@roostline/core/routes/corridor';
+import type {AccountContext} from '../../account/accountContext';
+import {readAtomicFile, writeAtomicFile} from '../../account/atomicFiles';
+import {getTileDirectory} from '../mapLayers';
+import {type TileSizes, isImageFile} from './tileFiles';
+
+/** The tiles of one route's corridor. No tile in a manifest is evicted. */
+export interface Manifest {
+  layerId: string;
+  pointsVersion?: string;
+  /** Each tile's size when it was last verified as an image; 0 if it is missing. */
+  sizes: Record<TileKey, number>;
+}
+
+export function getManifestRoot({directory}: AccountContext): string {
+  return `${directory}/offline`;
+}
+
+function getManifestPath(account: AccountContext, routeId: string): string {
+  return `${getManifestRoot(account)}/${routeId}/manifest.json`;
+}
+
+/** Resolves to undefined if the file is missing or corrupt. */
+export async function readManifest(
+  account: AccountContext,
+  routeId: string,
+): Promise<Manifest | undefined> {
+  const text = await readAtomicFile(account.devices.files, getManifestPath(account, routeId));
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}
+
+export function writeManifest(
+  account: AccountContext,
+  routeId: string,
+  manifest: Manifest,
+): Promise<void> {
+  return writeAtomicFile(
+    account.devices.files,
+    getManifestPath(account, routeId),
+    JSON.stringify(manifest),
+  );
+}
+
+/**
+ * Updates `manifest.sizes` from the files on disk, and resolves to true if any changed. Only a file
+ * whose size differs from the verified one is read.
+ */
+export async function verifyManifest(
+  account: AccountContext,
+  manifest: Manifest,
+  storedSizes: TileSizes,
+): Promise<boolean> {
+  const directory = getTileDirectory(account, manifest.layerId);
+  let hasChanged = false;
+  for (const [key, verifiedSize] of Object.entries(manifest.sizes)) {
+    const size = storedSizes.get(key) ?? 0;
+    if (size !== verifiedSize) {
+      const isImage = size > 0 && (await isImageFile(account.devices.files, `${directory}/${key}`));
+      manifest.sizes[key] = isImage ? size : 0;
+      hasChanged = true;
+    }
+  }
+  return hasChanged;
+}
+
+export function listMissingTiles({sizes}: Manifest): TileKey[] {
+  return Object.keys(sizes).filter(key => sizes[key] === 0);
+}

@@ -1,0 +1,188 @@
+import type {MapLayer} from '@roostline/core/api/config';
+import type {Route} from '@roostline/core/records/routes';
+import type {AccountContext} from '../../account/accountContext';
+import {ApiError} from '../../api/ApiError';
+import type {Observable} from '../../device/system';
+import {createObservable} from '../../store/createObservable';
+import {selectRecord} from '../../store/records/selectors';
+import {
+  offlineMapAdded,
+  offlineMapRemoved,
+  offlineMapUpdated,
+} from '../../store/slices/routesSlice';
+import {createTaskQueue} from '../createTaskQueue';
+import {getTileDirectory, getTileRoot, isDownloadable} from '../mapLayers';
+import {type DownloadFailure, downloadTiles} from './downloadTiles';
+import {MAX_CACHE_BYTES, MAX_DOWNLOAD_BYTES} from './limits';
+import {listMissingTiles, writeManifest} from './manifests';
+import {type DownloadPlan, planDownload, summariseManifest} from './planDownload';
+import {type TileUsage, reconcileTiles} from './reconcileTiles';
+
+const CACHE_CHECK_INTERVAL_MS = 3_600_000;
+
+export type DownloadActivity =
+  {status: 'downloading'; percent: number} | {status: 'failed'; failure: DownloadFailure};
+
+export interface OfflineMaps {
+  /** Running and failed downloads since the app started, by route id. The store holds what is on disk. */
+  activities: Observable<Record<string, DownloadActivity | undefined>>;
+  /** Undefined until the tiles have been counted. */
+  usage: Observable<TileUsage | undefined>;
+  estimateDownload(route: Route, layer: MapLayer): Promise<DownloadPlan>;
+  /** Fetches the tiles that are missing, so it also resumes. A failure goes to `activities`; it never rejects. */
+  downloadMap(route: Route, layer: MapLayer): Promise<void>;
+  /** Keeps the tiles fetched so far. */
+  cancelDownload(routeId: string): void;
+  removeMap(routeId: string): Promise<void>;
+  refreshUsage: () => Promise<void>;
+  clearCache: () => Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function startOfflineMaps(account: AccountContext): OfflineMaps {
+  const {store, devices} = account;
+  const {files, clock} = devices;
+  // Downloads and eviction never overlap.
+  const queue = createTaskQueue();
+  const activities = createObservable<Record<string, DownloadActivity | undefined>>({});
+  const usage = createObservable<TileUsage | undefined>(undefined);
+  const abortControllers = new Map<string, AbortController>();
+  let observedRoutes = store.getState().records.tables.routes;
+  let lastReconciledAt = clock.now();
+
+  function setActivity(routeId: string, activity: DownloadActivity | undefined): void {
+    activities.setValue({...activities.getSnapshot(), [routeId]: activity});
+  }
+
+  /** A failure leaves the files as they are for the next run. */
+  async function reconcileNow(maxCacheBytes = MAX_CACHE_BYTES): Promise<void> {
+    lastReconciledAt = clock.now();
+    usage.setValue(await reconcileTiles(account, maxCacheBytes).catch(usage.getSnapshot));
+  }
+
+  function refreshUsage(): Promise<void> {
+    return queue.enqueue(() => reconcileNow());
+  }
+
+  function getUsedBytes(): number {
+    return usage.getSnapshot()?.downloadBytes ?? 0;
+  }
+
+  async function runDownload(
+    route: Route,
+    layer: MapLayer,
+    signal: AbortSignal,
+  ): Promise<DownloadFailure | undefined> {
+    if (!isDownloadable(layer)) {
+      return 'refused';
+    }
+    const {manifest, refusal} = await planDownload(account, route, layer, getUsedBytes());
+    if (!manifest || refusal || signal.aborted) {
+      return refusal;
+    }
+    await writeManifest(account, route.id, manifest);
+    const map = summariseManifest(manifest);
+    store.dispatch(offlineMapAdded({routeId: route.id, map}));
+    await account.flushStore();
+
+    let {storedTileCount} = map;
+    let reportedPercent = 0;
+    const failure = await downloadTiles({
+      files,
+      directory: getTileDirectory(account, layer.id),
+      urlTemplate: layer.urlTemplate,
+      keys: listMissingTiles(manifest),
+      maxBytes: MAX_DOWNLOAD_BYTES - getUsedBytes(),
+      signal,
+      onStored(key, sizeBytes) {
+        manifest.sizes[key] = sizeBytes;
+        storedTileCount += 1;
+        const percent = Math.floor((100 * storedTileCount) / map.tileCount);
+        if (percent > reportedPercent && !signal.aborted) {
+          reportedPercent = percent;
+          setActivity(route.id, {status: 'downloading', percent});
+        }
+      },
+    });
+    store.dispatch(offlineMapUpdated({routeId: route.id, map: summariseManifest(manifest)}));
+    await writeManifest(account, route.id, manifest);
+    return failure;
+  }
+
+  async function downloadMap(route: Route, layer: MapLayer): Promise<void> {
+    if (abortControllers.has(route.id)) {
+      return;
+    }
+    const abortController = new AbortController();
+    abortControllers.set(route.id, abortController);
+    setActivity(route.id, {status: 'downloading', percent: 0});
+    await queue.enqueue(async () => {
+      const failure = await runDownload(route, layer, abortController.signal).catch(
+        (error: unknown): DownloadFailure => (error instanceof ApiError ? 'connection' : 'storage'),
+      );
+      await reconcileNow();
+      if (!abortController.signal.aborted) {
+        abortControllers.delete(route.id);
+        setActivity(route.id, failure && {status: 'failed', failure});
+      }
+    });
+  }
+
+  function cancelDownload(routeId: string): void {
+    abortControllers.get(routeId)?.abort();
+    abortControllers.delete(routeId);
+    setActivity(routeId, undefined);
+  }
+
+  /** A deleted route releases its tiles, and an edited one may need others. */
+  function handleRouteChanges(): void {
+    const state = store.getState();
+    if (state.records.tables.routes === observedRoutes) {
+      return;
+    }
+    observedRoutes = state.records.tables.routes;
+    [...abortControllers.keys()]
+      .filter(routeId => !(routeId in observedRoutes))
+      .forEach(cancelDownload);
+    const hasStaleMap = Object.entries(state.routes.offlineMaps).some(
+      ([routeId, map]) =>
+        selectRecord(state, 'routes', routeId)?.pointsVersion !== map.pointsVersion,
+    );
+    if (hasStaleMap) {
+      void refreshUsage();
+    }
+  }
+
+  const subscriptions = [
+    store.subscribe(handleRouteChanges),
+    devices.isForeground.subscribe(() => {
+      if (clock.now() - lastReconciledAt > CACHE_CHECK_INTERVAL_MS) {
+        void refreshUsage();
+      }
+    }),
+  ];
+  queue
+    .enqueue(() => files.makeDirectory(getTileRoot(account), {excludeFromBackup: true}))
+    .catch(() => undefined);
+  void refreshUsage();
+
+  return {
+    activities,
+    usage,
+    estimateDownload: (route, layer) => planDownload(account, route, layer, getUsedBytes()),
+    downloadMap,
+    cancelDownload,
+    removeMap(routeId) {
+      cancelDownload(routeId);
+      store.dispatch(offlineMapRemoved(routeId));
+      return refreshUsage();
+    },
+    refreshUsage,
+    clearCache: () => queue.enqueue(() => reconcileNow(0)),
+    stop() {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      [...abortControllers.keys()].forEach(cancelDownload);
+      return queue.close();
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import type {Plan} from '@roostline/core/routes/planner/resolvePlan';
+import type {AccountContext} from '../../account/accountContext';
+import {readAtomicFile, writeAtomicFile} from '../../account/atomicFiles';
+import {selectRecord} from '../../store/records/selectors';
+import {createTaskQueue} from '../createTaskQueue';
+
+const NEW_ROUTE_NAME = 'new';
+
+/** The planner's unsaved work: one draft for a new route (`routeId` undefined) and one for each edited route. */
+export interface PlannerDrafts {
+  readDraft(routeId: string | undefined): Promise<Plan | undefined>;
+  /** An undefined `plan` removes the draft. */
+  writeDraft(routeId: string | undefined, plan: Plan | undefined): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function openPlannerDrafts({
+  devices: {files},
+  directory,
+  store,
+}: AccountContext): PlannerDrafts {
+  const queue = createTaskQueue();
+  const root = `${directory}/planner`;
+  // A directory each, so that one removal also covers the files of an interrupted write.
+  const getDirectory = (routeId = NEW_ROUTE_NAME): string => `${root}/${routeId}`;
+  const getPath = (routeId: string | undefined): string => `${getDirectory(routeId)}/draft.json`;
+
+  async function removeOrphanedDrafts(): Promise<void> {
+    for (const {name} of await files.listDirectory(root)) {
+      if (name !== NEW_ROUTE_NAME && !selectRecord(store.getState(), 'routes', name)) {
+        await files.removePath(getDirectory(name));
+      }
+    }
+  }
+  queue.enqueue(removeOrphanedDrafts).catch(() => undefined);
+
+  return {
+    readDraft: routeId =>
+      queue
+        .enqueue(async (): Promise<Plan> =>
+          JSON.parse((await readAtomicFile(files, getPath(routeId))) ?? ''),
+        )
+        .catch(() => undefined),
+    writeDraft: (routeId, plan) =>
+      queue.enqueue(() =>
+        plan
+          ? writeAtomicFile(files, getPath(routeId), JSON.stringify(plan))
+          : files.removePath(getDirectory(routeId)),
+      ),
+    stop: queue.close,
+  };
+}
