@@ -1,19 +1,18 @@
 export interface AscentCounter {
-  addElevation(elevationM: number): void;
-  /** Forgets the last elevation, so that the change up to the next one is not counted. */
-  breakLine(): void;
+  /** A rise or dip smaller than `deadBandM` is noise. */
+  addElevation(elevationM: number, deadBandM: number): void;
   /** Undefined until an elevation has been added. */
   getAscentM(): number | undefined;
 }
 
-/** Sums each climb from trough to peak. A rise or dip smaller than `deadBandM` is noise. */
-export function createAscentCounter(deadBandM: number): AscentCounter {
+/** Sums each climb from trough to peak. */
+export function createAscentCounter(): AscentCounter {
   let ascentM: number | undefined;
   let extremeM: number | undefined;
   let isClimbing = false;
 
   return {
-    addElevation(elevationM) {
+    addElevation(elevationM, deadBandM) {
       ascentM ??= 0;
       extremeM ??= elevationM;
       const riseM = elevationM - extremeM;
@@ -25,10 +24,6 @@ export function createAscentCounter(deadBandM: number): AscentCounter {
         extremeM = elevationM;
         isClimbing = false;
       }
-    },
-    breakLine() {
-      extremeM = undefined;
-      isClimbing = false;
     },
     getAscentM: () => ascentM,
   };

@@ -32,7 +32,7 @@ export function measureLegM(from: GeoPoint, to: GeoPoint): number {
 
 /** Returns whole metres, as a Route record stores them. */
 export function measureRoute(points: readonly RoutePoint[]): RouteMeasures {
-  const ascent = createAscentCounter(ASCENT_DEAD_BAND_M);
+  const ascent = createAscentCounter();
   let distanceM = 0;
   let previous: RoutePoint | undefined;
   for (const point of points) {
@@ -40,7 +40,7 @@ export function measureRoute(points: readonly RoutePoint[]): RouteMeasures {
       distanceM += measureLegM(previous, point);
     }
     if (point.ele !== undefined) {
-      ascent.addElevation(point.ele);
+      ascent.addElevation(point.ele, ASCENT_DEAD_BAND_M);
     }
     previous = point;
   }

@@ -1,0 +1,165 @@
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+import type {TNode} from 'txml/txml';
+import type {TrackPoint} from '../geo/point';
+import {isPlausibleElevation} from '../geo/elevation';
+import type {Steps} from '../steps/steps';
+import {GpxError, checkGpxSize} from './gpxError';
+import type {GpxItem, GpxRide, GpxRoute} from './gpxItem';
+import {normaliseName, parseUtcOffsetMin} from './parseValues';
+import {findDescendants, getText, readPoint} from './readPoint';
+import {getLocalName, scanGpx} from './scanGpx';
+
+// GPS time begins in 1980. Planners stamp their tracks from 1970 or earlier.
+const MIN_RIDE_T = Date.UTC(1980, 0, 6);
+const MAX_RIDE_T = Date.UTC(2200, 0, 1);
+
+/** A `trk` or `rte` element as read. */
+interface Line {
+  isTrack: boolean;
+  name: string;
+  segments: TrackPoint[][];
+  /** Text of the first point's `time` element. */
+  firstTime?: string;
+}
+
+interface Contents {
+  name: string;
+  lines: Line[];
+  hasWaypoints: boolean;
+  hasUnreadablePoints: boolean;
+}
+
+function addPoint(contents: Contents, line: Line, element: TNode): void {
+  const point = readPoint(element);
+  if (point) {
+    line.firstTime ??= findDescendants(element, 'time').map(getText)[0] ?? '';
+    line.segments[line.segments.length - 1]!.push(point);
+  } else {
+    contents.hasUnreadablePoints = true;
+  }
+}
+
+function readMetadataName(metadata: TNode): string {
+  const elements = metadata.children.filter(child => typeof child !== 'string');
+  return elements.filter(child => getLocalName(child.tagName) === 'name').map(getText)[0] ?? '';
+}
+
+function* readContents(text: string): Steps<Contents> {
+  const contents: Contents = {name: '', lines: [], hasWaypoints: false, hasUnreadablePoints: false};
+  let line: Line | undefined;
+  yield* scanGpx(text, {
+    openContainer(name) {
+      if (name === 'trkseg') {
+        line?.segments.push([]);
+      } else if (name !== 'gpx') {
+        line = {isTrack: name === 'trk', name: '', segments: [[]]};
+        contents.lines.push(line);
+      }
+    },
+    closeContainer(name) {
+      if (name === 'trk' || name === 'rte') {
+        line = undefined;
+      }
+    },
+    visitElement(name, element) {
+      if (line && name === 'trkpt') {
+        addPoint(contents, line, element);
+      } else if (line && name === 'rtept') {
+        // Garmin stores the way to the next route point as `rpt` extensions.
+        for (const pointElement of [element, ...findDescendants(element, 'rpt')]) {
+          addPoint(contents, line, pointElement);
+        }
+      } else if (name === 'name') {
+        (line ?? contents).name = getText(element);
+      } else if (name === 'metadata') {
+        contents.name = readMetadataName(element);
+      } else if (name === 'wpt') {
+        contents.hasWaypoints = true;
+      }
+    },
+  });
+  return contents;
+}
+
+function hasRideTime({t}: TrackPoint): boolean {
+  return t >= MIN_RIDE_T && t < MAX_RIDE_T;
+}
+
+/** Numbers the segments in time order and keeps the points whose times advance. */
+function orderByTime(segments: TrackPoint[][]): TrackPoint[] {
+  const points: TrackPoint[] = [];
+  let previousT = -Infinity;
+  for (const segmentPoints of [...segments].sort((a, b) => a[0]!.t - b[0]!.t)) {
+    const segment = (points.at(-1)?.segment ?? -1) + 1;
+    segmentPoints.forEach((point, index) => {
+      const nextT = segmentPoints[index + 1]?.t ?? Infinity;
+      // Keeping one time from the future would discard every point after it.
+      const isAheadOfNext = nextT > previousT && nextT < point.t;
+      if (point.t > previousT && !isAheadOfNext) {
+        point.segment = segment;
+        points.push(point);
+        previousT = point.t;
+      }
+    });
+  }
+  return points;
+}
+
+function countPoints(segments: TrackPoint[][]): number {
+  return segments.reduce((count, points) => count + points.length, 0);
+}
+
+function toRide({isTrack, segments, firstTime = ''}: Line, name: string): GpxRide | undefined {
+  if (!isTrack) {
+    return undefined;
+  }
+  if (firstTime && segments.every(points => points.every(point => Number.isNaN(point.t)))) {
+    throw new GpxError(
+      `The times in this GPX file can't be read. "${normaliseName(firstTime)}" should look like 2026-05-03T08:00:00Z.`,
+    );
+  }
+  const timedSegments = segments
+    .map(points => points.filter(hasRideTime))
+    .filter(points => points.length > 0);
+  const points = orderByTime(timedSegments);
+  if (points.length < 2 || countPoints(timedSegments) < countPoints(segments) / 2) {
+    return undefined;
+  }
+  return {kind: 'ride', name, points, utcOffsetMin: parseUtcOffsetMin(firstTime)};
+}
+
+function toRoute({segments}: Line, name: string): GpxRoute | undefined {
+  const points = segments
+    .flat()
+    .map(({lat, lon, ele}) => (isPlausibleElevation(ele) ? {lat, lon, ele} : {lat, lon}));
+  return points.length < 2 ? undefined : {kind: 'route', name, points};
+}
+
+function describeEmptyFile({lines, hasWaypoints, hasUnreadablePoints}: Contents): string {
+  if (hasUnreadablePoints) {
+    return 'The points in this GPX file have no latitude and longitude that can be read.';
+  }
+  if (lines.some(line => countPoints(line.segments) > 0)) {
+    return 'This GPX file has only one point. A ride or route needs at least two.';
+  }
+  return hasWaypoints
+    ? 'This GPX file has only waypoints, with no ride or route between them.'
+    : 'This GPX file has no points in it.';
+}
+
+/** Returns the file's rides, then its routes. Throws a `GpxError` when there is none to return. */
+export function* readGpx(bytes: Uint8Array): Steps<GpxItem[]> {
+  checkGpxSize(bytes.length);
+  const contents = yield* readContents(legacyHookDecode(bytes));
+  const items = contents.lines.flatMap<GpxItem>(line => {
+    const name = normaliseName(line.name) || normaliseName(contents.name);
+    return toRide(line, name) ?? toRoute(line, name) ?? [];
+  });
+  if (items.length === 0) {
+    throw new GpxError(describeEmptyFile(contents));
+  }
+  return [
+    ...items.filter(item => item.kind === 'ride'),
+    ...items.filter(item => item.kind === 'route'),
+  ];
+}

@@ -1,0 +1,118 @@
+import {computeDotProduct, measureChordM} from '../../geo/vector';
+import {NODE_SPACING_M, type Path, findNodeNear, measureDirection} from './path';
+
+const MIN_LOOP_NODES = 150 / NODE_SPACING_M;
+const MAX_LOOP_NODES = 100_000 / NODE_SPACING_M;
+// Track width plus the drift between two passes under tree cover.
+const PASS_RADIUS_M = 25;
+const MIN_SAME_DIRECTION_COSINE = Math.cos(Math.PI / 3);
+// Narrower than the spacing of a motocross track's lanes.
+const SAME_LINE_RADIUS_M = 12;
+const SAME_PASS_NODES = 40 / NODE_SPACING_M;
+const PROBE_COUNT = 20;
+const MAX_MISSED_PROBES = 3;
+const MAX_REPEATED_PROBES = 13;
+
+/** The nodes from one pass of a point to the next, both included. */
+export interface Loop {
+  firstIndex: number;
+  lastIndex: number;
+}
+
+/** Index of the closest approach on the first pass of the node at `targetIndex` in its direction. */
+function findPass(
+  path: Path,
+  targetIndex: number,
+  firstIndex: number,
+  lastIndex: number,
+): number | undefined {
+  const target = path[targetIndex]!;
+  let index = findNodeNear(path, target, PASS_RADIUS_M, firstIndex, lastIndex);
+  while (index !== undefined) {
+    while (
+      index < lastIndex &&
+      measureChordM(path[index + 1]!, target) < measureChordM(path[index]!, target)
+    ) {
+      index += 1;
+    }
+    const cosine = computeDotProduct(
+      measureDirection(path, targetIndex - 1, targetIndex + 1),
+      measureDirection(path, index - 1, index + 1),
+    );
+    if (cosine >= MIN_SAME_DIRECTION_COSINE) {
+      return index;
+    }
+    index = findNodeNear(path, target, PASS_RADIUS_M, index + 1, lastIndex);
+  }
+  return undefined;
+}
+
+/** The loop from `firstIndex` to the next pass of the node at `lineIndex`, up to `lastIndex`. */
+export function findLoop(
+  path: Path,
+  lineIndex: number,
+  firstIndex: number,
+  lastIndex: number,
+): Loop | undefined {
+  const passIndex = findPass(
+    path,
+    lineIndex,
+    firstIndex + MIN_LOOP_NODES,
+    Math.min(lastIndex, firstIndex + MAX_LOOP_NODES),
+  );
+  return passIndex === undefined ? undefined : {firstIndex, lastIndex: passIndex};
+}
+
+/** Whether `predicate` holds at no more than `maxCount` of the evenly spaced probes of `loop`. */
+function holdsAtMost(
+  loop: Loop,
+  maxCount: number,
+  predicate: (probeIndex: number) => boolean,
+): boolean {
+  const probeSpacing = (loop.lastIndex - loop.firstIndex) / PROBE_COUNT;
+  let count = 0;
+  for (let probe = 0; probe < PROBE_COUNT && count <= maxCount; probe += 1) {
+    if (predicate(loop.firstIndex + Math.floor((probe + 0.5) * probeSpacing))) {
+      count += 1;
+    }
+  }
+  return count <= maxCount;
+}
+
+/** Whether the nodes from `firstIndex` to `lastIndex` cover nearly all of `loop`, in its direction. */
+export function coversLoop(path: Path, loop: Loop, firstIndex: number, lastIndex: number): boolean {
+  return holdsAtMost(
+    loop,
+    MAX_MISSED_PROBES,
+    probeIndex => findPass(path, probeIndex, firstIndex, lastIndex) === undefined,
+  );
+}
+
+/** False for a line ridden out and back, and for several laps between two visits to the paddock. */
+function isSimpleLoop(path: Path, loop: Loop): boolean {
+  return holdsAtMost(loop, MAX_REPEATED_PROBES, probeIndex => {
+    const probe = path[probeIndex]!;
+    const otherPassIndex =
+      findNodeNear(
+        path,
+        probe,
+        SAME_LINE_RADIUS_M,
+        loop.firstIndex,
+        probeIndex - SAME_PASS_NODES,
+      ) ??
+      findNodeNear(path, probe, SAME_LINE_RADIUS_M, probeIndex + SAME_PASS_NODES, loop.lastIndex);
+    return otherPassIndex !== undefined;
+  });
+}
+
+/** The closed line that starts at `firstIndex`, if it is ridden again before `lastIndex`. */
+export function findCircuit(path: Path, firstIndex: number, lastIndex: number): Loop | undefined {
+  const loop = findLoop(path, firstIndex, firstIndex, lastIndex);
+  if (!loop) {
+    return undefined;
+  }
+  const searchEndIndex = Math.min(lastIndex, loop.lastIndex + MAX_LOOP_NODES);
+  return coversLoop(path, loop, loop.lastIndex, searchEndIndex) && isSimpleLoop(path, loop)
+    ? loop
+    : undefined;
+}
