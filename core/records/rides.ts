@@ -9,6 +9,10 @@ import {
   recordSchema,
 } from './fields';
 
+export const MAX_RIDE_NAME_LENGTH = 80;
+export const STOP_LABELS = ['fuel', 'rest', 'repair', 'crash', 'photo'] as const;
+export const TURNAROUND_LABELS = ['deadEnd', 'blocked', 'tooHard', 'wrongTurn'] as const;
+
 /** Track points are stored apart from the record. `hoursAdded` is derived from the hour readings. */
 export const rideSchema = recordSchema.extend({
   routeId: idField.optional(),
@@ -23,12 +27,20 @@ export const rideSchema = recordSchema.extend({
   avgKph: z.number().min(0).max(2000),
   ascentM: countField.optional(),
   state: z.enum(['recording', 'paused', 'finished', 'synced']),
-  name: createTextField(80).default(''),
+  name: createTextField(MAX_RIDE_NAME_LENGTH).default(''),
   notes: createTextField(2000).default(''),
   utcOffsetMin: z.int().min(-720).max(840).default(0),
   setupId: idField.optional(),
   /** Number of stored track points, trimmed ones included; tells a complete download from a partial one. */
   pointCount: countField.default(0),
+  lapCount: countField.default(0),
+  /** The encoded shape of the track, so that a list draws it without reading points. */
+  outline: createTextField(4000).default(''),
+  /** Identifies the untrimmed track, so that a repeated import is recognised. */
+  trackFingerprint: createTextField(100).optional(),
+  /** Points before `trimStartAt` or after `trimEndAt` stay stored but are left out of the analysis. */
+  trimStartAt: instantField.optional(),
+  trimEndAt: instantField.optional(),
 });
 
 export const rideEventSchema = recordSchema.extend({
@@ -37,8 +49,17 @@ export const rideEventSchema = recordSchema.extend({
   at: instantField,
   lat: latitudeField,
   lon: longitudeField,
+  /** The length of a stop, or the time that a turnaround cost. */
   durationSec: countField.optional(),
+  /** Distance from the start of the ride. */
+  distanceM: countField.optional(),
+  retracedM: countField.optional(),
+  label: z.enum([...STOP_LABELS, ...TURNAROUND_LABELS]).optional(),
+  note: createTextField(500).default(''),
+  /** True while the ride's analysis does not contain the event, as after a trim. The record keeps its label. */
+  isExcluded: z.boolean().default(false),
 });
 
 export type Ride = z.output<typeof rideSchema>;
 export type RideEvent = z.output<typeof rideEventSchema>;
+export type RideEventLabel = NonNullable<RideEvent['label']>;

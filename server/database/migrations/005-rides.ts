@@ -18,7 +18,12 @@ const rides = createRecordTable(
    name text NOT NULL,
    notes text NOT NULL,
    utc_offset_min integer NOT NULL,
-   point_count integer NOT NULL`,
+   point_count integer NOT NULL,
+   lap_count integer NOT NULL,
+   outline text NOT NULL,
+   track_fingerprint text,
+   trim_start_at timestamptz,
+   trim_end_at timestamptz`,
 );
 
 const rideEvents = createRecordTable(
@@ -28,7 +33,12 @@ const rideEvents = createRecordTable(
    at timestamptz NOT NULL,
    lat double precision NOT NULL,
    lon double precision NOT NULL,
-   duration_sec integer`,
+   duration_sec integer,
+   distance_m integer,
+   retraced_m integer,
+   label text,
+   note text NOT NULL,
+   is_excluded boolean NOT NULL`,
 );
 
 export default `
