@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_OUTLINE_LENGTH} from '../geo/outline';
 import {
   countField,
   createTextField,
@@ -34,8 +35,12 @@ export const rideSchema = recordSchema.extend({
   /** Number of stored track points, trimmed ones included; tells a complete download from a partial one. */
   pointCount: countField.default(0),
   lapCount: countField.default(0),
-  /** The encoded shape of the track, so that a list draws it without reading points. */
-  outline: createTextField(4000).default(''),
+  /** SVG path data, so that a list draws the track without reading points. Malformed data crashes the native parser. */
+  outline: z
+    .string()
+    .max(MAX_OUTLINE_LENGTH)
+    .regex(/^(M\d+ \d+(L\d+ \d+)*)*$/)
+    .default(''),
   /** Identifies the untrimmed track, so that a repeated import is recognised. */
   trackFingerprint: createTextField(100).optional(),
   /** Points before `trimStartAt` or after `trimEndAt` stay stored but are left out of the analysis. */

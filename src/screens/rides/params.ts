@@ -1,1 +1,4 @@
-export type RidesParams = {};
+export type RidesParams = {
+  /** `isSummary` marks the visit that follows Stop. */
+  RideDetail: {rideId: string; isSummary?: boolean};
+};

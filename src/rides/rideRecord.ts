@@ -1,0 +1,59 @@
+import {createOutline} from '@roostline/core/geo/outline';
+import type {TrackPoint} from '@roostline/core/geo/point';
+import type {RecordDraft} from '@roostline/core/records/kinds';
+import type {Ride} from '@roostline/core/records/rides';
+import type {RideAnalysis} from '@roostline/core/rides/analysis';
+import {splitIntoLines} from '@roostline/core/rides/samples';
+
+export interface RideTrack {
+  /** Every stored point, trimmed ones included. */
+  points: readonly TrackPoint[];
+  /** The analysis of the points that the trim keeps. */
+  analysis: RideAnalysis;
+}
+
+/** The fields of a ride that do not come from its track. */
+export type RideDetails = Pick<Ride, 'id'> &
+  Partial<
+    Pick<
+      Ride,
+      'name' | 'notes' | 'bikeId' | 'setupId' | 'routeId' | 'direction' | 'utcOffsetMin' | 'trimStartAt' | 'trimEndAt'
+    >
+  >;
+
+/** Uses whole seconds and about 100 m, so the same track exported by another app has the same fingerprint. */
+export function getTrackFingerprint(points: readonly TrackPoint[]): string {
+  return [points[0], points[points.length - 1]]
+    .flatMap(point => (point ? [Math.floor(point.t / 1000), point.lat.toFixed(3), point.lon.toFixed(3)] : []))
+    .join(' ');
+}
+
+/** Returns undefined if the analysis has no usable fix. */
+export function buildRideRecord(
+  details: RideDetails,
+  {points, analysis}: RideTrack,
+): RecordDraft<'rides'> | undefined {
+  const {samples, totals, laps} = analysis;
+  const [first, last] = [samples[0], samples[samples.length - 1]];
+  if (!first || !last) {
+    return undefined;
+  }
+  return {
+    ...details,
+    direction: details.direction ?? 'none',
+    utcOffsetMin: details.utcOffsetMin ?? 0 - new Date(first.t).getTimezoneOffset(),
+    state: 'finished',
+    startedAt: new Date(first.t).toISOString(),
+    endedAt: new Date(last.t).toISOString(),
+    distanceM: totals.distanceM,
+    movingSec: totals.movingSec,
+    totalSec: totals.totalSec,
+    maxKph: totals.maxKph,
+    avgKph: totals.avgKph,
+    ascentM: totals.ascentM,
+    lapCount: laps.length,
+    outline: createOutline(splitIntoLines(samples)),
+    pointCount: points.length,
+    trackFingerprint: getTrackFingerprint(points),
+  };
+}
