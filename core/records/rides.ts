@@ -41,8 +41,8 @@ export const rideSchema = recordSchema.extend({
     .max(MAX_OUTLINE_LENGTH)
     .regex(/^(M\d+ \d+(L\d+ \d+)*)*$/)
     .default(''),
-  /** Identifies the untrimmed track, so that a repeated import is recognised. */
-  trackFingerprint: createTextField(100).optional(),
+  /** Identify the track as recorded and as trimmed, so that a repeated import is recognised. */
+  trackFingerprints: z.array(createTextField(100)).max(2).default([]),
   /** Points before `trimStartAt` or after `trimEndAt` stay stored but are left out of the analysis. */
   trimStartAt: instantField.optional(),
   trimEndAt: instantField.optional(),

@@ -1,50 +1,36 @@
-import type {TrackPoint} from '@roostline/core/geo/point';
 import type {Ride} from '@roostline/core/records/rides';
 import {analyseRide} from '@roostline/core/rides/rideAnalyser';
+import {type RideTrim, applyTrim} from '@roostline/core/tracks/applyTrim';
 import type {AccountContext} from '../account/accountContext';
 import {loadTrack} from '../sync/trackFiles';
 import type {RideTrack} from './rideRecord';
 import {type StepOptions, runStepsAsync} from './runStepsAsync';
 
-export type RideTrim = Pick<Ride, 'trimStartAt' | 'trimEndAt'>;
-export type TrackVersion = Pick<Ride, 'id' | 'pointCount'> & RideTrim;
-
-/** The server has only part of the track, because the phone that recorded it is still uploading. */
-export class IncompleteTrackError extends Error {}
+type TrimmedRide = Pick<Ride, 'id'> & RideTrim;
 
 /** The latest track of each open account, so that Stop, Ride detail and its map share one analysis. */
-const cachedTracks = new WeakMap<object, {ride: Pick<Ride, 'id'> & RideTrim; track: RideTrack}>();
+const cachedTracks = new WeakMap<object, {ride: TrimmedRide; track: RideTrack}>();
 
-export function cacheRideTrack(
-  {store}: AccountContext,
-  ride: Pick<Ride, 'id'> & RideTrim,
-  track: RideTrack,
-): void {
+export function cacheRideTrack({store}: AccountContext, ride: TrimmedRide, track: RideTrack): void {
   cachedTracks.set(store, {ride, track});
 }
 
-/** Returns the points that `trim` keeps, both ends included. */
-export function applyTrim(points: readonly TrackPoint[], trim: RideTrim): TrackPoint[] {
-  const startT = trim.trimStartAt ? Date.parse(trim.trimStartAt) : -Infinity;
-  const endT = trim.trimEndAt ? Date.parse(trim.trimEndAt) : Infinity;
-  return points.filter(({t}) => t >= startT && t <= endT);
+function isSameTrim(a: RideTrim, b: RideTrim): boolean {
+  return a.trimStartAt === b.trimStartAt && a.trimEndAt === b.trimEndAt;
 }
 
-/** Reads or downloads the ride's points and analyses them. Rejects with an `ApiError` or `IncompleteTrackError` if they are unavailable. */
+/** Reads or downloads the ride's points, as `loadTrack` does, and analyses those that its trim keeps. */
 export async function loadRideTrack(
   account: AccountContext,
-  ride: TrackVersion,
+  ride: TrimmedRide & Pick<Ride, 'pointCount'>,
   options?: StepOptions,
 ): Promise<RideTrack> {
-  const latest = cachedTracks.get(account.store);
-  const cached = latest?.ride.id === ride.id && latest.track.points.length === ride.pointCount ? latest : undefined;
-  if (cached && cached.ride.trimStartAt === ride.trimStartAt && cached.ride.trimEndAt === ride.trimEndAt) {
+  const cached = cachedTracks.get(account.store);
+  const hasCachedPoints = cached?.ride.id === ride.id && cached.track.points.length >= Math.max(1, ride.pointCount);
+  if (hasCachedPoints && isSameTrim(cached.ride, ride)) {
     return cached.track;
   }
-  const points = cached?.track.points ?? (await loadTrack(account, ride));
-  if (points.length === 0 || points.length < ride.pointCount) {
-    throw new IncompleteTrackError(`Loaded ${points.length} of ${ride.pointCount} points`);
-  }
+  const points = hasCachedPoints ? cached.track.points : await loadTrack(account, ride);
   const track = {points, analysis: await runStepsAsync(analyseRide(applyTrim(points, ride)), options)};
   cacheRideTrack(account, ride, track);
   return track;

@@ -4,6 +4,7 @@ import type {RecordDraft} from '@roostline/core/records/kinds';
 import type {Ride} from '@roostline/core/records/rides';
 import type {RideAnalysis} from '@roostline/core/rides/analysis';
 import {splitIntoLines} from '@roostline/core/rides/samples';
+import {applyTrim} from '@roostline/core/tracks/applyTrim';
 
 export interface RideTrack {
   /** Every stored point, trimmed ones included. */
@@ -54,6 +55,6 @@ export function buildRideRecord(
     lapCount: laps.length,
     outline: createOutline(splitIntoLines(samples)),
     pointCount: points.length,
-    trackFingerprint: getTrackFingerprint(points),
+    trackFingerprints: [...new Set([points, applyTrim(points, details)].map(getTrackFingerprint))],
   };
 }

@@ -21,7 +21,7 @@ const rides = createRecordTable(
    point_count integer NOT NULL,
    lap_count integer NOT NULL,
    outline text NOT NULL,
-   track_fingerprint text,
+   track_fingerprints jsonb NOT NULL,
    trim_start_at timestamptz,
    trim_end_at timestamptz`,
 );

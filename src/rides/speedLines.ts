@@ -1,0 +1,93 @@
+import type {GeoPoint} from '@roostline/core/geo/point';
+import {simplifyLine} from '@roostline/core/geo/simplifyLine';
+import type {RideSample} from '@roostline/core/rides/analysis';
+import {splitIntoLines} from '@roostline/core/rides/samples';
+import {scaleQuantize} from 'd3-scale';
+import type {MapLine} from '../device/mapView';
+import {mapColors} from '../theme/map';
+import {speedColors} from '../theme/speed';
+
+// A native polyline has one colour and is a view of its own, so their number is bounded.
+const MAX_SECTION_COUNT = 400;
+const MIN_SECTION_LENGTH_M = 25;
+const TOLERANCE_M = 1.5;
+// The slowest and fastest sections would otherwise squeeze the rest into one colour.
+const OUTLIER_FRACTION = 0.05;
+const MIN_SPEED_RANGE_KPH = 10;
+const LINE_WIDTH = 4;
+const CASING_WIDTH = 7;
+
+interface Section {
+  points: GeoPoint[];
+  speedKph: number;
+}
+
+export interface SpeedLines {
+  lines: MapLine[];
+  /** The speeds at the ends of the colour scale. */
+  minKph: number;
+  maxKph: number;
+}
+
+/** Cuts `line` into sections of about `lengthM` that share their end points. */
+function splitIntoSections(line: readonly RideSample[], lengthM: number): Section[] {
+  const sections: Section[] = [];
+  let startIndex = 0;
+  line.forEach((sample, index) => {
+    const start = line[startIndex] ?? sample;
+    const distanceM = sample.distanceM - start.distanceM;
+    if (distanceM >= lengthM || (index === line.length - 1 && distanceM > 0)) {
+      sections.push({
+        points: simplifyLine(line.slice(startIndex, index + 1), TOLERANCE_M),
+        speedKph: (distanceM / (sample.movingSec - start.movingSec)) * 3.6,
+      });
+      startIndex = index;
+    }
+  });
+  return sections;
+}
+
+function findSpeedRange(sections: Section[]): [minKph: number, maxKph: number] {
+  const speeds = sections.map(section => section.speedKph).sort((a, b) => a - b);
+  const outlierCount = Math.floor(speeds.length * OUTLIER_FRACTION);
+  const low = speeds[outlierCount] ?? 0;
+  const high = speeds[speeds.length - 1 - outlierCount] ?? 0;
+  const minKph = Math.max(0, Math.min(low, high - MIN_SPEED_RANGE_KPH));
+  return [minKph, Math.max(high, minKph + MIN_SPEED_RANGE_KPH)];
+}
+
+function mergeByColor(sections: Section[], getColor: (speedKph: number) => string): Pick<MapLine, 'color' | 'points'>[] {
+  const merged: {color: string; points: GeoPoint[]}[] = [];
+  for (const {points, speedKph} of sections) {
+    const color = getColor(speedKph);
+    const previous = merged[merged.length - 1];
+    if (previous?.color === color) {
+      previous.points = previous.points.concat(points.slice(1));
+    } else {
+      merged.push({color, points});
+    }
+  }
+  return merged;
+}
+
+/** Returns the solid lines of `samples`, coloured by speed over a dark casing. Pauses and gaps break them. */
+export function buildSpeedLines(samples: readonly RideSample[]): SpeedLines {
+  const distanceM = (samples[samples.length - 1]?.distanceM ?? 0) - (samples[0]?.distanceM ?? 0);
+  const sectionLengthM = Math.max(MIN_SECTION_LENGTH_M, distanceM / MAX_SECTION_COUNT);
+  const sectionsByLine = splitIntoLines(samples)
+    .map(line => splitIntoSections(line, sectionLengthM))
+    .filter(sections => sections.length > 0);
+  const [minKph, maxKph] = findSpeedRange(sectionsByLine.flat());
+  const getColor = scaleQuantize([minKph, maxKph], speedColors);
+
+  const casings = sectionsByLine.map((sections, index) => ({
+    id: `casing-${index}`,
+    points: sections.flatMap(section => section.points),
+    color: mapColors.routeCasing,
+    width: CASING_WIDTH,
+  }));
+  const coloredLines = sectionsByLine
+    .flatMap(sections => mergeByColor(sections, getColor))
+    .map((line, index) => ({...line, id: `speed-${index}`, width: LINE_WIDTH}));
+  return {lines: [...casings, ...coloredLines], minKph, maxKph};
+}
