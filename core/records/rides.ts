@@ -24,6 +24,7 @@ export const rideSchema = recordSchema.extend({
   distanceM: countField,
   movingSec: countField,
   totalSec: countField,
+  pausedSec: countField.default(0),
   maxKph: z.number().min(0).max(2000),
   avgKph: z.number().min(0).max(2000),
   ascentM: countField.optional(),

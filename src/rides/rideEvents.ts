@@ -35,7 +35,7 @@ export function sortEventsByTime<Event extends RideEventDraft>(events: readonly 
   return [...events].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 }
 
-function isAnnotated(event: RideEventDraft): boolean {
+export function isAnnotated(event: RideEventDraft): boolean {
   return event.label !== undefined || event.note !== '';
 }
 

@@ -49,6 +49,7 @@ export function buildRideRecord(
     distanceM: totals.distanceM,
     movingSec: totals.movingSec,
     totalSec: totals.totalSec,
+    pausedSec: totals.pausedSec,
     maxKph: totals.maxKph,
     avgKph: totals.avgKph,
     ascentM: totals.ascentM,

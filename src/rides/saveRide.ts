@@ -1,4 +1,5 @@
 import type {AccountContext} from '../account/accountContext';
+import {listRideReadingEdits} from '../garage/rideReadings';
 import {type RecordEdit, editRecords} from '../store/records/edits';
 import {selectRecord, selectRideEvents} from '../store/records/selectors';
 import {cacheRideTrack} from './loadRideTrack';
@@ -7,8 +8,8 @@ import {type RideDetails, type RideTrack, buildRideRecord} from './rideRecord';
 
 /**
  * Saves a ride and its events in one action; the track file must exist already. Saving the same id
- * again updates the figures and keeps the name, notes and labels. Returns false, saving nothing,
- * if the track has no usable fix.
+ * again updates its figures and hour reading, and keeps the name, notes and labels. Returns false,
+ * saving nothing, if the track has no usable fix.
  */
 export function saveRide(account: AccountContext, details: RideDetails, track: RideTrack): boolean {
   const state = account.store.getState();
@@ -22,6 +23,6 @@ export function saveRide(account: AccountContext, details: RideDetails, track: R
     (event): RecordEdit => ({kind: 'rideEvents', save: event}),
   );
   cacheRideTrack(account, ride, track);
-  account.store.dispatch(editRecords([{kind: 'rides', save: ride}, ...eventEdits]));
+  account.store.dispatch(editRecords([{kind: 'rides', save: ride}, ...eventEdits, ...listRideReadingEdits(state, ride)]));
   return true;
 }

@@ -2,6 +2,7 @@ import type {GeoPoint} from '@roostline/core/geo/point';
 import {simplifyLine} from '@roostline/core/geo/simplifyLine';
 import type {RideSample} from '@roostline/core/rides/analysis';
 import {splitIntoLines} from '@roostline/core/rides/samples';
+import {KPH_PER_MPS} from '@roostline/core/rides/thresholds';
 import {scaleQuantize} from 'd3-scale';
 import type {MapLine} from '../device/mapView';
 import {mapColors} from '../theme/map';
@@ -39,7 +40,7 @@ function splitIntoSections(line: readonly RideSample[], lengthM: number): Sectio
     if (distanceM >= lengthM || (index === line.length - 1 && distanceM > 0)) {
       sections.push({
         points: simplifyLine(line.slice(startIndex, index + 1), TOLERANCE_M),
-        speedKph: (distanceM / (sample.movingSec - start.movingSec)) * 3.6,
+        speedKph: (distanceM / (sample.movingSec - start.movingSec)) * KPH_PER_MPS,
       });
       startIndex = index;
     }

@@ -11,6 +11,7 @@ const rides = createRecordTable(
    distance_m integer NOT NULL,
    moving_sec integer NOT NULL,
    total_sec integer NOT NULL,
+   paused_sec integer NOT NULL,
    max_kph double precision NOT NULL,
    avg_kph double precision NOT NULL,
    ascent_m integer,
