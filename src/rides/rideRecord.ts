@@ -5,6 +5,7 @@ import type {Ride} from '@roostline/core/records/rides';
 import type {RideAnalysis} from '@roostline/core/rides/analysis';
 import {splitIntoLines} from '@roostline/core/rides/samples';
 import {applyTrim} from '@roostline/core/tracks/applyTrim';
+import {createRideStart} from './rideTime';
 
 export interface RideTrack {
   /** Every stored point, trimmed ones included. */
@@ -42,9 +43,8 @@ export function buildRideRecord(
   return {
     ...details,
     direction: details.direction ?? 'none',
-    utcOffsetMin: details.utcOffsetMin ?? 0 - new Date(first.t).getTimezoneOffset(),
     state: 'finished',
-    startedAt: new Date(first.t).toISOString(),
+    ...createRideStart(first.t, details.utcOffsetMin),
     endedAt: new Date(last.t).toISOString(),
     distanceM: totals.distanceM,
     movingSec: totals.movingSec,

@@ -3,6 +3,13 @@ import type {Ride} from '@roostline/core/records/rides';
 
 type RideStart = Pick<Ride, 'startedAt' | 'utcOffsetMin'>;
 
+/** `utcOffsetMin` defaults to the phone's offset at `startT`. */
+export function createRideStart(startT: number, utcOffsetMin?: number): RideStart {
+  const start = new Date(startT);
+  // Subtracting from 0 avoids -0 in UTC.
+  return {startedAt: start.toISOString(), utcOffsetMin: utcOffsetMin ?? 0 - start.getTimezoneOffset()};
+}
+
 /** Returns a date whose UTC fields are the wall-clock start of the ride. */
 function getWallClockStart({startedAt, utcOffsetMin}: RideStart): Date {
   return new Date(Date.parse(startedAt) + utcOffsetMin * 60_000);

@@ -1,3 +1,4 @@
+import ChevronsLeftRight from 'lucide-react-native/icons/chevrons-left-right';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../theme';
@@ -7,6 +8,7 @@ import {useLayoutWidth} from './useLayoutWidth';
 
 const CURSOR_STEP_POINTS = 12;
 const CURSOR_KNOB_SIZE = 10;
+const HANDLE_SIZE = 28;
 
 /** A range of x that is picked out or faded. */
 export interface ChartBand {
@@ -20,6 +22,8 @@ export interface ChartCursor {
   x: number | undefined;
   /** What a screen reader says for the current position. */
   valueText: string;
+  /** Adds a grip, for a cursor that sets a value. */
+  hasHandle?: boolean;
   onChange: (x: number) => void;
 }
 
@@ -51,7 +55,13 @@ export function LineChart({label, height = 150, bands = [], cursor, ...series}: 
       ))}
       {cursor?.x !== undefined && (
         <View style={[styles.overlay, styles.cursor, {left: xScale(cursor.x) - 1}]}>
-          <View style={styles.cursorKnob} />
+          {cursor.hasHandle ? (
+            <View style={styles.handle}>
+              <ChevronsLeftRight size={18} color={colors.onAccent} />
+            </View>
+          ) : (
+            <View style={styles.cursorKnob} />
+          )}
         </View>
       )}
     </View>
@@ -86,6 +96,15 @@ const styles = StyleSheet.create({
   highlighted: {backgroundColor: colors.text, opacity: 0.16},
   dimmed: {backgroundColor: colors.inset, opacity: 0.75},
   cursor: {width: 2, alignItems: 'center', backgroundColor: colors.text},
+  handle: {
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
+    marginVertical: 'auto',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: HANDLE_SIZE / 2,
+    backgroundColor: colors.text,
+  },
   cursorKnob: {
     width: CURSOR_KNOB_SIZE,
     height: CURSOR_KNOB_SIZE,
