@@ -9,4 +9,3 @@ export function applyTrim(points: readonly TrackPoint[], trim: RideTrim): TrackP
   const endT = trim.trimEndAt ? Date.parse(trim.trimEndAt) : Infinity;
   return points.filter(({t}) => t >= startT && t <= endT);
 }
-

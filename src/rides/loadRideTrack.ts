@@ -26,12 +26,16 @@ export async function loadRideTrack(
   options?: StepOptions,
 ): Promise<RideTrack> {
   const cached = cachedTracks.get(account.store);
-  const hasCachedPoints = cached?.ride.id === ride.id && cached.track.points.length >= Math.max(1, ride.pointCount);
+  const hasCachedPoints =
+    cached?.ride.id === ride.id && cached.track.points.length >= Math.max(1, ride.pointCount);
   if (hasCachedPoints && isSameTrim(cached.ride, ride)) {
     return cached.track;
   }
   const points = hasCachedPoints ? cached.track.points : await loadTrack(account, ride);
-  const track = {points, analysis: await runStepsAsync(analyseRide(applyTrim(points, ride)), options)};
+  const track = {
+    points,
+    analysis: await runStepsAsync(analyseRide(applyTrim(points, ride)), options),
+  };
   cacheRideTrack(account, ride, track);
   return track;
 }

@@ -7,7 +7,11 @@ const MATCH_TOLERANCE_MS = 30_000;
 
 export type RideEventDraft = Omit<RideEvent, 'updatedAt'>;
 
-function createDraft(rideId: string, kind: RideEvent['kind'], found: Stop | Turnaround): RideEventDraft {
+function createDraft(
+  rideId: string,
+  kind: RideEvent['kind'],
+  found: Stop | Turnaround,
+): RideEventDraft {
   const at = new Date(found.t).toISOString();
   const durationSec = Math.round(found.durationSec);
   return {
@@ -48,7 +52,12 @@ function matchRecords(
   const candidates = drafts.flatMap(draft => {
     const {startT, endT} = getEventSpan(draft);
     return recordSpans
-      .filter(span => span.record.kind === draft.kind && span.startT <= endT + MATCH_TOLERANCE_MS && span.endT >= startT - MATCH_TOLERANCE_MS)
+      .filter(
+        span =>
+          span.record.kind === draft.kind &&
+          span.startT <= endT + MATCH_TOLERANCE_MS &&
+          span.endT >= startT - MATCH_TOLERANCE_MS,
+      )
       .map(span => ({
         draft,
         record: span.record,
@@ -92,7 +101,9 @@ export function listRideEvents(
 }
 
 function hasSameValues(event: RideEventDraft, record: RideEventDraft | undefined): boolean {
-  return Object.entries(event).every(([field, value]) => record?.[field as keyof RideEventDraft] === value);
+  return Object.entries(event).every(
+    ([field, value]) => record?.[field as keyof RideEventDraft] === value,
+  );
 }
 
 /** Returns the writes that bring `records` in line with `events`. A surplus record is excluded, not deleted, so its label can return. */

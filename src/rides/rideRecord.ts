@@ -19,14 +19,24 @@ export type RideDetails = Pick<Ride, 'id'> &
   Partial<
     Pick<
       Ride,
-      'name' | 'notes' | 'bikeId' | 'setupId' | 'routeId' | 'direction' | 'utcOffsetMin' | 'trimStartAt' | 'trimEndAt'
+      | 'name'
+      | 'notes'
+      | 'bikeId'
+      | 'setupId'
+      | 'routeId'
+      | 'direction'
+      | 'utcOffsetMin'
+      | 'trimStartAt'
+      | 'trimEndAt'
     >
   >;
 
 /** Uses whole seconds and about 100 m, so the same track exported by another app has the same fingerprint. */
 export function getTrackFingerprint(points: readonly TrackPoint[]): string {
   return [points[0], points[points.length - 1]]
-    .flatMap(point => (point ? [Math.floor(point.t / 1000), point.lat.toFixed(3), point.lon.toFixed(3)] : []))
+    .flatMap(point =>
+      point ? [Math.floor(point.t / 1000), point.lat.toFixed(3), point.lon.toFixed(3)] : [],
+    )
     .join(' ');
 }
 

@@ -7,7 +7,10 @@ type RideStart = Pick<Ride, 'startedAt' | 'utcOffsetMin'>;
 export function createRideStart(startT: number, utcOffsetMin?: number): RideStart {
   const start = new Date(startT);
   // Subtracting from 0 avoids -0 in UTC.
-  return {startedAt: start.toISOString(), utcOffsetMin: utcOffsetMin ?? 0 - start.getTimezoneOffset()};
+  return {
+    startedAt: start.toISOString(),
+    utcOffsetMin: utcOffsetMin ?? 0 - start.getTimezoneOffset(),
+  };
 }
 
 /** Returns a date whose UTC fields are the wall-clock start of the ride. */

@@ -67,6 +67,9 @@ export function listWeeklyHours(rides: readonly DatedRide[], today: CalendarDate
 export function listMonthlyHours(rides: readonly DatedRide[], year: string): PeriodHours[] {
   return Array.from({length: 12}, (_, index) => {
     const month = `${year}-${String(index + 1).padStart(2, '0')}`;
-    return {startDate: `${month}-01`, movingHours: sumRides(filterByDatePrefix(rides, month)).movingHours};
+    return {
+      startDate: `${month}-01`,
+      movingHours: sumRides(filterByDatePrefix(rides, month)).movingHours,
+    };
   });
 }

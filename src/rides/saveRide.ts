@@ -14,15 +14,21 @@ import {type RideDetails, type RideTrack, buildRideRecord} from './rideRecord';
 export function saveRide(account: AccountContext, details: RideDetails, track: RideTrack): boolean {
   const state = account.store.getState();
   const routeName = selectRecord(state, 'routes', details.routeId)?.name;
-  const ride = buildRideRecord({name: routeName, ...selectRecord(state, 'rides', details.id), ...details}, track);
+  const ride = buildRideRecord(
+    {name: routeName, ...selectRecord(state, 'rides', details.id), ...details},
+    track,
+  );
   if (!ride) {
     return false;
   }
   const records = selectRideEvents(state, ride.id);
-  const eventEdits = listEventChanges(listRideEvents(ride.id, track.analysis, records), records).map(
-    (event): RecordEdit => ({kind: 'rideEvents', save: event}),
-  );
+  const eventEdits = listEventChanges(
+    listRideEvents(ride.id, track.analysis, records),
+    records,
+  ).map((event): RecordEdit => ({kind: 'rideEvents', save: event}));
   cacheRideTrack(account, ride, track);
-  account.store.dispatch(editRecords([{kind: 'rides', save: ride}, ...eventEdits, ...listRideReadingEdits(state, ride)]));
+  account.store.dispatch(
+    editRecords([{kind: 'rides', save: ride}, ...eventEdits, ...listRideReadingEdits(state, ride)]),
+  );
   return true;
 }

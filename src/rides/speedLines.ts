@@ -57,7 +57,10 @@ function findSpeedRange(sections: Section[]): [minKph: number, maxKph: number] {
   return [minKph, Math.max(high, minKph + MIN_SPEED_RANGE_KPH)];
 }
 
-function mergeByColor(sections: Section[], getColor: (speedKph: number) => string): Pick<MapLine, 'color' | 'points'>[] {
+function mergeByColor(
+  sections: Section[],
+  getColor: (speedKph: number) => string,
+): Pick<MapLine, 'color' | 'points'>[] {
   const merged: {color: string; points: GeoPoint[]}[] = [];
   for (const {points, speedKph} of sections) {
     const color = getColor(speedKph);

@@ -29,7 +29,10 @@ export function BarChart({label, bars, unit, height = 92}: BarChartProps): React
   const [width, onLayout] = useLayoutWidth();
   const baselineY = height - MARGINS.bottom;
   const xScale = scaleBand(bars.keys(), [MARGINS.left, width]).paddingInner(0.28);
-  const yScale = scaleLinear([0, Math.max(1, ...bars.map(bar => bar.value))], [baselineY, MARGINS.top]);
+  const yScale = scaleLinear(
+    [0, Math.max(1, ...bars.map(bar => bar.value))],
+    [baselineY, MARGINS.top],
+  );
 
   function renderBar(bar: Bar, index: number): ReactElement {
     const x = xScale(index) ?? 0;
@@ -64,7 +67,13 @@ export function BarChart({label, bars, unit, height = 92}: BarChartProps): React
         <Svg width={width} height={height} style={styles.plot}>
           {yScale.ticks(TICK_COUNT).map(tick => (
             <G key={tick}>
-              <Line x1={MARGINS.left} x2={width} y1={yScale(tick)} y2={yScale(tick)} stroke={colors.divider} />
+              <Line
+                x1={MARGINS.left}
+                x2={width}
+                y1={yScale(tick)}
+                y2={yScale(tick)}
+                stroke={colors.divider}
+              />
               <SvgText {...axisTextProps} x={0} y={yScale(tick) + 4}>
                 {`${tick} ${unit}`}
               </SvgText>

@@ -82,7 +82,9 @@ interface YAxisProps extends LayerProps {
 function YAxis({series, xScale, yScale, width, side, color, hasGrid}: YAxisProps): ReactElement {
   const [left, right] = xScale.range();
   const position =
-    side === 'left' ? ({x: 0, textAnchor: 'start'} as const) : ({x: width, textAnchor: 'end'} as const);
+    side === 'left'
+      ? ({x: 0, textAnchor: 'start'} as const)
+      : ({x: width, textAnchor: 'end'} as const);
   return (
     <G>
       <SvgText {...axisTextProps} {...position} y={10} fill={color}>
@@ -91,7 +93,13 @@ function YAxis({series, xScale, yScale, width, side, color, hasGrid}: YAxisProps
       {yScale.ticks(Y_TICK_COUNT).map(tick => (
         <G key={tick}>
           {hasGrid && (
-            <Line x1={left} x2={right} y1={yScale(tick)} y2={yScale(tick)} stroke={colors.divider} />
+            <Line
+              x1={left}
+              x2={right}
+              y1={yScale(tick)}
+              y2={yScale(tick)}
+              stroke={colors.divider}
+            />
           )}
           <SvgText {...axisTextProps} {...position} y={yScale(tick) + 4}>
             {tick}
@@ -107,12 +115,23 @@ function AreaLayer(props: LayerProps & {hasGrid: boolean}): ReactElement {
   const [min, max] = getExtent(series);
   const span = Math.max(max - min, MIN_AREA_SPAN);
   const yScale = scaleLinear([min - span * 0.15, min + span * 1.05], [baselineY, PLOT_MARGINS.top]);
-  const fillPath = buildFillPath(series, xScale, () => baselineY, bucket => yScale(bucket.mean));
+  const fillPath = buildFillPath(
+    series,
+    xScale,
+    () => baselineY,
+    bucket => yScale(bucket.mean),
+  );
   return (
     <G>
       <YAxis {...props} yScale={yScale} side="right" color={colors.info} />
       <Path d={fillPath} fill={colors.info} fillOpacity={0.2} />
-      <Path d={buildMeanPath(series, xScale, yScale)} fill="none" stroke={colors.info} strokeOpacity={0.7} strokeWidth={1.2} />
+      <Path
+        d={buildMeanPath(series, xScale, yScale)}
+        fill="none"
+        stroke={colors.info}
+        strokeOpacity={0.7}
+        strokeWidth={1.2}
+      />
     </G>
   );
 }
@@ -122,12 +141,23 @@ function LineLayer(props: LayerProps): ReactElement {
   const {series, xScale, baselineY} = props;
   const max = Math.max(getExtent(series)[1], Y_TICK_COUNT);
   const yScale = scaleLinear([0, max], [baselineY, PLOT_MARGINS.top]);
-  const rangePath = buildFillPath(series, xScale, bucket => yScale(bucket.min), bucket => yScale(bucket.max));
+  const rangePath = buildFillPath(
+    series,
+    xScale,
+    bucket => yScale(bucket.min),
+    bucket => yScale(bucket.max),
+  );
   return (
     <G>
       <YAxis {...props} yScale={yScale} side="left" color={colors.accent} hasGrid />
       <Path d={rangePath} fill={colors.accent} fillOpacity={0.14} />
-      <Path d={buildMeanPath(series, xScale, yScale)} fill="none" stroke={colors.accent} strokeWidth={1.6} strokeLinejoin="round" />
+      <Path
+        d={buildMeanPath(series, xScale, yScale)}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={1.6}
+        strokeLinejoin="round"
+      />
     </G>
   );
 }
@@ -142,7 +172,12 @@ export const ChartPlot = memo(function ChartPlotView(props: ChartPlotProps): Rea
       {area && <AreaLayer {...layerProps} series={area} hasGrid={!line} />}
       {line && <LineLayer {...layerProps} series={line} />}
       {xAxis.ticks.map(({x, label}) => (
-        <SvgText key={x} {...axisTextProps} x={Math.min(xScale(x), width - X_LABEL_HALF_WIDTH)} y={height - 4} textAnchor="middle">
+        <SvgText
+          key={x}
+          {...axisTextProps}
+          x={Math.min(xScale(x), width - X_LABEL_HALF_WIDTH)}
+          y={height - 4}
+          textAnchor="middle">
           {label}
         </SvgText>
       ))}

@@ -35,7 +35,13 @@ export interface LineChartProps extends Pick<ChartPlotProps, 'line' | 'area' | '
   cursor?: ChartCursor;
 }
 
-export function LineChart({label, height = 150, bands = [], cursor, ...series}: LineChartProps): ReactElement {
+export function LineChart({
+  label,
+  height = 150,
+  bands = [],
+  cursor,
+  ...series
+}: LineChartProps): ReactElement {
   const [width, onLayout] = useLayoutWidth();
   const plotProps = {...series, width, height};
   const xScale = createXScale(plotProps);

@@ -46,7 +46,9 @@ export function SliderSurface({
         aria-valuenow={Math.round(fraction * 100)}
         aria-valuetext={valueText}
         accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
-        onAccessibilityAction={event => onStep(event.nativeEvent.actionName === 'increment' ? 1 : -1)}
+        onAccessibilityAction={event =>
+          onStep(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
         {...viewProps}
       />
     </GestureDetector>

@@ -20,8 +20,18 @@ export function TrackThumbnail({outline, size = 76}: TrackThumbnailProps): React
       {outline === '' ? (
         <RouteIcon size={size / 2.5} strokeWidth={1.6} color={colors.outline} />
       ) : (
-        <Svg width={size} height={size} viewBox={`${-MARGIN} ${-MARGIN} ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
-          <Path d={outline} fill="none" stroke={colors.accent} strokeWidth={4.2} strokeLinecap="round" strokeLinejoin="round" />
+        <Svg
+          width={size}
+          height={size}
+          viewBox={`${-MARGIN} ${-MARGIN} ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
+          <Path
+            d={outline}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={4.2}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
         </Svg>
       )}
     </View>

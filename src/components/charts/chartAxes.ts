@@ -35,7 +35,8 @@ function formatTimeTick(minutes: number, stepMin: number): string {
 /** An axis in seconds, with ticks at round minutes or hours. */
 export function buildTimeAxis(maxSec: number): ChartAxis {
   const minStepMin = maxSec / 60 / MAX_TICK_INTERVALS;
-  const stepMin = TIME_STEPS_MIN.find(step => step >= minStepMin) ?? Math.ceil(minStepMin / 60) * 60;
+  const stepMin =
+    TIME_STEPS_MIN.find(step => step >= minStepMin) ?? Math.ceil(minStepMin / 60) * 60;
   return {
     max: maxSec,
     ticks: Array.from({length: Math.floor(maxSec / 60 / stepMin) + 1}, (_, index) => ({
