@@ -2,10 +2,15 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
     <link rel="icon" href="data:," />
     <title>Roostline preview</title>
+    <link rel="stylesheet" href="./fonts.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
+    <link rel="stylesheet" href="./panel/phoneFrame.css" />
   </head>
   <body>
-    <iframe title="Phone" src="./phone.html" width="390" height="844"></iframe>
+    <div id="root"></div>
+    <script type="module" src="./panel/panelEntry.tsx"></script>
   </body>
 </html>

@@ -8,7 +8,7 @@ import {type GpsStandIn, createGpsStandIn} from './gps';
 import {type NotificationStandIn, createNotificationStandIn} from './notifications';
 import {createKeyValueStandIn, createSecretStandIn} from './storage';
 
-const INITIAL_FREE_BYTES = 8 * 1024 ** 3;
+export const INITIAL_FREE_BYTES = 8 * 1024 ** 3;
 
 /** Something that the app asked the phone to do. */
 export interface PhoneAction {

@@ -6,14 +6,20 @@ import type {DevClock} from './clock';
 
 export interface GpsStandIn {
   device: LocationDevice;
+  /** Setting it stands for a trip to the system settings, so the app leaves the foreground and returns. */
   permission: WritableObservable<LocationPermission>;
   isServiceRunning: Observable<boolean>;
   countWatchers(): number;
+  /** Delivers `fix` with its own timestamp, if the app may receive fixes. */
+  deliverFix(fix: Fix): void;
   /** Delivers `fixes` at once, shifted to begin a second from now, and moves the clock along with them. */
   emitFixes(fixes: readonly Fix[]): void;
 }
 
-export function createGpsStandIn(clock: DevClock, isForeground: Observable<boolean>): GpsStandIn {
+export function createGpsStandIn(
+  clock: DevClock,
+  isForeground: WritableObservable<boolean>,
+): GpsStandIn {
   const permission = createObservable<LocationPermission>('always');
   const isServiceRunning = createObservable(false);
   const watchers = new Set<(fix: Fix) => void>();
@@ -35,17 +41,29 @@ export function createGpsStandIn(clock: DevClock, isForeground: Observable<boole
     return permission.getSnapshot();
   }
 
+  function changePermissionInSettings(value: LocationPermission): void {
+    const wasForeground = isForeground.getSnapshot();
+    isForeground.setValue(false);
+    permission.setValue(value);
+    isForeground.setValue(wasForeground);
+  }
+
+  function deliverFix({t, lat, lon, ele, speedMps, accuracyM = 5}: Fix): void {
+    if (canDeliverFixes()) {
+      [...watchers].forEach(onFix => onFix({t, lat, lon, ele, speedMps, accuracyM}));
+    }
+  }
+
   return {
-    permission,
+    permission: {...permission, setValue: changePermissionInSettings},
     isServiceRunning,
     countWatchers: () => watchers.size,
+    deliverFix,
     emitFixes(fixes) {
       const shiftMs = clock.now() + 1000 - (fixes[0]?.t ?? 0);
-      for (const {t, lat, lon, ele, speedMps, accuracyM = 5} of fixes) {
-        clock.advanceBy(Math.max(0, t + shiftMs - clock.now()));
-        if (canDeliverFixes()) {
-          watchers.forEach(onFix => onFix({t: t + shiftMs, lat, lon, ele, speedMps, accuracyM}));
-        }
+      for (const fix of fixes) {
+        clock.advanceTo(fix.t + shiftMs);
+        deliverFix({...fix, t: fix.t + shiftMs});
       }
     },
     device: {
