@@ -1,1 +1,1 @@
-export type RecordingParams = {};
+export type RecordingParams = {Recording: undefined};

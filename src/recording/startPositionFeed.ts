@@ -1,0 +1,122 @@
+import type {Fix} from '@roostline/core/geo/point';
+import type {Devices} from '../device/devices';
+import type {LocationPermission} from '../device/location';
+import type {Unsubscribe} from '../device/subscription';
+import type {Observable} from '../device/system';
+import {createObservable} from '../store/createObservable';
+
+// A watch that began with location switched off never recovers, and reports nothing.
+export const WATCH_TIMEOUT_MS = 20_000;
+const MAX_CLOCK_SKEW_MS = 10_000;
+
+/** Owns the app's only GPS watch, which runs while there is a fix listener. */
+export interface PositionFeed {
+  permission: Observable<LocationPermission>;
+  /** The latest fix of any accuracy. It can be old. */
+  getLastFix: () => Fix | undefined;
+  /** Milliseconds since the latest fix arrived, or Infinity. */
+  getFixAgeMs(): number;
+  subscribeToFixes: (listener: (fix: Fix) => void) => Unsubscribe;
+  requestPermission(): Promise<LocationPermission>;
+  requestBackgroundPermission(): Promise<LocationPermission>;
+  stop(): void;
+}
+
+export function hasPreciseLocation(permission: LocationPermission): boolean {
+  return permission === 'whileUsing' || permission === 'always';
+}
+
+export async function startPositionFeed({
+  location,
+  isForeground,
+  clock,
+}: Pick<Devices, 'location' | 'isForeground' | 'clock'>): Promise<PositionFeed> {
+  const permission = createObservable<LocationPermission>('undetermined');
+  const listeners = new Set<(fix: Fix) => void>();
+  let lastFix: Fix | undefined;
+  let lastFixReceivedAt = -Infinity;
+  let previousSkewMs = 0;
+  let stopWatch: Unsubscribe | undefined;
+
+  /** Rejects a cached or misdated fix, but accepts the constant skew of a phone whose clock is wrong. */
+  function checkTimestamp(fix: Fix): boolean {
+    const skewMs = fix.t - clock.now();
+    const deviationMs = Math.min(Math.abs(skewMs), Math.abs(skewMs - previousSkewMs));
+    previousSkewMs = skewMs;
+    return deviationMs <= MAX_CLOCK_SKEW_MS;
+  }
+
+  function publishFix(fix: Fix): void {
+    if (checkTimestamp(fix)) {
+      lastFix = fix;
+      lastFixReceivedAt = clock.now();
+      [...listeners].forEach(listener => listener(fix));
+    }
+  }
+
+  function startWatch(): Unsubscribe {
+    let hasReceivedFix = false;
+    const clearWatch = location.watchPosition(fix => {
+      hasReceivedFix = true;
+      publishFix(fix);
+    });
+    const watchdog = setInterval(() => {
+      if (!hasReceivedFix) {
+        restartWatch();
+      }
+      hasReceivedFix = false;
+    }, WATCH_TIMEOUT_MS);
+    return () => {
+      clearInterval(watchdog);
+      clearWatch();
+    };
+  }
+
+  function restartWatch(): void {
+    stopWatch?.();
+    const isNeeded = listeners.size > 0 && hasPreciseLocation(permission.getSnapshot());
+    stopWatch = isNeeded ? startWatch() : undefined;
+  }
+
+  /** A failed query keeps the last known permission, so it cannot end a recording. */
+  async function updatePermission(query: Promise<LocationPermission>): Promise<LocationPermission> {
+    permission.setValue(await query.catch(permission.getSnapshot));
+    return permission.getSnapshot();
+  }
+
+  await updatePermission(location.getPermission());
+  const subscriptions = [
+    permission.subscribe(restartWatch),
+    isForeground.subscribe(() => {
+      // The permission changes in the system settings, while the app is in the background.
+      if (isForeground.getSnapshot()) {
+        void updatePermission(location.getPermission());
+      }
+    }),
+  ];
+
+  return {
+    permission,
+    getLastFix: () => lastFix,
+    getFixAgeMs: () => clock.now() - lastFixReceivedAt,
+    subscribeToFixes(listener) {
+      listeners.add(listener);
+      if (!stopWatch) {
+        restartWatch();
+      }
+      return () => {
+        listeners.delete(listener);
+        if (listeners.size === 0) {
+          restartWatch();
+        }
+      };
+    },
+    requestPermission: () => updatePermission(location.requestPermission()),
+    requestBackgroundPermission: () => updatePermission(location.requestBackgroundPermission()),
+    stop() {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      listeners.clear();
+      restartWatch();
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type {ReactElement} from 'react';
+import {useAccount} from '../../account/useAccount';
+import {Notice, type NoticeProps} from '../../components/feedback/Notice';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {useLocationPermission} from '../../recording/usePosition';
+
+const BLOCKED_MESSAGES = {
+  denied: 'Allow location to record rides.',
+  approximate: 'Turn on precise location to record rides.',
+};
+
+/** Explains a location permission that prevents or limits recording. */
+export function LocationNotice({style}: Pick<NoticeProps, 'style'>): ReactElement | null {
+  const {recorder, devices} = useAccount();
+  const permission = useLocationPermission();
+  const openSettings = useAsyncAction(devices.handoffs.openSettings);
+  const allowAlways = useAsyncAction(async () => {
+    // The system prompts once; after that only its settings can grant it.
+    if ((await recorder.position.requestBackgroundPermission()) !== 'always') {
+      await devices.handoffs.openSettings();
+    }
+  });
+
+  if (permission === 'denied' || permission === 'approximate') {
+    return (
+      <Notice
+        tone="warning"
+        icon={MapPinOff}
+        message={BLOCKED_MESSAGES[permission]}
+        action={{label: 'Open settings', onPress: openSettings.run}}
+        style={style}
+      />
+    );
+  }
+  if (permission === 'whileUsing') {
+    return (
+      <Notice
+        message="Rides record only while Roostline is on screen."
+        action={{label: 'Allow always', onPress: allowAlways.run}}
+        style={style}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,85 @@
+import Flag from 'lucide-react-native/icons/flag';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAccount} from '../../account/useAccount';
+import {Button} from '../../components/Button';
+import {ConfirmDialog} from '../../components/feedback/ConfirmDialog';
+import {IconButton} from '../../components/IconButton';
+import {Row} from '../../components/layout/Row';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Text} from '../../components/Text';
+import {sizes, spacing} from '../../theme';
+import {useFinishRide} from './useFinishRide';
+
+export interface RideControlsProps {
+  isRecording: boolean;
+  onLock: () => void;
+}
+
+export function RideControls({isRecording, onLock}: RideControlsProps): ReactElement {
+  const {recorder, devices} = useAccount();
+  const finishRide = useFinishRide();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function togglePause(): void {
+    devices.alerts.playHaptic();
+    if (isRecording) {
+      recorder.pauseRide();
+    } else {
+      recorder.resumeRide();
+    }
+  }
+
+  return (
+    <View>
+      {finishRide.isRunning ? (
+        <View style={styles.saving}>
+          <Text variant="subheading">Saving your ride…</Text>
+          <ProgressBar label="Saving your ride" fraction={finishRide.fraction} trackColor="card" />
+        </View>
+      ) : (
+        <Row>
+          <Button
+            label={isRecording ? 'Pause' : 'Resume'}
+            icon={isRecording ? Pause : Play}
+            isLarge
+            onPress={togglePause}
+            style={styles.button}
+          />
+          <Button
+            label="Stop"
+            icon={Square}
+            variant="outline"
+            isLarge
+            onPress={() => setIsConfirming(true)}
+            style={styles.button}
+          />
+          <IconButton icon={LockOpen} label="Lock touch" isLarge onPress={onLock} />
+        </Row>
+      )}
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon={Flag}
+        title="Finish this ride?"
+        message="It is saved on your phone, and syncs when you have a connection."
+        confirmLabel="Finish ride"
+        cancelLabel="Keep riding"
+        isLarge
+        onConfirm={() => {
+          setIsConfirming(false);
+          void finishRide.run();
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {flex: 1, paddingHorizontal: spacing.xs},
+  saving: {minHeight: sizes.ridingTarget, justifyContent: 'center', gap: spacing.sm},
+});

@@ -1,0 +1,44 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useIsLandscape} from '../../components/hooks/useIsLandscape';
+import {useDevices} from '../../device/devices';
+import type {Orientation} from '../../device/system';
+
+export interface ScreenLocks {
+  isTouchLocked: boolean;
+  isOrientationLocked: boolean;
+  toggleTouchLock(): void;
+  toggleOrientationLock(): void;
+}
+
+/** Keeps the screen on, and holds the touch and orientation locks, until the component unmounts. */
+export function useScreenLocks(): ScreenLocks {
+  const {screen, alerts} = useDevices();
+  const orientation = useIsLandscape() ? 'landscape' : 'portrait';
+  const [isTouchLocked, setIsTouchLocked] = useState(false);
+  const [lockedOrientation, setLockedOrientation] = useState<Orientation>();
+
+  useEffect(() => {
+    screen.setKeepAwake(true);
+    return () => screen.setKeepAwake(false);
+  }, [screen]);
+  useEffect(() => {
+    screen.lockOrientation(lockedOrientation);
+    return () => screen.lockOrientation(undefined);
+  }, [screen, lockedOrientation]);
+  // Ignores the back gesture and the hardware back button.
+  usePreventRemove(isTouchLocked, () => undefined);
+
+  return {
+    isTouchLocked,
+    isOrientationLocked: lockedOrientation !== undefined,
+    toggleTouchLock() {
+      alerts.playHaptic();
+      setIsTouchLocked(!isTouchLocked);
+    },
+    toggleOrientationLock() {
+      alerts.playHaptic();
+      setLockedOrientation(lockedOrientation ? undefined : orientation);
+    },
+  };
+}
