@@ -2,7 +2,6 @@ import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigatio
 import type {ReactElement} from 'react';
 import {useIsLandscape} from '../components/hooks/useIsLandscape';
 import {GarageScreen} from '../screens/garage/GarageScreen';
-import {ReminderListener} from '../screens/garage/ReminderListener';
 import {MapScreen} from '../screens/map/MapScreen';
 import {PartsScreen} from '../screens/parts/PartsScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
@@ -44,7 +43,6 @@ export function MainTabs(): ReactElement {
         <Tabs.Screen name="Profile" component={ProfileScreen} />
       </Tabs.Navigator>
       <RecoveryPrompt />
-      <ReminderListener />
       <OpenedFileListener />
     </>
   );

@@ -1,6 +1,7 @@
 import {DarkTheme, NavigationContainer, type Theme} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
+import {ReminderListener} from '../screens/garage/ReminderListener';
 import {colors} from '../theme';
 import type {StackParams} from './params';
 import {guestScreens, riderScreens} from './routeTable';
@@ -34,6 +35,7 @@ export function RootStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      {isSignedIn && <ReminderListener />}
     </NavigationContainer>
   );
 }
