@@ -1,0 +1,35 @@
+import {type ReactElement, useState} from 'react';
+import {Button} from '../../../components/Button';
+
+const FIRST_PAGE_SIZE = 15;
+const PAGE_SIZE = 50;
+
+interface PagedListProps<Item> {
+  items: readonly Item[];
+  /** The list extends as far as this item. */
+  focusIndex?: number;
+  renderItem: (item: Item, index: number) => ReactElement;
+}
+
+/** Shows the start of a list, so that a day of laps neither slows the screen nor buries what follows it. */
+export function PagedList<Item>({
+  items,
+  focusIndex = 0,
+  renderItem,
+}: PagedListProps<Item>): ReactElement {
+  const [requestedCount, setRequestedCount] = useState(FIRST_PAGE_SIZE);
+  const visibleCount = Math.max(requestedCount, focusIndex + 1);
+  const nextPageSize = Math.min(PAGE_SIZE, items.length - visibleCount);
+  return (
+    <>
+      {items.slice(0, visibleCount).map(renderItem)}
+      {nextPageSize > 0 && (
+        <Button
+          variant="link"
+          label={`Show ${nextPageSize} more`}
+          onPress={() => setRequestedCount(visibleCount + nextPageSize)}
+        />
+      )}
+    </>
+  );
+}

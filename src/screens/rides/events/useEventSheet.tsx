@@ -1,0 +1,100 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {STOP_LABELS, TURNAROUND_LABELS, rideEventSchema} from '@roostline/core/records/rides';
+import {type ReactElement, useState} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {z} from 'zod';
+import {useFormatter} from '../../../account/useSettings';
+import {Button} from '../../../components/Button';
+import {Sheet} from '../../../components/feedback/Sheet';
+import {ChoiceField} from '../../../components/forms/ChoiceField';
+import {FormTextField} from '../../../components/forms/formFields';
+import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
+import {Text} from '../../../components/Text';
+import {EVENT_LABEL_NAMES} from '../../../rides/eventLabels';
+import type {NumberedEvent} from '../../../rides/rideFocus';
+import {useAppDispatch} from '../../../store/hooks';
+import {saveRecord} from '../../../store/records/edits';
+import {EVENT_LABEL_ICONS, formatEventHeadline} from './eventText';
+
+// react-hook-form reads undefined as "use the default value", so no label is null.
+const formSchema = z.object({
+  label: rideEventSchema.shape.label.unwrap().nullable(),
+  note: rideEventSchema.shape.note.unwrap(),
+});
+
+const PROMPTS = {
+  stop: {question: 'Why did you stop?', labels: STOP_LABELS, example: 'Tightened the chain'},
+  turnaround: {
+    question: 'Why did you turn back?',
+    labels: TURNAROUND_LABELS,
+    example: 'Tree down after the ford',
+  },
+};
+
+export interface EventSheet {
+  /** Render this in the screen. */
+  sheet: ReactElement | undefined;
+  openSheet: (event: NumberedEvent) => void;
+}
+
+/** Edits an event's label and note. Every way of closing the sheet saves, so nothing typed is lost. */
+export function useEventSheet(): EventSheet {
+  const dispatch = useAppDispatch();
+  const formatter = useFormatter();
+  // The event outlives `isVisible`, for the closing animation.
+  const [event, setEvent] = useState<NumberedEvent>();
+  const [isVisible, setIsVisible] = useState(false);
+  const form = useForm({resolver: zodResolver(formSchema), defaultValues: {label: null, note: ''}});
+  const {field: labelField} = useController({control: form.control, name: 'label'});
+
+  function openSheet(openedEvent: NumberedEvent): void {
+    form.reset({label: openedEvent.label ?? null, note: openedEvent.note});
+    setEvent(openedEvent);
+    setIsVisible(true);
+  }
+
+  function saveValues(values: z.output<typeof formSchema>): void {
+    const label = values.label ?? undefined;
+    if (event && (label !== event.label || values.note !== event.note)) {
+      dispatch(saveRecord('rideEvents', {...event, label, note: values.note}));
+    }
+    setIsVisible(false);
+  }
+  const submit = useAsyncAction(() => form.handleSubmit(saveValues)());
+
+  if (!event) {
+    return {openSheet, sheet: undefined};
+  }
+  const {question, labels, example} = PROMPTS[event.kind];
+  return {
+    openSheet,
+    sheet: (
+      <Sheet
+        title={event.title}
+        isVisible={isVisible}
+        onClose={submit.run}
+        footer={<Button label="Done" onPress={submit.run} />}>
+        <Text selectable color="muted" align="center">
+          {formatEventHeadline(event, formatter)} · {event.lat.toFixed(5)}, {event.lon.toFixed(5)}
+        </Text>
+        <ChoiceField
+          label={question}
+          options={labels.map(value => ({
+            value,
+            label: EVENT_LABEL_NAMES[value],
+            icon: EVENT_LABEL_ICONS[value],
+          }))}
+          value={labelField.value}
+          onChange={value => labelField.onChange(value === labelField.value ? null : value)}
+        />
+        <FormTextField
+          control={form.control}
+          name="note"
+          label="Note"
+          placeholder={example}
+          multiline
+        />
+      </Sheet>
+    ),
+  };
+}

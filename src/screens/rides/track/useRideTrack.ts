@@ -1,0 +1,66 @@
+import type {Ride} from '@roostline/core/records/rides';
+import type {RideTrim} from '@roostline/core/tracks/applyTrim';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import {useAccount} from '../../../account/useAccount';
+import {useAsyncValue} from '../../../components/hooks/useAsyncValue';
+import type {Observable} from '../../../device/system';
+import {loadRideTrack} from '../../../rides/loadRideTrack';
+import type {RideTrack} from '../../../rides/rideRecord';
+import {createObservable} from '../../../store/createObservable';
+
+export interface TrackState {
+  /** `partial` and `empty` mean that the server lacks some or all of the points. */
+  status: 'loading' | 'failed' | 'empty' | 'partial' | 'complete';
+  /** Present when `status` is `partial` or `complete`. */
+  track?: RideTrack;
+  error?: unknown;
+  /** Outside React state, so that progress re-renders only its bar. */
+  progress: Observable<number>;
+  reload: () => void;
+}
+
+function getLoadedState(
+  track: RideTrack,
+  pointCount: number,
+): Pick<TrackState, 'status' | 'track'> {
+  if (track.analysis.samples.length === 0) {
+    return {status: 'empty'};
+  }
+  return {status: track.points.length < pointCount ? 'partial' : 'complete', track};
+}
+
+/** Loads and analyses the ride's track, and tries again when the connection returns. */
+export function useRideTrack({
+  id,
+  pointCount,
+  trimStartAt,
+  trimEndAt,
+}: Pick<Ride, 'id' | 'pointCount'> & RideTrim): TrackState {
+  const account = useAccount();
+  const {isOnline} = account.devices;
+  const [progress] = useState(() => createObservable(0));
+  const result = useAsyncValue(
+    useCallback(
+      signal =>
+        loadRideTrack(
+          account,
+          {id, pointCount, trimStartAt, trimEndAt},
+          {signal, onProgress: progress.setValue},
+        ),
+      [account, id, pointCount, trimStartAt, trimEndAt, progress],
+    ),
+  );
+  const state: TrackState = {
+    ...(result.status === 'loaded' ? getLoadedState(result.value, pointCount) : result),
+    progress,
+    reload: result.reload,
+  };
+
+  const handleConnectionChange = useEffectEvent(() => {
+    if (isOnline.getSnapshot() && state.status !== 'complete') {
+      state.reload();
+    }
+  });
+  useEffect(() => isOnline.subscribe(() => handleConnectionChange()), [isOnline]);
+  return state;
+}
