@@ -22,3 +22,13 @@ export function selectLayer(state: RootState, layerId: string | undefined): MapL
 export function selectChosenLayer(state: RootState): MapLayer | undefined {
   return selectLayer(state, state.routes.layerId) ?? state.serverConfig.mapLayers[0];
 }
+
+/** The layer to show with no connection: the one downloaded for `routeId`, else the chosen one if it has downloads, else any that has. */
+export function selectOfflineLayer(state: RootState, routeId?: string): MapLayer | undefined {
+  const {offlineMaps} = state.routes;
+  const chosenLayer = selectChosenLayer(state);
+  const maps = Object.values(offlineMaps);
+  const map =
+    offlineMaps[routeId ?? ''] ?? maps.find(({layerId}) => layerId === chosenLayer?.id) ?? maps[0];
+  return selectLayer(state, map?.layerId) ?? chosenLayer;
+}

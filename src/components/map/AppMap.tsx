@@ -2,7 +2,7 @@ import {type ReactElement, useContext, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../account/useAccount';
 import type {MapViewProps} from '../../device/mapView';
-import {getTileDirectory, selectChosenLayer, selectLayer} from '../../routes/mapLayers';
+import {getTileDirectory, selectChosenLayer, selectOfflineLayer} from '../../routes/mapLayers';
 import {useAppSelector} from '../../store/hooks';
 import {useObservable} from '../../store/useObservable';
 import {spacing} from '../../theme';
@@ -24,10 +24,9 @@ export function AppMap({routeId, camera, ...props}: AppMapProps): ReactElement {
   const {MapView} = account.devices;
   const isOffline = !useObservable(account.devices.isOnline);
   const {covered, fitPadding} = useContext(MapInsetsContext);
-  const layer = useAppSelector(state => {
-    const offlineMap = isOffline && routeId ? state.routes.offlineMaps[routeId] : undefined;
-    return selectLayer(state, offlineMap?.layerId) ?? selectChosenLayer(state);
-  });
+  const layer = useAppSelector(state =>
+    isOffline ? selectOfflineLayer(state, routeId) : selectChosenLayer(state),
+  );
   const paddedCamera = useMemo(
     () => (camera?.kind === 'fit' ? {padding: fitPadding, ...camera} : camera),
     [camera, fitPadding],

@@ -6,9 +6,11 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import Satellite from 'lucide-react-native/icons/satellite';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useDevices} from '../../device/devices';
 import {isDownloadable, selectChosenLayer} from '../../routes/mapLayers';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {layerSelected} from '../../store/slices/routesSlice';
+import {useObservable} from '../../store/useObservable';
 import {colors, spacing} from '../../theme';
 import {Card} from '../Card';
 import {Notice} from '../feedback/Notice';
@@ -28,6 +30,7 @@ export function LayerButton({isLarge}: {isLarge?: boolean}): ReactElement {
   const dispatch = useAppDispatch();
   const layers = useAppSelector(state => state.serverConfig.mapLayers);
   const chosenLayer = useAppSelector(selectChosenLayer);
+  const isOnline = useObservable(useDevices().isOnline);
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -41,6 +44,9 @@ export function LayerButton({isLarge}: {isLarge?: boolean}): ReactElement {
       <Sheet title="Map layers" isVisible={isOpen} onClose={() => setIsOpen(false)}>
         {layers.length === 0 && (
           <Notice message="Map layers appear once you have had a connection." />
+        )}
+        {layers.length > 0 && !isOnline && (
+          <Notice message="With no connection, the map shows a layer that you have downloaded." />
         )}
         <View role="radiogroup" aria-label="Map layer" style={styles.list}>
           {layers.map(layer => (

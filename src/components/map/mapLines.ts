@@ -11,10 +11,14 @@ export interface LineStyle {
   isDashed?: boolean;
 }
 
+type CasedLine = [casing: MapLine, line: MapLine];
+
 export const lineStyles = {
   /** A planned route. */
   route: {color: mapColors.route, casingColor: mapColors.routeCasing, width: 5},
-  /** A route shown for reference: already ridden, or not selected. */
+  /** One of several routes on the Map tab. */
+  savedRoute: {color: mapColors.route, casingColor: mapColors.routeCasing, width: 3},
+  /** The part of a route behind the rider. */
   inactiveRoute: {color: mapColors.inactiveRoute, casingColor: mapColors.routeCasing, width: 3},
   /** A route under the track of the ride that followed it. */
   planned: {color: mapColors.inactiveRoute, casingColor: mapColors.routeCasing, width: 12},
@@ -28,9 +32,14 @@ export function createCasedLine(
   id: string,
   points: readonly GeoPoint[],
   {color, casingColor, width, isDashed}: LineStyle,
-): [casing: MapLine, line: MapLine] {
+): CasedLine {
   return [
     {id: `${id}-casing`, points, color: casingColor, width: width + CASING_WIDTH},
     {id, points, color, width, isDashed},
   ];
+}
+
+/** Puts every casing under every line, so that lines join and cross without a seam. */
+export function mergeCasedLines(casedLines: readonly CasedLine[]): MapLine[] {
+  return [...casedLines.map(([casing]) => casing), ...casedLines.map(([, line]) => line)];
 }

@@ -1,7 +1,104 @@
-import type {ReactElement} from 'react';
-import {Screen} from '../../components/layout/Screen';
-import {TabHeader} from '../../components/layout/TabHeader';
+import {useNavigation} from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MapIcon from 'lucide-react-native/icons/map';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import {type ReactElement, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {AccountNotice} from '../../components/feedback/AccountNotice';
+import {Row} from '../../components/layout/Row';
+import {AppMap} from '../../components/map/AppMap';
+import {LayerButton} from '../../components/map/LayerButton';
+import {MapLayout} from '../../components/map/MapLayout';
+import {MapPill} from '../../components/map/MapPill';
+import {createPositionMarkers} from '../../components/map/positionMarker';
+import {PitCardButton} from '../../components/PitCardButton';
+import {useDevices} from '../../device/devices';
+import {usePosition} from '../../recording/usePosition';
+import {selectRoutes} from '../../routes/selectors';
+import {useAppSelector} from '../../store/hooks';
+import {useObservable} from '../../store/useObservable';
+import {spacing} from '../../theme';
+import {LocationNotice} from '../recording/LocationNotice';
+import {RecordButton} from '../recording/RecordButton';
+import {createHomeCamera, createRouteOverlay, sortByProximity} from './savedRouteOverlay';
+import {SavedRoutes} from './SavedRoutes';
+import {LocateButton} from './shared/LocateButton';
+import {useFirstPosition, useMapCamera} from './shared/useMapCamera';
+
+// Each line is a native view, so only the routes nearest to the middle of the map are drawn.
+const MAX_DRAWN_ROUTES = 30;
 
 export function MapScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Map" caption="Roostline" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const isOnline = useObservable(useDevices().isOnline);
+  const routes = useAppSelector(selectRoutes);
+  const position = usePosition();
+  const firstPosition = useFirstPosition(position);
+  const control = useMapCamera(
+    useMemo(() => createHomeCamera(routes, firstPosition), [routes, firstPosition]),
+  );
+  const {viewport} = control;
+  const {lines, markers} = useMemo(
+    () =>
+      createRouteOverlay(
+        sortByProximity(routes, viewport?.center).slice(0, MAX_DRAWN_ROUTES),
+        routeId => navigation.navigate('RouteDetail', {routeId}),
+      ),
+    [routes, viewport, navigation],
+  );
+
+  return (
+    <MapLayout
+      map={
+        <AppMap
+          {...control.mapProps}
+          lines={lines}
+          markers={[...createPositionMarkers(position), ...markers]}
+        />
+      }
+      header={
+        <>
+          <Row>
+            <MapPill isHeading icon={MapIcon} label="Map" />
+            {!isOnline && <MapPill icon={CloudOff} iconColor="warning" label="Offline" />}
+          </Row>
+          <View style={styles.notice}>
+            <AccountNotice />
+          </View>
+        </>
+      }
+      controls={
+        <>
+          <PitCardButton backgroundColor="background" />
+          <LayerButton />
+          <LocateButton position={position} control={control} />
+        </>
+      }
+      footer={
+        <>
+          <LocationNotice />
+          <Row gap="md" style={styles.actions}>
+            <Button
+              variant="outline"
+              icon={Waypoints}
+              label="Plan"
+              isLarge
+              onPress={() => navigation.navigate('RoutePlanner', {viewport})}
+              style={styles.action}
+            />
+            <RecordButton style={styles.action} />
+          </Row>
+        </>
+      }>
+      <SavedRoutes routes={routes} />
+    </MapLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  notice: {alignSelf: 'stretch'},
+  // Clears the raised Map tab.
+  actions: {marginBottom: spacing.sm},
+  action: {flexGrow: 1, flexBasis: '40%'},
+});

@@ -1,10 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {getBikeName} from '@roostline/core/garage/bikeName';
+import {acceptOptionalText} from '@roostline/core/input/textSchemas';
 import {MAX_ROUTE_NAME_LENGTH, routeSchema} from '@roostline/core/records/routes';
 import {type ReactElement, useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
-import {acceptOptionalText} from '@roostline/core/input/textSchemas';
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/feedback/Sheet';
 import {FormChoiceField, FormTextField} from '../../../components/forms/formFields';

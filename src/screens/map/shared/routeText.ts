@@ -13,3 +13,9 @@ export function describeRoute({distanceM, ascentM}: Route, formatter: Formatter)
     ascentM === undefined ? 'ascent unknown' : `${formatAscent(ascentM, formatter)} up`;
   return `${formatter.formatQuantity('distanceM', distanceM).text} · ${ascent}`;
 }
+
+export function describeMissingHeights(arePending: boolean): string {
+  return arePending
+    ? 'Heights fill in when you have a connection.'
+    : 'No heights are known for this area.';
+}
