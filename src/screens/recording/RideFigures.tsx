@@ -1,41 +1,89 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Pause from 'lucide-react-native/icons/pause';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Pause from 'lucide-react-native/icons/pause';
 import {useAccount} from '../../account/useAccount';
 import {useFormatter} from '../../account/useSettings';
-import {Badge} from '../../components/Badge';
+import {Badge, type BadgeProps} from '../../components/Badge';
 import {Figure} from '../../components/Figure';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
-import {Row} from '../../components/layout/Row';
-import {useObservableWhileVisible} from '../../recording/usePosition';
+import {Fill, Row} from '../../components/layout/Row';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Text} from '../../components/Text';
+import type {RideProgress} from '../../recording/createLiveRide';
+import type {RideDraft} from '../../recording/rideDrafts';
+import type {Guidance} from '../../routes/startGuidance';
 import {spacing} from '../../theme';
 import {useGpsQuality} from './useGpsQuality';
 
-export function RideFigures({isRecording}: {isRecording: boolean}): ReactElement {
+const PAUSED_BADGE: BadgeProps = {label: 'Paused', tone: 'warning', icon: Pause};
+const STATUS_BADGES: Record<RideDraft['status'], BadgeProps> = {
+  recording: {label: 'Recording', tone: 'ok', icon: CircleDot},
+  paused: PAUSED_BADGE,
+  interrupted: PAUSED_BADGE,
+  finished: {label: 'Finished', tone: 'info', icon: Flag},
+};
+
+export interface RideFiguresProps {
+  progress: RideProgress;
+  guidance: Guidance | undefined;
+  status: RideDraft['status'] | undefined;
+}
+
+export function RideFigures({
+  progress: {totals, speedKph},
+  guidance,
+  status = 'finished',
+}: RideFiguresProps): ReactElement {
   const {recorder} = useAccount();
-  const formatter = useFormatter();
+  const {formatQuantity, formatStopwatch} = useFormatter();
   const isLandscape = useIsLandscape();
-  const {totals, speedKph} = useObservableWhileVisible(recorder.progress);
   const {quality} = useGpsQuality();
-  const speed = formatter.formatQuantity('speedKph', speedKph);
-  const hasSpeed = isRecording && (quality === 'good' || quality === 'fair');
+  const hasSpeed = status === 'recording' && (quality === 'good' || quality === 'fair');
+  const speed = formatQuantity('speedKph', speedKph);
+  const remaining = formatQuantity('distanceM', guidance?.remainingM ?? 0);
+  const landscapeFigure = guidance
+    ? {label: guidance.isFinished ? 'Route finished' : 'To go', ...remaining}
+    : {label: 'Ascent', ...formatQuantity('lengthM', totals.ascentM ?? 0)};
   const figures = [
-    {label: 'Distance', ...formatter.formatQuantity('distanceM', totals.distanceM)},
-    {label: 'Moving', value: formatter.formatStopwatch(totals.movingSec)},
-    {label: 'Elapsed', value: formatter.formatStopwatch(recorder.getElapsedSec())},
+    {label: 'Distance', ...formatQuantity('distanceM', totals.distanceM)},
+    ...(isLandscape ? [landscapeFigure] : []),
+    {label: 'Moving', value: formatStopwatch(totals.movingSec)},
+    {label: 'Elapsed', value: formatStopwatch(recorder.getElapsedSec())},
   ];
+
   return (
-    <View>
-      <Row style={styles.spread}>
-        <Figure variant="figureHuge" value={hasSpeed ? speed.value : '–'} unit={speed.unit} />
-        {!isRecording && <Badge label="Paused" tone="warning" icon={Pause} />}
+    <View style={styles.container}>
+      <Row style={styles.speedRow}>
+        <Figure
+          variant="figureHuge"
+          value={hasSpeed ? speed.value : '–'}
+          unit={speed.unit}
+          color={hasSpeed ? 'text' : 'muted'}
+        />
+        <Fill style={styles.status}>
+          {guidance && status === 'recording' && !isLandscape ? (
+            <>
+              <Figure {...remaining} />
+              <Text variant="caption" color="muted" align="right" numberOfLines={2}>
+                {guidance.isFinished ? 'Finished' : 'to go on'} {guidance.routeName}
+              </Text>
+            </>
+          ) : (
+            <Badge {...STATUS_BADGES[status]} />
+          )}
+        </Fill>
       </Row>
-      <View style={[styles.grid, styles.spread]}>
+      {guidance && (
+        <ProgressBar label="Route progress" fraction={guidance.fraction} trackColor="card" />
+      )}
+      <View style={styles.grid}>
         {figures.map(figure => (
           <Figure
             key={figure.label}
             variant="title"
-            style={isLandscape && styles.half}
+            style={isLandscape ? styles.half : styles.third}
             {...figure}
           />
         ))}
@@ -45,7 +93,16 @@ export function RideFigures({isRecording}: {isRecording: boolean}): ReactElement
 }
 
 const styles = StyleSheet.create({
-  spread: {justifyContent: 'space-between'},
-  grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm},
+  container: {flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.md},
+  speedRow: {marginVertical: -spacing.sm},
+  status: {alignItems: 'flex-end'},
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.md,
+  },
   half: {width: '50%'},
+  // A minimum width keeps the columns still as the digits change.
+  third: {minWidth: '26%'},
 });

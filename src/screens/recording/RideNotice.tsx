@@ -5,8 +5,8 @@ import {Notice} from '../../components/feedback/Notice';
 import {useObservable} from '../../store/useObservable';
 import {LocationNotice} from './LocationNotice';
 
-/** Shows the most urgent threat to the recording, if there is one. */
-export function RideNotice(): ReactElement {
+/** Shows the most urgent problem with the recording, if there is one. */
+export function RideNotice({isTouchLocked}: {isTouchLocked: boolean}): ReactElement {
   const {recorder} = useAccount();
   const isStorageFailing = useObservable(recorder.isStorageFailing);
   const hasBackgroundFailed = useObservable(recorder.hasBackgroundFailed);
@@ -14,7 +14,7 @@ export function RideNotice(): ReactElement {
     return (
       <Notice
         tone="danger"
-        message="Storage is full. Free some space and don’t quit Roostline, and nothing will be lost."
+        message="Storage is full. Free some space before you quit Roostline."
         style={styles.notice}
       />
     );
@@ -28,7 +28,10 @@ export function RideNotice(): ReactElement {
       />
     );
   }
-  return <LocationNotice style={styles.notice} />;
+  return <LocationNotice style={[styles.notice, isTouchLocked && styles.locked]} />;
 }
 
-const styles = StyleSheet.create({notice: {alignSelf: 'stretch'}});
+const styles = StyleSheet.create({
+  notice: {alignSelf: 'stretch'},
+  locked: {pointerEvents: 'none'},
+});

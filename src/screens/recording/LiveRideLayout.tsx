@@ -1,0 +1,72 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useAccount} from '../../account/useAccount';
+import {useIsLandscape} from '../../components/hooks/useIsLandscape';
+import {AppMap} from '../../components/map/AppMap';
+import {FollowButton} from '../../components/map/FollowButton';
+import {MapLayout, type MapLayoutProps} from '../../components/map/MapLayout';
+import {createPositionMarkers} from '../../components/map/positionMarker';
+import {useFollowCamera} from '../../components/map/useFollowCamera';
+import type {RideDraft} from '../../recording/rideDrafts';
+import {useObservableWhileVisible, usePosition} from '../../recording/usePosition';
+import {OffRouteBanner} from '../map/guidance/OffRouteBanner';
+import {useGuidance} from '../map/guidance/useGuidance';
+import {useGuidanceOverlay} from '../map/guidance/useGuidanceOverlay';
+import {buildTrackLines} from './buildTrackLines';
+import {RideFigures} from './RideFigures';
+
+export interface LiveRideLayoutProps extends Pick<
+  MapLayoutProps,
+  'header' | 'controls' | 'footer'
+> {
+  ride: RideDraft | undefined;
+  isInteractive: boolean;
+  /** Replaced by the off-route banner while that shows. */
+  subheader: ReactNode;
+  notice: ReactNode;
+}
+
+/** The parts that change with each fix. The rest arrives as elements, which React then skips. */
+export function LiveRideLayout({
+  ride,
+  isInteractive,
+  notice,
+  ...slots
+}: LiveRideLayoutProps): ReactElement {
+  const isLandscape = useIsLandscape();
+  const progress = useObservableWhileVisible(useAccount().recorder.progress);
+  const position = usePosition() ?? progress.lastPoint;
+  const follow = useFollowCamera(position);
+  const guidance = useGuidance();
+  const routeOverlay = useGuidanceOverlay(guidance);
+
+  return (
+    <MapLayout
+      map={
+        <AppMap
+          routeId={ride?.routeId}
+          camera={follow.camera}
+          lines={[...routeOverlay.lines, ...buildTrackLines(progress)]}
+          markers={[...routeOverlay.markers, ...createPositionMarkers(position)]}
+          isInteractive={isInteractive}
+          onPan={follow.onPan}
+        />
+      }
+      header={
+        <>
+          {slots.header}
+          {guidance?.isOffRoute ? <OffRouteBanner guidance={guidance} /> : slots.subheader}
+          {isLandscape && notice}
+        </>
+      }
+      controls={
+        <>
+          {slots.controls}
+          {isInteractive && <FollowButton follow={follow} isLarge />}
+        </>
+      }
+      footer={slots.footer}>
+      {!isLandscape && notice}
+      <RideFigures progress={progress} guidance={guidance} status={ride?.status} />
+    </MapLayout>
+  );
+}
