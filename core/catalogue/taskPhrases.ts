@@ -23,7 +23,10 @@ const TASK_RULES: [pattern: RegExp, phrases: string[]][] = [
   [/chain.*(slack|lube)|(lube|adjust|clean).*chain/, ['chain lube']],
   [/fork/, ['fork oil', 'fork seal', 'fork bushing']],
   [/shock/, ['shock oil', 'shock seal']],
-  [/linkage|swingarm|steering/, ['grease', 'linkage', 'swingarm bearing', 'steering bearing']],
+  [
+    /pivot|linkage|swingarm|steering/,
+    ['grease', 'linkage', 'swingarm bearing', 'steering bearing'],
+  ],
   [/wheel bearing/, ['wheel bearing']],
   [/spoke|rim lock/, ['spoke', 'rim lock']],
 ];

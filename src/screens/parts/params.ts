@@ -1,1 +1,24 @@
-export type PartsParams = {};
+import type {Category} from '@roostline/core/catalogue/categories';
+import type {TireSetup} from '@roostline/core/records/parts';
+import type {TirePosition} from '@roostline/core/tires/tireModel';
+
+/** The tire that a fitting is about. */
+export type TireChoice = Pick<
+  TireSetup,
+  'bikeId' | 'position' | 'tireModelId' | 'tireName' | 'size' | 'terrain'
+>;
+
+export type PartsParams = {
+  TireMatcher: {bikeId?: string; position?: TirePosition};
+  FitTire: TireChoice;
+  EditTire: {setupId: string};
+  /** `task` is a service plan's task. */
+  PartSearch: {bikeId?: string; category?: Category; task?: string};
+  PartDetail: {sku: string; bikeId?: string};
+  Cart: undefined;
+  DeliveryAddress: {continuesToCheckout: boolean};
+  Checkout: undefined;
+  OrderConfirmation: {orderId: string};
+  Orders: undefined;
+  OrderDetail: {orderId: string};
+};

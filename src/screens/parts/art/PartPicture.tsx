@@ -1,0 +1,45 @@
+import type {Category} from '@roostline/core/catalogue/categories';
+import type {Terrain} from '@roostline/core/tires/tireModel';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {colors, radii} from '../../../theme';
+import {CATEGORY_SHAPES} from './categoryShapes';
+import {TreadArt} from './TreadArt';
+
+interface PartPictureProps {
+  category?: Category;
+  /** Selects a tire's tread. */
+  terrain?: Terrain;
+  size: number;
+}
+
+/** The drawing of a category, in a square frame. */
+export function PartPicture({
+  category = 'workshop',
+  terrain = 'intermediate',
+  size,
+}: PartPictureProps): ReactElement {
+  return (
+    <View style={[styles.frame, {width: size, height: size}]}>
+      {category === 'tires' ? (
+        <TreadArt terrain={terrain} size={size * 0.88} />
+      ) : (
+        <Svg width={size * 0.78} height={size * 0.78} viewBox="0 0 64 64" aria-hidden>
+          {CATEGORY_SHAPES[category].map(shape => (
+            <Path key={shape.d} strokeLinejoin="round" {...shape} />
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.small,
+    backgroundColor: colors.inset,
+  },
+});

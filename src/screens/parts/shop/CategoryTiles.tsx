@@ -1,0 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+import {CATEGORIES} from '@roostline/core/catalogue/categories';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
+import {Text} from '../../../components/Text';
+import {colors, radii, spacing} from '../../../theme';
+import {PartPicture} from '../art/PartPicture';
+import {CATEGORY_LABELS} from '../labels';
+
+export function CategoryTiles({bikeId}: {bikeId: string | undefined}): ReactElement {
+  const navigation = useNavigation();
+  const isLandscape = useIsLandscape();
+  return (
+    <View style={styles.grid}>
+      {CATEGORIES.map(category => (
+        <Card
+          key={category}
+          onPress={() => navigation.navigate('PartSearch', {bikeId, category})}
+          style={[styles.tile, isLandscape && styles.landscapeTile]}>
+          <View style={styles.picture}>
+            <PartPicture category={category} size={68} />
+          </View>
+          <Text variant="captionStrong" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            {CATEGORY_LABELS[category]}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  tile: {flexGrow: 1, flexBasis: '30%', gap: 6, padding: 6, paddingBottom: spacing.sm},
+  landscapeTile: {flexBasis: '15%'},
+  picture: {alignItems: 'center', borderRadius: radii.small, backgroundColor: colors.inset},
+});

@@ -1,0 +1,166 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {getBikeName} from '@roostline/core/garage/bikeName';
+import type {HourLedger} from '@roostline/core/garage/hourLedger';
+import {UNLISTED_TIRE_ID} from '@roostline/core/records/parts';
+import {
+  type FittingValues,
+  type TireSetupDraft,
+  createFittingSchema,
+  createPressureInput,
+  toFittingValues,
+} from '@roostline/core/tires/fittingForm';
+import {TERRAIN_PHRASES, getStartingPressureBar} from '@roostline/core/tires/terrain';
+import {createFormatter} from '@roostline/core/units/createFormatter';
+import {type ReactElement, useRef} from 'react';
+import {Controller, type UseFormReturn, useForm, useWatch} from 'react-hook-form';
+import {useSettings} from '../../../account/useSettings';
+import {Card} from '../../../components/Card';
+import {ChoiceField} from '../../../components/forms/ChoiceField';
+import {FormDateField, FormTextField} from '../../../components/forms/formFields';
+import {FormScreen, type FormScreenProps} from '../../../components/forms/FormScreen';
+import {Columns} from '../../../components/layout/Columns';
+import {Fill, Row} from '../../../components/layout/Row';
+import {useToday} from '../../../components/hooks/useClock';
+import {Text} from '../../../components/Text';
+import {useAppDispatch} from '../../../store/hooks';
+import {saveRecord} from '../../../store/records/edits';
+import {PartPicture} from '../art/PartPicture';
+import {POSITION_LABELS, joinDetails} from '../labels';
+import {TerrainPicker} from './TerrainPicker';
+
+type FittingForm = UseFormReturn<FittingValues, unknown, TireSetupDraft>;
+
+interface TireFittingFormProps extends Pick<
+  FormScreenProps<FittingValues, TireSetupDraft>,
+  'title' | 'submitLabel' | 'onSaved' | 'deletion'
+> {
+  setup: TireSetupDraft;
+  ledger: HourLedger;
+}
+
+const INFLATION_OPTIONS = [
+  {value: 'metric', label: 'bar'},
+  {value: 'imperial', label: 'psi'},
+  {value: 'mousse', label: 'Mousse'},
+] as const;
+
+function InflationFields({form, setup}: {form: FittingForm; setup: TireSetupDraft}): ReactElement {
+  const [inflation, terrain] = useWatch({control: form.control, name: ['inflation', 'terrain']});
+  const prefilledText = useRef(form.getValues('pressure'));
+
+  // A prefilled pressure follows the unit. A typed one stays, since it was probably meant in the new unit.
+  function selectInflation(newInflation: FittingValues['inflation']): void {
+    form.setValue('inflation', newInflation, {shouldDirty: true});
+    form.clearErrors('pressure');
+    if (newInflation !== 'mousse' && form.getValues('pressure') === prefilledText.current) {
+      prefilledText.current = createPressureInput(newInflation, setup.pressureBar).initialText;
+      form.setValue('pressure', prefilledText.current);
+    }
+  }
+
+  const startingPressure =
+    inflation !== 'mousse' &&
+    createFormatter(inflation).formatQuantity(
+      'pressureBar',
+      getStartingPressureBar(terrain, inflation),
+    );
+  return (
+    <>
+      <ChoiceField
+        label="Air or mousse"
+        options={INFLATION_OPTIONS}
+        value={inflation}
+        onChange={selectInflation}
+      />
+      {startingPressure && (
+        <FormTextField
+          control={form.control}
+          name="pressure"
+          label="Pressure"
+          unit={startingPressure.unit}
+          hint={`Start at ${startingPressure.text} for ${TERRAIN_PHRASES[terrain]}`}
+          inputMode="decimal"
+        />
+      )}
+    </>
+  );
+}
+
+function UnlistedTireFields({form: {control}}: {form: FittingForm}): ReactElement {
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="tireName"
+        label="Brand and model"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="size"
+        label="Size"
+        placeholder="110/100-18"
+        autoCorrect={false}
+      />
+      <Controller
+        control={control}
+        name="terrain"
+        render={({field}) => <TerrainPicker value={field.value} onChange={field.onChange} />}
+      />
+    </>
+  );
+}
+
+export function TireFittingForm({
+  setup,
+  ledger,
+  ...screenProps
+}: TireFittingFormProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const form = useForm({
+    resolver: zodResolver(createFittingSchema(setup, ledger)),
+    defaultValues: toFittingValues(setup, useSettings().units),
+  });
+  const isCatalogueTire = setup.tireModelId !== UNLISTED_TIRE_ID && setup.tireName && setup.size;
+  return (
+    <FormScreen
+      form={form}
+      onSave={editedSetup => dispatch(saveRecord('tireSetups', editedSetup))}
+      {...screenProps}>
+      <Columns>
+        <>
+          {isCatalogueTire ? (
+            <Card>
+              <Row gap="md">
+                <PartPicture category="tires" terrain={setup.terrain} size={64} />
+                <Fill>
+                  <Text variant="caption" color="muted">
+                    {joinDetails(POSITION_LABELS[setup.position], setup.size)}
+                  </Text>
+                  <Text variant="subheading">{setup.tireName}</Text>
+                  <Text variant="caption" color="muted">
+                    {getBikeName(ledger.bike)}
+                  </Text>
+                </Fill>
+              </Row>
+            </Card>
+          ) : (
+            <UnlistedTireFields form={form} />
+          )}
+          <FormDateField control={form.control} name="fittedAt" label="Fitted on" maximum={today} />
+        </>
+        <>
+          <InflationFields form={form} setup={setup} />
+          <FormTextField
+            control={form.control}
+            name="fittedHours"
+            label="Hours when fitted"
+            unit="h"
+            inputMode="decimal"
+          />
+        </>
+      </Columns>
+    </FormScreen>
+  );
+}
