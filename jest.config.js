@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   'jose',
   'osm-pbf-parser-node',
   'pbf',
+  'plist',
   'txml',
 ];
 

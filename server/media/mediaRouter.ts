@@ -14,9 +14,8 @@ import {reencodePhoto} from './reencodePhoto';
 /** A caller-supplied `id` makes a retried upload idempotent. */
 const uploadFieldsSchema = z.object({id: idField.default(randomUUID)});
 
-// The parser refuses a file that reaches `fileSize`, so the limit is one byte above the maximum.
 const readMultipart = multer({
-  limits: {fileSize: MAX_PHOTO_BYTES + 1, files: 1, fields: 4, fieldSize: 100},
+  limits: {fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 100},
 }).single('file');
 
 function parseUpload(request: Request, response: Response, next: NextFunction): void {

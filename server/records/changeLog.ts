@@ -10,12 +10,15 @@ export interface RiderTransaction {
   transaction: Transaction;
 }
 
+/** `cascaded` is a deletion that followed from the parent's. */
+export type ChangeOutcome = 'written' | 'deleted' | 'cascaded';
+
 /** The latest change to a record. It outlives the record as its deletion marker. */
 export interface ChangeEntry {
   id: string;
   ownerId: string;
   kind: RecordKind;
-  isDeleted: boolean;
+  outcome: ChangeOutcome;
   /** Recent future `updatedAt` values that were clamped; identifies a replay of those writes. */
   clampedStamps: string[];
 }
@@ -48,7 +51,7 @@ export async function findChangeEntries(
   ids: string[],
 ): Promise<Map<string, ChangeEntry>> {
   const entries = await database.runQuery<ChangeEntry>(
-    `SELECT id, owner_id AS "ownerId", kind, is_deleted AS "isDeleted", clamped_stamps AS "clampedStamps"
+    `SELECT id, owner_id AS "ownerId", kind, outcome, clamped_stamps AS "clampedStamps"
      FROM record_changes WHERE id = ANY($ids::uuid[])`,
     {ids},
     transaction,
@@ -64,24 +67,29 @@ export function isOwnEntry(
   return entry.ownerId === ownerId && entry.kind === kind;
 }
 
-/** Assigns the rider's next sequence numbers to `ids`. */
+/**
+ * Assigns the rider's next sequence numbers to `ids`. They never fall behind the time, so after a
+ * restore from backup new changes still follow the cursors that phones hold.
+ */
 export async function logChanges(
   {database, ownerId, transaction}: RiderTransaction,
   kind: RecordKind,
   ids: string[],
-  change: 'written' | 'deleted',
+  outcome: ChangeOutcome,
 ): Promise<void> {
   await database.runQuery(
     `WITH counter AS (
-       UPDATE users SET change_sequence = change_sequence + $count WHERE id = $ownerId
+       UPDATE users
+       SET change_sequence = greatest(change_sequence, extract(epoch FROM now())::bigint * 1000) + $count
+       WHERE id = $ownerId
        RETURNING change_sequence - $count AS previous
      )
-     INSERT INTO record_changes (id, owner_id, kind, sequence, is_deleted)
-     SELECT id, $ownerId, $kind, previous + position, $isDeleted
+     INSERT INTO record_changes (id, owner_id, kind, sequence, outcome)
+     SELECT id, $ownerId, $kind, previous + position, $outcome
      FROM counter, unnest($ids::uuid[]) WITH ORDINALITY AS changed (id, position)
-     ON CONFLICT (id) DO UPDATE SET sequence = excluded.sequence, is_deleted = excluded.is_deleted
+     ON CONFLICT (id) DO UPDATE SET sequence = excluded.sequence, outcome = excluded.outcome
      WHERE record_changes.owner_id = excluded.owner_id`,
-    {ownerId, kind, ids, count: ids.length, isDeleted: change === 'deleted'},
+    {ownerId, kind, ids, count: ids.length, outcome},
     transaction,
   );
 }

@@ -9,13 +9,8 @@ import {
   runRiderTransaction,
 } from './changeLog';
 
-/** Logs the deletion of `ids` and every change that their foreign keys are about to cause. */
-async function logDeletion(
-  scope: RiderTransaction,
-  kind: RecordKind,
-  ids: string[],
-): Promise<void> {
-  await logChanges(scope, kind, ids, 'deleted');
+/** Logs every change that foreign keys will cause when `ids` are deleted. */
+async function logCascade(scope: RiderTransaction, kind: RecordKind, ids: string[]): Promise<void> {
   for (const child of getChildReferences(kind)) {
     const rows = await scope.database.records[child.kind].findAll({
       attributes: ['id'],
@@ -27,7 +22,8 @@ async function logDeletion(
       continue;
     }
     if (child.onDelete === 'cascade') {
-      await logDeletion(scope, child.kind, childIds);
+      await logChanges(scope, child.kind, childIds, 'cascaded');
+      await logCascade(scope, child.kind, childIds);
     } else {
       await logChanges(scope, child.kind, childIds, 'written');
     }
@@ -46,8 +42,9 @@ export function deleteRecord(
     if (entry && !isOwnEntry(scope, kind, entry)) {
       throw createNotFoundError();
     }
-    if (!entry?.isDeleted) {
-      await logDeletion(scope, kind, [id]);
+    if (entry?.outcome !== 'deleted') {
+      await logChanges(scope, kind, [id], 'deleted');
+      await logCascade(scope, kind, [id]);
       await database.records[kind].destroy({where: {id, ownerId}, transaction: scope.transaction});
     }
   });

@@ -23,7 +23,9 @@ function createDeletedError(): HttpError {
 
 /** A ride's reading has a fixed id. If it went with its bike, the ride's hours may still go to another bike. */
 function canRecreate(entry: ChangeEntry, record: AnyRecord): boolean {
-  return entry.kind === 'hourReadings' && record.rideId !== undefined;
+  return (
+    entry.outcome === 'cascaded' && entry.kind === 'hourReadings' && record.rideId !== undefined
+  );
 }
 
 function listParentIds(kind: RecordKind, record: AnyRecord): string[] {
@@ -45,10 +47,10 @@ function resolveReferences(
     if (!parent || !isOwnEntry(scope, reference.kind, parent)) {
       throw createNotFoundError(`${reference.field}: the linked record`);
     }
-    if (parent.isDeleted && reference.onDelete === 'cascade') {
+    if (parent.outcome !== 'written' && reference.onDelete === 'cascade') {
       throw createDeletedError();
     }
-    if (parent.isDeleted) {
+    if (parent.outcome !== 'written') {
       delete resolved[reference.field];
     }
   }
@@ -105,7 +107,7 @@ export function writeRecord(
     if (entry && !isOwnEntry(scope, kind, entry)) {
       throw createNotFoundError();
     }
-    if (entry?.isDeleted && !canRecreate(entry, incoming)) {
+    if (entry && entry.outcome !== 'written' && !canRecreate(entry, incoming)) {
       throw createDeletedError();
     }
 

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {RoutePoint} from '@roostline/core/geo/point';
 import type {AnyRecord} from '@roostline/core/records/kinds';
 import {routePointsSchema} from '@roostline/core/records/routes';
+import {createOverview} from '@roostline/core/routes/overview';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/openDatabase';
@@ -57,7 +58,7 @@ export async function writeRoute(
     context,
     ownerId,
     'routes',
-    {...route, pointsVersion: version},
+    {...route, pointsVersion: version, overview: points ? createOverview(points) : route.overview},
     async ({database, transaction}) => {
       if (points) {
         await database.runQuery(

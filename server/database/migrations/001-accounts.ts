@@ -47,7 +47,7 @@ export default `
     owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     kind text NOT NULL,
     sequence bigint NOT NULL,
-    is_deleted boolean NOT NULL,
+    outcome text NOT NULL,
     clamped_stamps text[] NOT NULL DEFAULT '{}'
   );
   CREATE INDEX ON record_changes (owner_id, sequence);
