@@ -1,6 +1,11 @@
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {type PlanePoint, createProjection} from '@roostline/core/geo/projection';
 
+export interface Bounds {
+  southWest: GeoPoint;
+  northEast: GeoPoint;
+}
+
 /** The middle of the practice area. The landscape is invented; only the coordinates are real. */
 export const PADDOCK: GeoPoint = {lat: 45.5, lon: 3.5};
 

@@ -3,6 +3,9 @@ import type {PlanePoint} from '@roostline/core/geo/projection';
 import {sampleNoise} from './noise';
 import {practicePlane} from './plane';
 
+/** The map draws terrain this far from the paddock, so that it fills the screen around the ways. */
+export const TERRAIN_RADIUS_M = 60_000;
+
 const VALLEY_FLOOR_M = 610;
 const VALLEY_GRADE = 0.008;
 const VALLEY_HALF_WIDTH_M = 1350;
@@ -23,7 +26,8 @@ function getRidgeHeight(x: number, y: number): number {
   return 230 * Math.exp(-(((x - 1200) / 1700) ** 2) - ((y - 3950) / 950) ** 2);
 }
 
-export function getPlaneHeight({x, y}: PlanePoint): number {
+/** The hills and valleys that the ways are laid out on, without the small gullies. */
+export function getLandformHeight({x, y}: PlanePoint): number {
   const warpedX = x + 260 * sampleNoise(x / 2600, y / 2600, 1);
   const warpedY = y + 260 * sampleNoise(x / 2600, y / 2600, 2);
   const relief =
@@ -41,5 +45,7 @@ export function getPlaneHeight({x, y}: PlanePoint): number {
 
 /** Metres above sea level. */
 export function getTerrainHeight(point: GeoPoint): number {
-  return getPlaneHeight(practicePlane.project(point));
+  const {x, y} = practicePlane.project(point);
+  const gullyDepthM = 24 - 19 * Math.exp(-(((y - getValleyY(x)) / 550) ** 2));
+  return getLandformHeight({x, y}) + gullyDepthM * (sampleFoldedNoise(x / 1050, y / 1700, 8) - 0.4);
 }

@@ -2,7 +2,7 @@ import type {PlanePoint} from '@roostline/core/geo/projection';
 import type {WayKind} from './layout';
 import {sampleNoise} from './noise';
 import {getPlaneDistance, interpolateOnPlane} from './plane';
-import {getPlaneHeight, getValleyY} from './terrain';
+import {getLandformHeight, getValleyY} from './terrain';
 
 const STATION_SPACING_M = 75;
 /** How far a way may stray from the straight line, as a share of its length. It keeps neighbours apart. */
@@ -27,13 +27,13 @@ export function roundCorners(points: PlanePoint[], passCount: number): PlanePoin
 /** Chooses one sideways offset per station so that the whole line is as short and level as possible. */
 function findGentleLine(from: PlanePoint, to: PlanePoint): PlanePoint[] {
   const stepCount = Math.ceil(getPlaneDistance(from, to) / STATION_SPACING_M);
-  let candidates = [{line: [from], point: from, height: getPlaneHeight(from), cost: 0}];
+  let candidates = [{line: [from], point: from, height: getLandformHeight(from), cost: 0}];
   for (let step = 1; step <= stepCount; step += 1) {
     const fraction = step / stepCount;
     const previousCandidates = candidates;
     candidates = OFFSETS.map(offset => {
       const point = interpolateOnPlane(from, to, fraction, offset * Math.sin(Math.PI * fraction));
-      const height = getPlaneHeight(point);
+      const height = getLandformHeight(point);
       const roughness = 1.5 + sampleNoise(point.x / 700, point.y / 700, 11);
       const costs = previousCandidates.map(previous => {
         const distance = getPlaneDistance(previous.point, point);
@@ -92,7 +92,8 @@ export function traceWay(kind: WayKind, from: PlanePoint, to: PlanePoint): Plane
   if (kind === 'valleyRoad') {
     return roundCorners(traceValleyRoad(from, to), 2);
   }
-  const grade = Math.abs(getPlaneHeight(to) - getPlaneHeight(from)) / getPlaneDistance(from, to);
+  const grade =
+    Math.abs(getLandformHeight(to) - getLandformHeight(from)) / getPlaneDistance(from, to);
   return grade > SWITCHBACK_MIN_GRADE
     ? roundCorners(traceSwitchbacks(from, to), 4)
     : roundCorners(addBends(findGentleLine(from, to), BEND_WIDTHS_M[kind] ?? 0), 3);

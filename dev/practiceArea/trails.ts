@@ -2,7 +2,7 @@ import type {RoutePoint} from '@roostline/core/geo/point';
 import type {PlanePoint} from '@roostline/core/geo/projection';
 import {JUNCTIONS, type JunctionName} from './layout';
 import {practicePlane} from './plane';
-import {getPlaneHeight} from './terrain';
+import {getTerrainHeight} from './terrain';
 import {traceWay} from './traceWay';
 import {DESIGNED_LINKS, traceCircuit} from './ways';
 
@@ -50,7 +50,8 @@ const TRAILS = {
 export type TrailName = keyof typeof TRAILS;
 
 function toTerrainPoint(point: PlanePoint): TerrainPoint {
-  return {...practicePlane.unproject(point), ele: Math.round(getPlaneHeight(point) * 10) / 10};
+  const position = practicePlane.unproject(point);
+  return {...position, ele: Math.round(getTerrainHeight(position) * 10) / 10};
 }
 
 function traceLeg(fromName: JunctionName, toName: JunctionName): PlanePoint[] {

@@ -97,8 +97,7 @@ export function traceCircuit(): PlanePoint[] {
   );
 }
 
-/** Every way of the practice area, tagged as in OpenStreetMap. */
-export function createPracticeWays(): TaggedWay[] {
+function createPracticeWays(): TaggedWay[] {
   const lines = [...DESIGNED_LINKS, ...generateLinks()].map(({kind, from, to}) => ({
     kind,
     line: traceWay(kind, from, to),
@@ -108,4 +107,12 @@ export function createPracticeWays(): TaggedWay[] {
     tags: WAY_TAGS[kind],
     points: line.map(point => practicePlane.unproject(point)),
   }));
+}
+
+let practiceWays: TaggedWay[] | undefined;
+
+/** Every way of the practice area, tagged as in OpenStreetMap. They are generated on first use. */
+export function getPracticeWays(): TaggedWay[] {
+  practiceWays ??= createPracticeWays();
+  return practiceWays;
 }
