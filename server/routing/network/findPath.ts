@@ -41,10 +41,10 @@ function isInsideLeg({fraction}: Snap): boolean {
 function listLegEnds(graph: RiderGraph, snap: Snap, oneWayEnd: 0 | 1): LegEnd[] {
   const openEnds = isOnOneWay(snap) ? [oneWayEnd] : [0, 1];
   return (isInsideLeg(snap) ? openEnds : [snap.fraction]).map(end => {
-      const pointId = graph.getIdOffset(snap.network) + snap.index + end;
-      const cost = Math.abs(end - snap.fraction) * getLegCost(snap);
-      return {pointId, nodeId: graph.getNodeId(pointId), cost};
-    });
+    const pointId = graph.getIdOffset(snap.network) + snap.index + end;
+    const cost = Math.abs(end - snap.fraction) * getLegCost(snap);
+    return {pointId, nodeId: graph.getNodeId(pointId), cost};
+  });
 }
 
 /** A* that moves along each way from junction to junction. */
