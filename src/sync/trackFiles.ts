@@ -11,7 +11,7 @@ import type {AccountContext} from '../account/accountContext';
 import {readAtomicFile, writeAtomicFile} from '../account/atomicFiles';
 
 // About 120 kB, which a weak mobile connection sends within the request timeout.
-const UPLOAD_BATCH_POINTS = 1000;
+export const UPLOAD_BATCH_POINTS = 1000;
 
 export function getTrackPath({directory}: AccountContext, rideId: string): string {
   return `${directory}/tracks/${rideId}.jsonl`;

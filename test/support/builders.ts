@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
+import type {RoutePoint, TrackPoint} from '@roostline/core/geo/point';
+import type {RecordDraft} from '@roostline/core/records/kinds';
 import {quantizePoint} from '@roostline/core/tracks/fixedPoint';
 
 // The smallest valid draft of each kind that other records refer to.
 
-export function buildBike(overrides = {}) {
+export function buildBike(overrides = {}): RecordDraft<'bikes'> {
   return {
     id: randomUUID(),
     make: 'KTM',
@@ -20,7 +22,7 @@ export function buildBike(overrides = {}) {
   };
 }
 
-export function buildReading(bikeId, overrides = {}) {
+export function buildReading(bikeId: string, overrides = {}): RecordDraft<'hourReadings'> {
   return {
     id: randomUUID(),
     bikeId,
@@ -31,7 +33,7 @@ export function buildReading(bikeId, overrides = {}) {
   };
 }
 
-export function buildRide(overrides = {}) {
+export function buildRide(overrides = {}): RecordDraft<'rides'> {
   return {
     id: randomUUID(),
     name: 'Forest climb',
@@ -49,7 +51,7 @@ export function buildRide(overrides = {}) {
   };
 }
 
-export function buildRoute(overrides = {}) {
+export function buildRoute(overrides = {}): RecordDraft<'routes'> & {points: RoutePoint[]} {
   return {
     id: randomUUID(),
     name: 'Ridge route',
@@ -66,7 +68,7 @@ export function buildRoute(overrides = {}) {
 }
 
 /** A track heading north at about 40 km/h, one point a second. */
-export function buildTrackPoints(pointCount) {
+export function buildTrackPoints(pointCount: number): TrackPoint[] {
   const startTime = Date.parse('2026-05-09T08:00:00Z');
   return Array.from({length: pointCount}, (_, index) =>
     quantizePoint({
