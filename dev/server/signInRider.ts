@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {type Identity, type Tokens, signInResponseSchema} from '@roostline/core/api/auth';
-import {MAX_POINTS_PER_BATCH, toApiPoint} from '@roostline/core/api/trackPoints';
+import {MAX_POINTS_PER_BATCH} from '@roostline/core/api/trackPoints';
 import type {RoutePoint, TrackPoint} from '@roostline/core/geo/point';
 import {
   type RecordDraft,
@@ -8,6 +8,7 @@ import {
   type RecordOf,
   recordKinds,
 } from '@roostline/core/records/kinds';
+import {toDeltaColumns} from '@roostline/core/tracks/deltaColumns';
 import axios, {type AxiosInstance, type AxiosResponse} from 'axios';
 import type {Stack} from './startStack';
 
@@ -64,7 +65,7 @@ export async function signInRider(
       for (let offset = 0; offset < points.length; offset += MAX_POINTS_PER_BATCH) {
         requireSuccess(
           await http.post(`/rides/${rideId}/points`, {
-            points: points.slice(offset, offset + MAX_POINTS_PER_BATCH).map(toApiPoint),
+            columns: toDeltaColumns(points.slice(offset, offset + MAX_POINTS_PER_BATCH)),
           }),
         );
       }

@@ -77,3 +77,22 @@ test('changed route points replace the old ones although the version is repeated
   await rider.putRecord('routes', {...route, points});
   expect((await rider.http.get(`/routes/${route.id}`)).data.points).toEqual(points);
 });
+
+test('a batch of point objects is stored with segment 0 by default', async () => {
+  await rider.http.post(`/rides/${ride.id}/points`, {
+    points: [
+      {t: '2026-05-09T10:00:00+02:00', lat: 47, lon: 11, ele: null, speedMps: 9, accuracyM: 4},
+    ],
+  });
+  expect(await downloadPoints(ride.id)).toEqual([
+    {t: Date.UTC(2026, 4, 9, 8), lat: 47, lon: 11, speedMps: 9, accuracyM: 4, segment: 0},
+  ]);
+});
+
+test.each([
+  ['unequal lengths', [[1, 1], [0], [0], [0], [0], [0], [0]]],
+  ['a latitude over 90', [[1], [91e7], [0], [0], [0], [0], [0]]],
+  ['an impossible time', [[1e300], [0], [0], [0], [0], [0], [0]]],
+])('columns with %s are refused', async (_description, columns) => {
+  expect((await rider.http.post(`/rides/${ride.id}/points`, {columns})).status).toBe(400);
+});

@@ -1,5 +1,11 @@
-import {fromApiPoint, pointBatchSchema, toApiPoint} from '@roostline/core/api/trackPoints';
+import {
+  columnBatchSchema,
+  fromApiPoint,
+  pointBatchSchema,
+  toApiPoint,
+} from '@roostline/core/api/trackPoints';
 import {idField} from '@roostline/core/records/fields';
+import {toDeltaColumns} from '@roostline/core/tracks/deltaColumns';
 import {type Request, Router} from 'express';
 import type {Transaction} from 'sequelize';
 import {z} from 'zod';
@@ -11,9 +17,10 @@ import {runRiderTransaction} from '../records/changeLog';
 import {countRidePoints, readRidePoints, storeRidePoints} from './ridePoints';
 import {readRoutePoints} from './routePoints';
 
-const BATCHES_PER_PAGE = 4;
-
-export const pointQuerySchema = z.object({after: z.coerce.number().int().optional()});
+export const pointQuerySchema = z.object({
+  after: z.coerce.number().int().optional(),
+  format: z.enum(['points', 'columns']).default('points'),
+});
 const routeVersionSchema = z.object({id: idField, version: idField});
 
 export function createTrackRouter({database}: ServerContext): Router {
@@ -31,7 +38,9 @@ export function createTrackRouter({database}: ServerContext): Router {
 
   return Router()
     .post('/rides/:id/points', async (request, response) => {
-      const points = parseInput(pointBatchSchema, request.body).points.map(fromApiPoint);
+      const points = request.body?.columns
+        ? parseInput(columnBatchSchema, request.body).columns
+        : parseInput(pointBatchSchema, request.body).points.map(fromApiPoint);
       const pointCount = await runRiderTransaction(database, response.locals.userId, async scope =>
         storeRidePoints(
           scope,
@@ -43,15 +52,17 @@ export function createTrackRouter({database}: ServerContext): Router {
     })
     .get('/rides/:id/points', async (request, response) => {
       const rideId = await requireOwnRideId(request, response.locals.userId);
-      const {after} = parseInput(pointQuerySchema, request.query);
+      const {after, format} = parseInput(pointQuerySchema, request.query);
       const {points, hasMore} = await readRidePoints(database, rideId, {
         afterTime: after,
-        batchCount: BATCHES_PER_PAGE,
+        batchCount: 1,
       });
-      response.json({
-        items: points.map(toApiPoint),
-        next: hasMore ? String(points.at(-1)?.t) : null,
-      });
+      const next = hasMore ? String(points.at(-1)?.t) : null;
+      response.json(
+        format === 'columns'
+          ? {columns: toDeltaColumns(points), next}
+          : {items: points.map(toApiPoint), next},
+      );
     })
     .get('/rides/:id/points/count', async (request, response) => {
       const rideId = await requireOwnRideId(request, response.locals.userId);

@@ -1,17 +1,14 @@
 import {
-  fromApiPoint,
+  MAX_POINTS_PER_BATCH,
+  columnPageSchema,
   pointCountSchema,
-  pointPageSchema,
-  toApiPoint,
 } from '@roostline/core/api/trackPoints';
 import type {TrackPoint} from '@roostline/core/geo/point';
 import type {Ride} from '@roostline/core/records/rides';
+import {toDeltaColumns} from '@roostline/core/tracks/deltaColumns';
 import {decodeTrackFile, encodeTrackLines} from '@roostline/core/tracks/trackFile';
 import type {AccountContext} from '../account/accountContext';
 import {readAtomicFile, writeAtomicFile} from '../account/atomicFiles';
-
-// About 120 kB, which a weak mobile connection sends within the request timeout.
-export const UPLOAD_BATCH_POINTS = 1000;
 
 export function getTrackPath({directory}: AccountContext, rideId: string): string {
   return `${directory}/tracks/${rideId}.jsonl`;
@@ -46,10 +43,10 @@ async function downloadTrack({api}: AccountContext, rideId: string): Promise<Tra
     const page = await api.sendRequest({
       method: 'GET',
       path: `/rides/${rideId}/points`,
-      query: {after},
-      schema: pointPageSchema,
+      query: {after, format: 'columns'},
+      schema: columnPageSchema,
     });
-    pages.push(page.items.map(fromApiPoint));
+    pages.push(page.columns);
     after = page.next ?? undefined;
   } while (after);
   return pages.flat();
@@ -103,8 +100,8 @@ export async function uploadTrack(
     return;
   }
   const points = await readLocalTrack(account, ride.id);
-  for (let offset = pointCount; offset < points.length; offset += UPLOAD_BATCH_POINTS) {
-    const body = {points: points.slice(offset, offset + UPLOAD_BATCH_POINTS).map(toApiPoint)};
+  for (let offset = pointCount; offset < points.length; offset += MAX_POINTS_PER_BATCH) {
+    const body = {columns: toDeltaColumns(points.slice(offset, offset + MAX_POINTS_PER_BATCH))};
     await account.api.sendRequest({method: 'POST', path, body, schema: pointCountSchema, signal});
   }
 }
