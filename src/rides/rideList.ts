@@ -1,4 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
+import {splitIntoWords} from '@roostline/core/catalogue/searchTerms';
 import {getModelName} from '@roostline/core/garage/bikeName';
 import type {Bike} from '@roostline/core/records/garage';
 import type {Ride, RideEvent} from '@roostline/core/records/rides';
@@ -35,19 +36,11 @@ const sortRides = weakMapMemoize((rides: readonly Ride[]) =>
   rides.map(ride => toDatedRide(ride)).sort((a, b) => b.startT - a.startT),
 );
 
-/** Ignores letter case and accents, and the curly apostrophe that phone keyboards type. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
-}
-
 const formatMonth = weakMapMemoize((month: string) => formatDate(`${month}-01`, 'monthYear'));
 
 const getSearchText = weakMapMemoize(
   ({ride, date}: DatedRide, bike: Bike | undefined, events: readonly RideEvent[]) =>
-    foldText(
+    splitIntoWords(
       [
         getRideTitle(ride),
         ride.notes,
@@ -58,14 +51,14 @@ const getSearchText = weakMapMemoize(
           .filter(event => !event.isExcluded)
           .flatMap(({label, note}) => [label && EVENT_LABEL_NAMES[label], note]),
       ].join(' '),
-    ),
+    ).join(' '),
 );
 
 /** Newest first. A ride must contain every word of `query` in its name, notes, month, bike or labels. */
 export function selectFilteredRides(state: RootState, {query, bikeId}: RideFilter): DatedRide[] {
   const rides = sortRides(selectRecords(state, 'rides'));
   const bikeRides = bikeId ? rides.filter(({ride}) => ride.bikeId === bikeId) : rides;
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = splitIntoWords(query);
   if (words.length === 0) {
     return bikeRides;
   }

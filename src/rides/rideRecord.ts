@@ -2,8 +2,7 @@ import {createOutline} from '@roostline/core/geo/outline';
 import type {TrackPoint} from '@roostline/core/geo/point';
 import type {RecordDraft} from '@roostline/core/records/kinds';
 import type {Ride} from '@roostline/core/records/rides';
-import type {RideAnalysis} from '@roostline/core/rides/analysis';
-import {splitIntoLines} from '@roostline/core/rides/samples';
+import type {RideAnalysis, RideSample} from '@roostline/core/rides/analysis';
 import {applyTrim} from '@roostline/core/tracks/applyTrim';
 import {createRideStart} from './rideTime';
 
@@ -40,6 +39,19 @@ export function getTrackFingerprint(points: readonly TrackPoint[]): string {
     .join(' ');
 }
 
+/** Breaks the track at pauses only, so that a thumbnail stays whole across signal gaps. */
+function splitIntoSegments(samples: readonly RideSample[]): RideSample[][] {
+  const segments: RideSample[][] = [];
+  for (const sample of samples) {
+    if (sample.motion === 'start') {
+      segments.push([sample]);
+    } else if (sample.motion !== 'standing') {
+      segments.at(-1)?.push(sample);
+    }
+  }
+  return segments;
+}
+
 /** Returns undefined if the analysis has no usable fix. */
 export function buildRideRecord(
   details: RideDetails,
@@ -64,7 +76,7 @@ export function buildRideRecord(
     avgKph: totals.avgKph,
     ascentM: totals.ascentM,
     lapCount: laps.length,
-    outline: createOutline(splitIntoLines(samples)),
+    outline: createOutline(splitIntoSegments(samples)),
     pointCount: points.length,
     trackFingerprints: [...new Set([points, applyTrim(points, details)].map(getTrackFingerprint))],
   };

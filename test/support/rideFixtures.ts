@@ -34,8 +34,8 @@ export function buildLapPoints(lapCount) {
   return simulatePoints({path: getCircuitLap(), style: 'motocross', lapCount});
 }
 
-export function buildOutAndBackPoints(lengthM) {
-  return simulatePoints({path: [PADDOCK, movePoint(PADDOCK, lengthM, 0), PADDOCK]});
+export function buildOutAndBackPoints(lengthM, halts = []) {
+  return simulatePoints({path: [PADDOCK, movePoint(PADDOCK, lengthM, 0), PADDOCK], halts});
 }
 
 /** 2 km, then `jumpM` with no fixes for half an hour, then 3 km. */

@@ -1,4 +1,4 @@
-const BUCKET_COUNT = 140;
+export const BUCKET_COUNT = 140;
 
 /** The values within one narrow range of x. */
 export interface ChartBucket {

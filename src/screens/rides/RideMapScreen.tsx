@@ -2,6 +2,7 @@ import type {Ride} from '@roostline/core/records/rides';
 import type {RideAnalysis} from '@roostline/core/rides/analysis';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type {ReactElement} from 'react';
+import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {Row} from '../../components/layout/Row';
 import {LayerButton} from '../../components/map/LayerButton';
 import {MapBackButton, MapButton} from '../../components/map/MapButton';
@@ -18,9 +19,10 @@ import {TrackPlaceholderScreen} from './track/TrackPlaceholderScreen';
 import {type RideView, getRideViewKey, useRideView} from './track/useRideView';
 import {useTrackDrawing} from './track/useTrackDrawing';
 
-const CHART_HEIGHT = 112;
+const CHART_HEIGHTS = {portrait: 112, landscape: 180};
 
 function FullScreenMap({view, analysis}: {view: RideView; analysis: RideAnalysis}): ReactElement {
+  const isLandscape = useIsLandscape();
   const drawing = useTrackDrawing(analysis, view.focus);
 
   function showWholeRide(): void {
@@ -45,7 +47,11 @@ function FullScreenMap({view, analysis}: {view: RideView; analysis: RideAnalysis
       }
       footer={view.events.length > 0 && <EventStepper view={view} />}>
       <MapCaption view={view} drawing={drawing} />
-      <RideChart view={view} samples={analysis.samples} height={CHART_HEIGHT} />
+      <RideChart
+        view={view}
+        samples={analysis.samples}
+        height={CHART_HEIGHTS[isLandscape ? 'landscape' : 'portrait']}
+      />
     </MapLayout>
   );
 }

@@ -30,6 +30,7 @@ export function RidesScreen(): ReactElement {
   const bikes = useAppSelector(selectFilterBikes, shallowEqual);
   /** Undefined while the search field is closed. */
   const [query, setQuery] = useState<string>();
+  const [chosenYear, setChosenYear] = useState<string>();
   const [chosenBikeId, setChosenBikeId] = useState<string>();
   const bikeId = bikes.find(bike => bike.id === chosenBikeId)?.id;
   const rides = useAppSelector(
@@ -59,17 +60,23 @@ export function RidesScreen(): ReactElement {
   );
   const totals = (
     <View style={styles.block}>
-      <TotalsCard rides={rides} today={today} />
+      <TotalsCard
+        rides={rides}
+        today={today}
+        chosenYear={chosenYear}
+        onYearChange={setChosenYear}
+      />
     </View>
   );
-  const listHeader = (
+  const bikeFilter = bikes.length > 0 && (
+    <View style={styles.block}>
+      <BikeFilter bikes={bikes} bikeId={bikeId} onChange={setChosenBikeId} />
+    </View>
+  );
+  const listHeader = isLandscape ? undefined : (
     <View>
-      {!isLandscape && !isSearching && totals}
-      {bikes.length > 0 && (
-        <View style={styles.block}>
-          <BikeFilter bikes={bikes} bikeId={bikeId} onChange={setChosenBikeId} />
-        </View>
-      )}
+      {!isSearching && totals}
+      {bikeFilter}
     </View>
   );
 
@@ -86,7 +93,12 @@ export function RidesScreen(): ReactElement {
       <Fill style={styles.panes}>
         {isLandscape && (
           <View style={styles.totalsPane}>
-            <ScrollView>{totals}</ScrollView>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.totalsContent}>
+              {totals}
+              {bikeFilter}
+            </ScrollView>
           </View>
         )}
         <Fill>
@@ -104,7 +116,8 @@ export function RidesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   panes: {flexDirection: 'row'},
-  totalsPane: {width: '46%', maxWidth: 420, paddingTop: spacing.xs, paddingLeft: spacing.screen},
+  totalsPane: {width: '48%', maxWidth: 420},
+  totalsContent: {paddingTop: spacing.xs, paddingLeft: spacing.screen},
   block: {paddingBottom: spacing.md},
   search: {paddingHorizontal: spacing.screen, paddingTop: spacing.xs, paddingBottom: spacing.sm},
 });

@@ -5,12 +5,18 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MapButton} from '../../../components/map/MapButton';
+import {type MapInsets, MapInsetsContext} from '../../../components/map/mapInsets';
 import type {NumberedEvent} from '../../../rides/rideFocus';
 import {spacing} from '../../../theme';
 import {MapCaption} from '../track/MapCaption';
 import {RideMap} from '../track/RideMap';
 import type {RideView} from '../track/useRideView';
 import {useTrackDrawing} from '../track/useTrackDrawing';
+
+const INSETS: MapInsets = {
+  covered: {top: 0, right: 0, bottom: 0, left: 0},
+  fitPadding: {top: 20, right: 68, bottom: 30, left: 36},
+};
 
 interface MapPreviewProps {
   view: RideView;
@@ -23,7 +29,9 @@ export function MapPreview({view, analysis, onEventPress}: MapPreviewProps): Rea
   const drawing = useTrackDrawing(analysis, view.focus);
   return (
     <>
-      <RideMap view={view} drawing={drawing} isInteractive={false} onEventPress={onEventPress} />
+      <MapInsetsContext value={INSETS}>
+        <RideMap view={view} drawing={drawing} isInteractive={false} onEventPress={onEventPress} />
+      </MapInsetsContext>
       <View style={styles.controls}>
         <MapButton
           icon={Maximize}

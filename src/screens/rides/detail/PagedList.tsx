@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../../components/Button';
 
-const FIRST_PAGE_SIZE = 15;
+const FIRST_PAGE_SIZE = 12;
 const PAGE_SIZE = 50;
 
 interface PagedListProps<Item> {

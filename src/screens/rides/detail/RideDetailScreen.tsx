@@ -32,12 +32,16 @@ import {RideActions} from './RideActions';
 const CHART_HEIGHT = 132;
 
 /** The map stays in view while the rest scrolls, because the chart and the lists move its markers. */
-function RideDetail({ride, title}: {ride: Ride; title: string}): ReactElement {
+function RideDetail({ride, isSummary}: {ride: Ride; isSummary?: boolean}): ReactElement {
   const account = useAccount();
   const isLandscape = useIsLandscape();
   const view = useRideView(ride);
   const analysis = view.track?.analysis;
-  const riddenLines = useMemo(() => splitIntoLines(analysis?.samples ?? []), [analysis]);
+  const isComplete = view.status === 'complete';
+  const riddenLines = useMemo(
+    () => (analysis && isComplete ? splitIntoLines(analysis.samples) : []),
+    [analysis, isComplete],
+  );
   const [chosenTab, setChosenTab] = useState<BreakdownTab>();
   const scrollView = useRef<ScrollView>(null);
   const figuresHeight = useRef(0);
@@ -49,11 +53,12 @@ function RideDetail({ride, title}: {ride: Ride; title: string}): ReactElement {
     scrollView.current?.scrollTo({y: figuresHeight.current + spacing.md});
   }
 
+  const title = isSummary ? 'Ride summary' : getRideTitle(ride);
   const shareButton = (
     <IconButton
       icon={Share2}
       label="Export GPX"
-      isDisabled={view.status !== 'complete' || share.isRunning}
+      isDisabled={!isComplete || share.isRunning}
       onPress={share.run}
     />
   );
@@ -74,7 +79,7 @@ function RideDetail({ride, title}: {ride: Ride; title: string}): ReactElement {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={screenContentStyle}>
             <View onLayout={event => (figuresHeight.current = event.nativeEvent.layout.height)}>
-              <FiguresCard ride={ride} />
+              <FiguresCard ride={ride} hasNameRow={isSummary} />
             </View>
             {view.status === 'partial' && (
               <Notice
@@ -106,13 +111,7 @@ export function RideDetailScreen({route}: ScreenProps<'RideDetail'>): ReactEleme
   const {rideId, isSummary} = route.params;
   return (
     <RideGuard rideId={rideId}>
-      {ride => (
-        <RideDetail
-          key={getRideViewKey(ride)}
-          ride={ride}
-          title={isSummary ? 'Ride summary' : getRideTitle(ride)}
-        />
-      )}
+      {ride => <RideDetail key={getRideViewKey(ride)} ride={ride} isSummary={isSummary} />}
     </RideGuard>
   );
 }

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Tag from 'lucide-react-native/icons/tag';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {Badge} from '../../../components/Badge';
 import {SyncMarker} from '../../../components/feedback/SyncMarker';
@@ -36,29 +36,33 @@ export function EventRow({view, event, onPress, onEdit}: EventRowProps): ReactEl
   const labelName = label && EVENT_LABEL_NAMES[label];
 
   return (
-    <Row style={[styles.card, view.focus?.id === event.id && styles.focused]}>
+    <Row gap="xs" style={[styles.card, view.focus?.id === event.id && styles.focused]}>
       <Touchable
         aria-label={`${title}: ${[headline, cost, position, labelName, note].filter(Boolean).join(', ')}`}
         onPress={onPress}
         style={styles.body}>
         <EventPin event={event} />
         <Fill style={styles.texts}>
-          <Text variant="subheading">{headline}</Text>
-          {cost !== undefined && (
-            <Text variant="bodyMedium" color="warning">
-              {cost}
+          <View style={styles.line}>
+            <Text variant="subheading">{headline}</Text>
+            {label && (
+              <Badge
+                label={EVENT_LABEL_NAMES[label]}
+                icon={EVENT_LABEL_ICONS[label]}
+                tone={label === 'crash' ? 'danger' : 'info'}
+              />
+            )}
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" color="muted">
+              {position}
             </Text>
-          )}
-          <Text variant="caption" color="muted">
-            {position}
-          </Text>
-          {label && (
-            <Badge
-              label={EVENT_LABEL_NAMES[label]}
-              icon={EVENT_LABEL_ICONS[label]}
-              tone={label === 'crash' ? 'danger' : 'info'}
-            />
-          )}
+            {cost !== undefined && (
+              <Text variant="caption" color="warning">
+                {cost}
+              </Text>
+            )}
+          </View>
           {note !== '' && <Text>{note}</Text>}
           {isAnnotated(event) && <SyncMarker recordId={event.id} />}
         </Fill>
@@ -76,7 +80,7 @@ export function EventRow({view, event, onPress, onEdit}: EventRowProps): ReactEl
 
 const styles = StyleSheet.create({
   card: {
-    paddingRight: spacing.md,
+    paddingRight: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 2,
     borderColor: colors.card,
@@ -88,9 +92,10 @@ const styles = StyleSheet.create({
     minHeight: sizes.ridingTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingLeft: 14,
+    gap: 10,
+    paddingLeft: 10,
     paddingVertical: spacing.md,
   },
-  texts: {gap: 3},
+  texts: {gap: 2},
+  line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
 });

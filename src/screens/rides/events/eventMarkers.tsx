@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {PIN_SIZE} from '../../../components/map/MapPin';
 import {Text} from '../../../components/Text';
 import type {MapMarker} from '../../../device/mapView';
 import {clusterPoints} from '../../../rides/clusterPoints';
@@ -7,9 +8,6 @@ import type {NumberedEvent} from '../../../rides/rideFocus';
 import {colors, sizes} from '../../../theme';
 import {mapColors} from '../../../theme/map';
 import {EventPin} from './EventPin';
-
-// Beyond this distance, no marker's square covers the centre of another.
-const CLUSTER_RADIUS_POINTS = 36;
 
 export interface EventMarker extends MapMarker {
   /** The event that a press focuses. Repeated presses step through the events under one marker. */
@@ -47,7 +45,7 @@ export function createEventMarkers(
   zoom: number,
   focusId: string | undefined,
 ): EventMarker[] {
-  return clusterPoints(events, zoom, CLUSTER_RADIUS_POINTS).map(cluster => {
+  return clusterPoints(events, zoom, PIN_SIZE).map(cluster => {
     const focusIndex = cluster.findIndex(({id}) => id === focusId);
     const event = cluster[focusIndex] ?? cluster[0];
     const otherCount = cluster.length - 1;

@@ -1,14 +1,14 @@
-import {type RideEventLabel} from '@roostline/core/records/rides';
+import type {RideEventLabel} from '@roostline/core/records/rides';
 import type {Formatter} from '@roostline/core/units/createFormatter';
 import type {LucideIcon} from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
-import Bandage from 'lucide-react-native/icons/bandage';
 import Camera from 'lucide-react-native/icons/camera';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Construction from 'lucide-react-native/icons/construction';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Signpost from 'lucide-react-native/icons/signpost';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type {NumberedEvent} from '../../../rides/rideFocus';
 
@@ -18,7 +18,7 @@ export const EVENT_LABEL_ICONS: Record<RideEventLabel, LucideIcon> = {
   fuel: Fuel,
   rest: Coffee,
   repair: Wrench,
-  crash: Bandage,
+  crash: TriangleAlert,
   photo: Camera,
   deadEnd: Ban,
   blocked: Construction,

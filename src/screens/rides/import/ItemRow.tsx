@@ -29,7 +29,7 @@ function describeItem(item: GpxItem, formatter: Formatter): string {
   }
   const startT = item.points[0]!.t;
   const date = formatter.formatDate(getRideDate(createRideStart(startT, item.utcOffsetMin)));
-  return `${date} · ${formatter.formatStopwatch((item.points.at(-1)!.t - startT) / 1000)}`;
+  return `${date} · ${formatter.formatDuration((item.points.at(-1)!.t - startT) / 1000)}`;
 }
 
 export function ItemRow({item, isChecked, onToggle}: ItemRowProps): ReactElement {

@@ -16,7 +16,7 @@ import {RideCard} from './RideCard';
 interface MonthListProps {
   rides: readonly DatedRide[];
   today: CalendarDate;
-  header: ReactElement;
+  header?: ReactElement;
 }
 
 function MonthHeader({section, today}: {section: MonthSection; today: CalendarDate}): ReactElement {

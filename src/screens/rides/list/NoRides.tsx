@@ -4,17 +4,15 @@ import type {ReactElement} from 'react';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {LoadingState} from '../../../components/feedback/LoadingState';
-import {useDevices} from '../../../device/devices';
 import {useAppSelector} from '../../../store/hooks';
-import {useObservable} from '../../../store/useObservable';
 import {TrailIllustration} from './TrailIllustration';
 
 export function NoRides({onImport}: {onImport: () => void}): ReactElement {
   const navigation = useNavigation();
   const hasCompletedPull = useAppSelector(state => state.records.hasCompletedPull);
-  const isOnline = useObservable(useDevices().isOnline);
+  const syncError = useAppSelector(state => state.syncStatus.lastError);
 
-  if (!hasCompletedPull && isOnline) {
+  if (!hasCompletedPull && syncError === undefined) {
     return <LoadingState message="Fetching your rides" />;
   }
   if (!hasCompletedPull) {

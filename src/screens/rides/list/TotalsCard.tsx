@@ -2,7 +2,7 @@ import type {CalendarDate} from '@roostline/core/calendar/calendarDate';
 import {formatDate} from '@roostline/core/units/formatTime';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {type ReactElement, memo, useState} from 'react';
+import {type ReactElement, memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
@@ -38,7 +38,8 @@ function describeSeason(rides: readonly DatedRide[], today: CalendarDate): Perio
       ? {value: movingHours, label: 'This week', isHighlighted: true}
       : {
           value: movingHours,
-          label: index % WEEK_LABEL_INTERVAL === 3 ? formatDate(startDate, 'dayMonth') : undefined,
+          label:
+            (index + 1) % WEEK_LABEL_INTERVAL === 0 ? formatDate(startDate, 'dayMonth') : undefined,
         },
   );
   return {
@@ -68,15 +69,19 @@ function describeYear(rides: readonly DatedRide[], year: string, today: Calendar
 interface TotalsCardProps {
   rides: readonly DatedRide[];
   today: CalendarDate;
+  /** Undefined shows the season. */
+  chosenYear: string | undefined;
+  onYearChange: (year: string | undefined) => void;
 }
 
 /** Shows the season first; the arrows lead back through each calendar year that has rides. */
 export const TotalsCard = memo(function TotalsCardView({
   rides,
   today,
+  chosenYear,
+  onYearChange,
 }: TotalsCardProps): ReactElement {
   const {formatQuantity, formatHours, formatCount} = useFormatter();
-  const [chosenYear, setChosenYear] = useState<string>();
   const years = listRideYears(rides);
   const yearIndex = years.findIndex(candidate => candidate === chosenYear);
   const year = years[yearIndex];
@@ -97,14 +102,14 @@ export const TotalsCard = memo(function TotalsCardView({
           label="Earlier totals"
           backgroundColor="transparent"
           isDisabled={yearIndex === years.length - 1}
-          onPress={() => setChosenYear(years[yearIndex + 1])}
+          onPress={() => onYearChange(years[yearIndex + 1])}
         />
         <IconButton
           icon={ChevronRight}
           label="Later totals"
           backgroundColor="transparent"
           isDisabled={!year}
-          onPress={() => setChosenYear(years[yearIndex - 1])}
+          onPress={() => onYearChange(years[yearIndex - 1])}
         />
       </Row>
       <Row isWrapping style={styles.figures}>

@@ -11,10 +11,11 @@ import {Button} from '../../../components/Button';
 import {LineChart} from '../../../components/charts/LineChart';
 import {Fill, Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
+import type {AxisField} from '../../../rides/fillLongIntervals';
 import {useObservable} from '../../../store/useObservable';
 import {spacing} from '../../../theme';
 import {formatRidePosition} from '../events/eventText';
-import {type AxisField, useRideSeries} from './useRideSeries';
+import {useRideSeries} from './useRideSeries';
 import type {RideView} from './useRideView';
 
 const AXES = {

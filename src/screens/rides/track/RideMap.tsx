@@ -9,8 +9,8 @@ import type {RideView} from './useRideView';
 import type {TrackDrawing} from './useTrackDrawing';
 
 const INITIAL_ZOOM = 13;
-/** Markers regroup at half zoom levels, not on every frame of a pinch. */
-const ZOOM_STEP = 0.5;
+/** Markers regroup at quarter zoom levels, not on every frame of a pinch. */
+const ZOOM_STEP = 0.25;
 
 interface RideMapProps extends Pick<AppMapProps, 'isInteractive'> {
   view: RideView;
@@ -48,7 +48,7 @@ export function RideMap({view, drawing, isInteractive, onEventPress}: RideMapPro
         })),
         ...createTrackMarkers('cursor', hasCursorMarker ? samples[cursorIndex] : undefined),
       ]}
-      onViewportChange={viewport => setZoom(Math.floor(viewport.zoom / ZOOM_STEP) * ZOOM_STEP)}
+      onViewportChange={viewport => setZoom(Math.round(viewport.zoom / ZOOM_STEP) * ZOOM_STEP)}
     />
   );
 }

@@ -27,10 +27,16 @@ export function createTrackLines(
   );
 }
 
+/** Consecutive gaps share one line, since a sparsely logged track can have thousands. */
 export function createGapLines(gaps: readonly Gap[]): MapLine[] {
-  return createTrackLines(
-    'gap',
-    gaps.map(({from, to}) => [from, to]),
-    GAP_STYLE,
-  );
+  const lines: RideSample[][] = [];
+  for (const {from, to} of gaps) {
+    const line = lines.at(-1);
+    if (line?.at(-1) === from) {
+      line.push(to);
+    } else {
+      lines.push([from, to]);
+    }
+  }
+  return createTrackLines('gap', lines, GAP_STYLE);
 }

@@ -3,10 +3,11 @@ import {KPH_PER_MPS} from '@roostline/core/rides/thresholds';
 import {useMemo} from 'react';
 import {useFormatter} from '../../../account/useSettings';
 import {buildDistanceAxis, buildTimeAxis} from '../../../components/charts/chartAxes';
-import {buildChartSeries} from '../../../components/charts/chartSeries';
+import {BUCKET_COUNT, buildChartSeries} from '../../../components/charts/chartSeries';
 import type {LineChartProps} from '../../../components/charts/LineChart';
+import {type AxisField, fillLongIntervals} from '../../../rides/fillLongIntervals';
 
-export type AxisField = 'totalSec' | 'distanceM';
+const MIN_SAMPLES_PER_BUCKET = 8;
 
 /** Speed and elevation against `field`, in the rider's units. Pauses take up neither time nor distance. */
 export function useRideSeries(
@@ -16,18 +17,19 @@ export function useRideSeries(
   const formatter = useFormatter();
   return useMemo(() => {
     const maxX = samples[samples.length - 1]?.[field] ?? 0;
+    const runs = [fillLongIntervals(samples, field, maxX / BUCKET_COUNT / MIN_SAMPLES_PER_BUCKET)];
     const getX = (sample: RideSample): number => sample[field];
     const speedScale = formatter.toDisplayValue('speedKph', KPH_PER_MPS);
     const heightScale = formatter.toDisplayValue('lengthM', 1);
     return {
       xAxis: field === 'totalSec' ? buildTimeAxis(maxX) : buildDistanceAxis(maxX, formatter),
-      line: buildChartSeries([samples], {
+      line: buildChartSeries(runs, {
         unit: formatter.getUnit('speedKph'),
         maxX,
         getX,
         getY: ({speedMps}) => speedMps * speedScale,
       }),
-      area: buildChartSeries([samples], {
+      area: buildChartSeries(runs, {
         unit: formatter.getUnit('lengthM'),
         maxX,
         getX,

@@ -32,7 +32,7 @@ import {useRideSeries} from '../track/useRideSeries';
 import {EdgeControls} from './EdgeControls';
 import {TrimMap} from './TrimMap';
 
-const CHART_HEIGHT = 112;
+const CHART_HEIGHT = 136;
 
 /** `analysis` is that of the untrimmed ride. */
 export function TrimEditor({ride, analysis}: {ride: Ride; analysis: RideAnalysis}): ReactElement {
