@@ -95,7 +95,7 @@ export const TRAIL_OUTINGS: TrailOuting[] = [
   },
   {
     weeksAgo: 7,
-    name: 'Over the pass',
+    name: 'Rock garden and pass',
     trails: ['passLoop'],
     stops: [{atKm: 5.6, minutes: 4, label: 'rest'}],
   },

@@ -11,7 +11,7 @@ import {Button} from '../../../components/Button';
 import {LineChart} from '../../../components/charts/LineChart';
 import {Fill, Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
-import type {AxisField} from '../../../rides/fillLongIntervals';
+import type {AxisField} from '../../../rides/rideSeries';
 import {useObservable} from '../../../store/useObservable';
 import {spacing} from '../../../theme';
 import {formatRidePosition} from '../events/eventText';
