@@ -62,6 +62,14 @@ describe('after a kill', () => {
     expect(phone.listRides()).toMatchObject([{id: rideId, pointCount: 600}]);
   });
 
+  test('an unreadable track neither blocks the launch nor is erased', async () => {
+    const {files} = phone.devices;
+    await phone.killAndRestart(() => jest.spyOn(files, 'readText').mockRejectedValue(new Error()));
+    expect(phone.getDraft()).toBeUndefined();
+    await phone.killAndRestart(() => files.readText.mockRestore());
+    expect(phone.recorder.getPoints()).toHaveLength(600);
+  });
+
   test('43,200 fixes and the garage are intact', async () => {
     await phone.recorder.finishRide();
     phone.dispatch(saveRecord('bikes', buildBike()));

@@ -6,7 +6,7 @@ import type {LiveRide} from './createLiveRide';
 import type {RideWriter} from './createRideWriter';
 import {type RideDraft, removeDraft} from './rideDrafts';
 
-export const MIN_RIDE_POINTS = 2;
+const MIN_RIDE_POINTS = 2;
 
 export interface Recording {
   draft: RideDraft;

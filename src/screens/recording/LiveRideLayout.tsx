@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../account/useAccount';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {AppMap} from '../../components/map/AppMap';
@@ -8,6 +9,7 @@ import {createPositionMarkers} from '../../components/map/positionMarker';
 import {useFollowCamera} from '../../components/map/useFollowCamera';
 import type {RideDraft} from '../../recording/rideDrafts';
 import {useObservableWhileVisible, usePosition} from '../../recording/usePosition';
+import {spacing} from '../../theme';
 import {OffRouteBanner} from '../map/guidance/OffRouteBanner';
 import {useGuidance} from '../map/guidance/useGuidance';
 import {useGuidanceOverlay} from '../map/guidance/useGuidanceOverlay';
@@ -38,6 +40,10 @@ export function LiveRideLayout({
   const follow = useFollowCamera(position);
   const guidance = useGuidance();
   const routeOverlay = useGuidanceOverlay(guidance);
+  // A locked map has no button to centre it.
+  if (!isInteractive && !follow.isFollowing) {
+    follow.resumeFollowing();
+  }
 
   return (
     <MapLayout
@@ -55,7 +61,7 @@ export function LiveRideLayout({
         <>
           {slots.header}
           {guidance?.isOffRoute ? <OffRouteBanner guidance={guidance} /> : slots.subheader}
-          {isLandscape && notice}
+          {isLandscape && <View style={styles.mapNotice}>{notice}</View>}
         </>
       }
       controls={
@@ -70,3 +76,12 @@ export function LiveRideLayout({
     </MapLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  mapNotice: {
+    alignSelf: 'stretch',
+    marginTop: 'auto',
+    marginBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+});

@@ -36,7 +36,7 @@ export function LocationNotice({style}: Pick<NoticeProps, 'style'>): ReactElemen
   if (permission === 'whileUsing') {
     return (
       <Notice
-        message="Rides record only while Roostline is on screen."
+        message="Records only with the app on screen."
         action={{label: 'Allow always', onPress: allowAlways.run}}
         style={style}
       />

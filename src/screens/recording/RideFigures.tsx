@@ -41,6 +41,9 @@ export function RideFigures({
   const isLandscape = useIsLandscape();
   const {quality} = useGpsQuality();
   const hasSpeed = status === 'recording' && (quality === 'good' || quality === 'fair');
+  const elapsedSec = recorder.getElapsedSec();
+  // Three figures with hours do not fit a narrow screen at full size.
+  const variant = !isLandscape && elapsedSec >= 3600 ? 'figure' : 'title';
   const speed = formatQuantity('speedKph', speedKph);
   const remaining = formatQuantity('distanceM', guidance?.remainingM ?? 0);
   const landscapeFigure = guidance
@@ -50,7 +53,7 @@ export function RideFigures({
     {label: 'Distance', ...formatQuantity('distanceM', totals.distanceM)},
     ...(isLandscape ? [landscapeFigure] : []),
     {label: 'Moving', value: formatStopwatch(totals.movingSec)},
-    {label: 'Elapsed', value: formatStopwatch(recorder.getElapsedSec())},
+    {label: 'Elapsed', value: formatStopwatch(elapsedSec)},
   ];
 
   return (
@@ -58,7 +61,7 @@ export function RideFigures({
       <Row style={styles.speedRow}>
         <Figure
           variant="figureHuge"
-          value={hasSpeed ? speed.value : '–'}
+          value={hasSpeed ? speed.value : '--'}
           unit={speed.unit}
           color={hasSpeed ? 'text' : 'muted'}
         />
@@ -82,7 +85,7 @@ export function RideFigures({
         {figures.map(figure => (
           <Figure
             key={figure.label}
-            variant="title"
+            variant={variant}
             style={isLandscape ? styles.half : styles.third}
             {...figure}
           />
@@ -93,7 +96,12 @@ export function RideFigures({
 }
 
 const styles = StyleSheet.create({
-  container: {flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.md},
+  container: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    gap: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   speedRow: {marginVertical: -spacing.sm},
   status: {alignItems: 'flex-end'},
   grid: {
