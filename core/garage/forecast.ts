@@ -8,8 +8,7 @@ const MAX_RIDE_COUNT = 5;
 const MAX_ESTIMATE_DAYS = 365;
 
 export type Forecast =
-  | {kind: 'rides'; rideCount: number}
-  | {kind: 'estimatedDate' | 'dueDate'; date: CalendarDate};
+  {kind: 'rides'; rideCount: number} | {kind: 'estimatedDate' | 'dueDate'; date: CalendarDate};
 
 /** Returns when a plan falls due. Undefined if it is due already, or depends on hours and there is too little history. */
 export function forecastPlan(

@@ -40,11 +40,14 @@ export interface RecordedHours {
   meterId?: string;
 }
 
+/** The part of a service record that the ledger reads. */
+export type ServiceReading = Pick<ServiceRecord, 'id' | 'date' | 'hours' | 'meterId' | 'readAt' | 'updatedAt'>;
+
 type LedgerEvent = {id: string; timeMs: number} & (
-  {reading: HourReading} | {service: ServiceRecord}
+  {reading: HourReading} | {service: ServiceReading}
 );
 
-function getServiceTimeMs(bike: Bike, service: ServiceRecord): number {
+function getServiceTimeMs(bike: Bike, service: ServiceReading): number {
   return service.readAt
     ? Date.parse(service.readAt)
     : Math.min(Date.parse(service.updatedAt), getEndOfBikeDate(bike, service.date));
@@ -53,7 +56,7 @@ function getServiceTimeMs(bike: Bike, service: ServiceRecord): number {
 function listEvents(
   bike: Bike,
   readings: readonly HourReading[],
-  services: readonly ServiceRecord[],
+  services: readonly ServiceReading[],
 ): LedgerEvent[] {
   return [
     ...readings
@@ -74,7 +77,7 @@ function listEvents(
 export function buildHourLedger(
   bike: Bike,
   readings: readonly HourReading[],
-  services: readonly ServiceRecord[],
+  services: readonly ServiceReading[],
 ): HourLedger {
   let meter: Meter = {id: bike.id, fittedAtMs: -Infinity, offsetTenths: 0};
   let latestEntry: LedgerEntry = {

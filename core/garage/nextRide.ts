@@ -1,4 +1,5 @@
 import type {CalendarDate} from '../calendar/calendarDate';
+import type {Formatter} from '../units/createFormatter';
 import type {BikeSummary} from './bikeSummary';
 import {type PlanProgress, evaluatePlan} from './planStatus';
 import {toTenths} from './tenths';
@@ -36,4 +37,17 @@ export function listRideJobs({plans, ledger}: BikeSummary, ride: PlannedRide): R
     const reason = findReason(progress, evaluatePlan(progress, lifetimeTenths, ride.date));
     return reason ? {progress, reason} : [];
   });
+}
+
+/** `1 job overdue, 2 due within 3 h`. */
+export function describeRideJobs(jobs: readonly RideJob[], ride: PlannedRide, formatter: Formatter): string {
+  const countJobs = (reason: RideJob['reason']): number => jobs.filter(job => job.reason === reason).length;
+  const overdueCount = countJobs('overdue');
+  const dueCount = countJobs('dueByDate') + countJobs('dueByHours');
+  const dueText = countJobs('dueByDate') > 0 ? `due by ${formatter.formatDate(ride.date, 'dayMonth')}` : `due within ${ride.hours} h`;
+  if (overdueCount > 0) {
+    const overdueText = `${formatter.formatCount(overdueCount, 'job')} overdue`;
+    return dueCount > 0 ? `${overdueText}, ${dueCount} ${dueText}` : overdueText;
+  }
+  return `${dueCount > 0 ? formatter.formatCount(dueCount, 'job') : 'Nothing'} ${dueText}`;
 }

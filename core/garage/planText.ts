@@ -49,7 +49,11 @@ export function describeInterval(
 }
 
 /** Omits the year if it is the current one. */
-export function describeDate(date: CalendarDate, today: CalendarDate, formatter: Formatter): string {
+export function describeDate(
+  date: CalendarDate,
+  today: CalendarDate,
+  formatter: Formatter,
+): string {
   return formatter.formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full');
 }
 
@@ -86,6 +90,8 @@ export function describeLastDone(
 /** `A`, `A and B`, or `A, B and 2 more` when there are more than `maxCount`. */
 export function joinNames(names: readonly string[], maxCount: number): string {
   const shownNames =
-    names.length > maxCount ? [...names.slice(0, maxCount), `${names.length - maxCount} more`] : names;
+    names.length > maxCount
+      ? [...names.slice(0, maxCount), `${names.length - maxCount} more`]
+      : names;
   return [shownNames.slice(0, -1).join(', '), shownNames.at(-1)].filter(Boolean).join(' and ');
 }

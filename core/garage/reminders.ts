@@ -1,7 +1,12 @@
 import {type CalendarDate, addCalendarDays} from '../calendar/calendarDate';
 import {getBikeName} from './bikeName';
 import type {BikeSummary} from './bikeSummary';
-import {DUE_SOON_DAYS, type MaintenanceStatus, type PlanProgress, STATUS_SEVERITY} from './planStatus';
+import {
+  DUE_SOON_DAYS,
+  type MaintenanceStatus,
+  type PlanProgress,
+  STATUS_SEVERITY,
+} from './planStatus';
 import {STATUS_LABELS, joinNames} from './planText';
 
 const MAX_NAMED_TASKS = 3;
@@ -37,12 +42,19 @@ function toDueStatuses(duePlans: DuePlan[]): DueStatuses {
 }
 
 function createReminder({bike}: BikeSummary, unsortedPlans: DuePlan[]): Reminder | undefined {
-  const duePlans = [...unsortedPlans].sort((a, b) => STATUS_SEVERITY[b.status] - STATUS_SEVERITY[a.status]);
+  const duePlans = [...unsortedPlans].sort(
+    (a, b) => STATUS_SEVERITY[b.status] - STATUS_SEVERITY[a.status],
+  );
   const [first] = duePlans;
   if (!first) {
     return undefined;
   }
-  const subject = {bikeId: bike.id, planId: first.plan.id, kind: first.status, statuses: toDueStatuses(duePlans)};
+  const subject = {
+    bikeId: bike.id,
+    planId: first.plan.id,
+    kind: first.status,
+    statuses: toDueStatuses(duePlans),
+  };
   const statusText = STATUS_LABELS[first.status].toLowerCase();
   if (duePlans.length === 1) {
     return {...subject, title: `${first.plan.task}: ${statusText}`, body: getBikeName(bike)};
@@ -52,7 +64,10 @@ function createReminder({bike}: BikeSummary, unsortedPlans: DuePlan[]): Reminder
   const tasks = duePlans.map(({plan}) => plan.task);
   return {
     ...subject,
-    title: otherCount > 0 ? `${firstCount} overdue, ${otherCount} due soon` : `${firstCount} jobs ${statusText}`,
+    title:
+      otherCount > 0
+        ? `${firstCount} overdue, ${otherCount} due soon`
+        : `${firstCount} jobs ${statusText}`,
     body: `${getBikeName(bike)}: ${joinNames(tasks, MAX_NAMED_TASKS)}`,
   };
 }
@@ -62,7 +77,10 @@ export function getDueStatuses(summaries: readonly BikeSummary[]): DueStatuses {
 }
 
 /** Returns one reminder for each bike with plans whose status is worse than the one in `announced`. */
-export function listNewReminders(summaries: readonly BikeSummary[], announced: DueStatuses): Reminder[] {
+export function listNewReminders(
+  summaries: readonly BikeSummary[],
+  announced: DueStatuses,
+): Reminder[] {
   return summaries.flatMap(summary => {
     const duePlans = listDuePlans(summary).filter(
       ({plan, status}) => STATUS_SEVERITY[status] > STATUS_SEVERITY[announced[plan.id] ?? 'ok'],

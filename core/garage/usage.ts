@@ -43,7 +43,11 @@ export function listUsageIntervals({entries, latestEntry}: HourLedger): UsageInt
 }
 
 /** Sums the use after `fromMs` up to `toMs`, prorating intervals that cross either bound. */
-export function countTenthsBetween(intervals: readonly UsageInterval[], fromMs: number, toMs: number): number {
+export function countTenthsBetween(
+  intervals: readonly UsageInterval[],
+  fromMs: number,
+  toMs: number,
+): number {
   let totalTenths = 0;
   for (const {startMs, endMs, tenths} of intervals) {
     if (endMs > fromMs && startMs <= toMs) {
@@ -63,7 +67,10 @@ export function measureUsage(ledger: HourLedger, today: CalendarDate): Usage {
   const windowStartMs = windowEndMs - WINDOW_DAYS * MS_PER_DAY;
   const intervals = listUsageIntervals(ledger).filter(interval => interval.endMs > windowStartMs);
   const rideTenths = intervals.filter(interval => interval.isRide).map(ride => ride.tenths);
-  const historyStartMs = Math.min(Date.parse(ledger.bike.createdAt), intervals.at(-1)?.startMs ?? Infinity);
+  const historyStartMs = Math.min(
+    Date.parse(ledger.bike.createdAt),
+    intervals.at(-1)?.startMs ?? Infinity,
+  );
   const dayCount = Math.min(WINDOW_DAYS, (windowEndMs - historyStartMs) / MS_PER_DAY);
   const totalTenths = countTenthsBetween(intervals, windowStartMs, Infinity);
   const hasHistory = intervals.length >= MIN_SAMPLE_COUNT && dayCount >= MIN_HISTORY_DAYS;

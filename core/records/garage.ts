@@ -14,6 +14,7 @@ import {
 
 const MAX_PLANS_PER_SERVICE = 100;
 export const MAX_PARTS_PER_SERVICE = 50;
+export const METER_CORRECTIONS = ['wrongReading', 'newMeter'] as const;
 
 const taskField = createTextField(80).min(1, 'Name the job');
 
@@ -25,12 +26,12 @@ export const bikeSchema = recordSchema.extend({
     .int('Enter a year, such as 2024')
     .min(1950, 'Enter a year, such as 2024')
     .max(2100, 'Enter a year, such as 2024'),
-  type: z.enum(['motocross', 'enduro', 'other']),
+  type: z.enum(['motocross', 'enduro', 'other'], 'Choose a type'),
   engineCc: z
     .int('Use a whole number')
     .min(1, 'Enter the engine size')
     .max(3000, 'Enter 3000 cc at most'),
-  stroke: z.enum(['2T', '4T']),
+  stroke: z.enum(['2T', '4T'], 'Choose one'),
   vin: createTextField(30).optional(),
   photoUrl: photoUrlField.optional(),
   frontTireSize: createTextField(30),
@@ -52,7 +53,7 @@ export const hourReadingSchema = recordSchema.extend({
   addedHours: hoursField.optional(),
   /** Not a foreign key: the hours remain after the ride is deleted. */
   rideId: idField.optional(),
-  correction: z.enum(['wrongReading', 'newMeter']).optional(),
+  correction: z.enum(METER_CORRECTIONS).optional(),
   /** Undo voids instead of deleting, because a ride's reading must be able to reuse its id. */
   voidedAt: instantField.optional(),
 });
@@ -75,7 +76,6 @@ export const servicePlanSchema = recordSchema.extend({
   taskKey: createTextField(40).optional(),
 });
 
-
 export const servicePartSchema = z.object({
   name: createTextField(120).min(1, 'Name the part'),
   qty: z.int('1 to 999').min(1, '1 to 999').max(999, '1 to 999'),
@@ -85,7 +85,9 @@ export const serviceRecordSchema = recordSchema.extend({
   bikeId: idField,
   date: calendarDateField,
   hours: hoursField,
-  planIds: z.array(idField).max(MAX_PLANS_PER_SERVICE, `Tick ${MAX_PLANS_PER_SERVICE} jobs at most`),
+  planIds: z
+    .array(idField)
+    .max(MAX_PLANS_PER_SERVICE, `Tick ${MAX_PLANS_PER_SERVICE} jobs at most`),
   parts: z.array(servicePartSchema).max(MAX_PARTS_PER_SERVICE),
   cost: moneyField.optional(),
   currency: currencyField,

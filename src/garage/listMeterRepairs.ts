@@ -13,7 +13,11 @@ export interface MeterRepair {
 }
 
 /** Lists the records on the current meter that a correction to `hours` would leave above it. */
-export function listMeterRepairs(state: {records: RecordsState}, ledger: HourLedger, hours: number): MeterRepair[] {
+export function listMeterRepairs(
+  state: {records: RecordsState},
+  ledger: HourLedger,
+  hours: number,
+): MeterRepair[] {
   const {bike} = ledger;
   const candidates: (MeterRepair & {meterId: string})[] = [
     {
@@ -48,5 +52,7 @@ export function listMeterRepairs(state: {records: RecordsState}, ledger: HourLed
       edit: {kind: 'tireSetups', save: {...setup, fittedHours: hours}},
     });
   }
-  return candidates.filter(({meterId, recordedHours}) => meterId === ledger.meterId && recordedHours > hours);
+  return candidates.filter(
+    ({meterId, recordedHours}) => meterId === ledger.meterId && recordedHours > hours,
+  );
 }

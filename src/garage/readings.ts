@@ -18,7 +18,12 @@ export function logReading(
     }
     const id = createId();
     const readAt = stampReading(ledger, clock.now());
-    dispatch(editRecords([{kind: 'hourReadings', save: {...reading, id, readAt, source: 'manual'}}, ...relatedEdits]));
+    dispatch(
+      editRecords([
+        {kind: 'hourReadings', save: {...reading, id, readAt, source: 'manual'}},
+        ...relatedEdits,
+      ]),
+    );
     return id;
   };
 }
@@ -27,7 +32,9 @@ export function voidReading(readingId: string): AppThunk {
   return (dispatch, getState, {clock}) => {
     const reading = selectRecord(getState(), 'hourReadings', readingId);
     if (reading) {
-      dispatch(saveRecord('hourReadings', {...reading, voidedAt: new Date(clock.now()).toISOString()}));
+      dispatch(
+        saveRecord('hourReadings', {...reading, voidedAt: new Date(clock.now()).toISOString()}),
+      );
     }
   };
 }

@@ -3,11 +3,14 @@ import type {CalendarDate} from '@roostline/core/calendar/calendarDate';
 import {type BikeSummary, summarizeBike} from '@roostline/core/garage/bikeSummary';
 import {type HourLedger, buildHourLedger} from '@roostline/core/garage/hourLedger';
 import type {Bike} from '@roostline/core/records/garage';
+import type {RecordKind} from '@roostline/core/records/kinds';
 import type {Ride} from '@roostline/core/records/rides';
 import {selectBikeRecords, selectRecord, selectRecords} from '../store/records/selectors';
 import type {RecordsState} from '../store/records/state';
 
 type State = {records: RecordsState};
+
+const GARAGE_KINDS: RecordKind[] = ['bikes', 'hourReadings', 'servicePlans', 'serviceRecords'];
 
 const getLedger = weakMapMemoize(buildHourLedger);
 const getSummary = weakMapMemoize(summarizeBike);
@@ -78,4 +81,20 @@ export function selectBikeSummary(
 /** Returns a new array of memoized elements: compare it with `shallowEqual`. */
 export function selectActiveSummaries(state: State, today: CalendarDate): BikeSummary[] {
   return selectActiveBikes(state).map(bike => selectSummaryOf(state, bike, today));
+}
+
+const indexUnsyncedRecords = weakMapMemoize(({queue, tables}: RecordsState) => {
+  const recordIdsByBike = new Map<unknown, string>();
+  for (const {kind, id, error} of Object.values(queue)) {
+    const bikeId = kind === 'bikes' ? id : tables[kind][id]?.bikeId;
+    if (GARAGE_KINDS.includes(kind) && (error || !recordIdsByBike.has(bikeId))) {
+      recordIdsByBike.set(bikeId, id);
+    }
+  }
+  return recordIdsByBike;
+});
+
+/** Returns the id of a queued garage record of this bike, preferring a refused one. */
+export function selectUnsyncedRecordId(state: State, bikeId: string): string | undefined {
+  return indexUnsyncedRecords(state.records).get(bikeId);
 }

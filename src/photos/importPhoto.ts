@@ -7,7 +7,10 @@ import {selectRecords} from '../store/records/selectors';
 import {getPhotoDirectory, getPhotoPath} from '../sync/photoFiles';
 
 /** Moves a picked file into the pending photos. Sync uploads it once a saved record has its `photoUrl`. */
-export async function importPhoto(account: AccountContext, file: PickedFile): Promise<{photoUrl: string} | {error: string}> {
+export async function importPhoto(
+  account: AccountContext,
+  file: PickedFile,
+): Promise<{photoUrl: string} | {error: string}> {
   const {files} = account.devices;
   if (file.sizeBytes > MAX_PHOTO_BYTES) {
     await files.removePath(file.path);
@@ -20,7 +23,10 @@ export async function importPhoto(account: AccountContext, file: PickedFile): Pr
 }
 
 /** Removes the files of those imported `photoUrls` that no saved record refers to. */
-export async function removeUnsavedPhotos(account: AccountContext, photoUrls: readonly string[]): Promise<void> {
+export async function removeUnsavedPhotos(
+  account: AccountContext,
+  photoUrls: readonly string[],
+): Promise<void> {
   const state = account.store.getState();
   const records = [...selectRecords(state, 'bikes'), ...selectRecords(state, 'serviceRecords')];
   for (const mediaId of photoUrls.map(toMediaId)) {

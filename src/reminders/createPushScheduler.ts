@@ -29,7 +29,10 @@ function isCoveredBy(reminder: Reminder, firedReminders: readonly Reminder[]): b
   );
 }
 
-export function createPushScheduler({store, devices}: AccountContext, gateway: PushGateway): PushScheduler {
+export function createPushScheduler(
+  {store, devices}: AccountContext,
+  gateway: PushGateway,
+): PushScheduler {
   let pendingCalls = Promise.resolve();
   let isRegistered = false;
   // False at launch and after a failure, because the system may then hold a different schedule.

@@ -8,7 +8,7 @@ import {toLifetimeTenths} from '../hourLedger';
 import {STATUS_LABELS, describeInterval, describeRemaining} from '../planText';
 import {toHours} from '../tenths';
 import {SERVICE_BOOK_STYLES} from './serviceBookStyles';
-import {describeParts, listServiceTasks} from './serviceHistory';
+import {describeParts, getServiceTitle} from './serviceHistory';
 import {sumAllSeasons} from './serviceTotals';
 
 export interface ServiceBookOptions {
@@ -47,33 +47,43 @@ function renderFacts(summary: BikeSummary, {formatter, includesCosts}: ServiceBo
 }
 
 function renderMeterNote({bike, ledger}: BikeSummary, formatter: Formatter): string {
-  const dates = ledger.meters.slice(1).map(meter => formatter.formatDate(getBikeDate(bike, meter.fittedAtMs)));
+  const dates = ledger.meters
+    .slice(1)
+    .map(meter => formatter.formatDate(getBikeDate(bike, meter.fittedAtMs)));
   const note = `The hour meter was replaced on ${dates.join(' and ')}. Hours below are the bike’s total.`;
   return dates.length > 0 ? renderText('p', note, 'detail') : '';
 }
 
-function renderHistory(summary: BikeSummary, {formatter, includesCosts}: ServiceBookOptions): string {
+function renderHistory(
+  summary: BikeSummary,
+  {formatter, includesCosts}: ServiceBookOptions,
+): string {
   function renderCells(service: ServiceRecord): string[] {
     const hours = toHours(toLifetimeTenths(summary.ledger, service));
     const parts = describeParts(service);
-    const cost = service.cost === undefined ? '' : formatter.formatMoney(service.cost, service.currency);
+    const cost =
+      service.cost === undefined ? '' : formatter.formatMoney(service.cost, service.currency);
     return [
       renderText('p', formatter.formatDate(service.date), 'figure') +
         renderText('strong', formatter.formatHours(hours).text, 'figure'),
-      renderText('strong', listServiceTasks(service, summary).join(', ') || 'Other work') +
+      renderText('strong', getServiceTitle(service, summary)) +
         renderText('p', parts && `Parts: ${parts}`, 'detail') +
         renderText('p', service.notes, 'detail'),
       ...(includesCosts ? [renderText('p', cost, 'figure')] : []),
     ];
   }
-  return renderTable(['When', 'Work done', ...(includesCosts ? ['Cost'] : [])], summary.services.map(renderCells));
+  return renderTable(
+    ['When', 'Work done', ...(includesCosts ? ['Cost'] : [])],
+    summary.services.map(renderCells),
+  );
 }
 
 function renderPlans({plans}: BikeSummary, formatter: Formatter): string {
   return renderTable(
     ['Job', 'Status', 'Remaining'],
     plans.map(progress => [
-      renderText('strong', progress.plan.task) + renderText('p', describeInterval(progress.plan, formatter), 'detail'),
+      renderText('strong', progress.plan.task) +
+        renderText('p', describeInterval(progress.plan, formatter), 'detail'),
       renderText('p', STATUS_LABELS[progress.status], 'figure'),
       renderText('p', describeRemaining(progress, formatter), 'figure'),
     ]),

@@ -2,10 +2,18 @@ import type {ServiceRecord} from '../../records/garage';
 import type {BikeSummary} from '../bikeSummary';
 
 /** Returns the names of the jobs that a service covered. A plan deleted since keeps the name it had then. */
-export function listServiceTasks(service: ServiceRecord, {plans}: Pick<BikeSummary, 'plans'>): string[] {
+export function listServiceTasks(
+  service: ServiceRecord,
+  {plans}: BikeSummary,
+): string[] {
   return service.planIds.flatMap(
-    planId => plans.find(({plan}) => plan.id === planId)?.plan.task ?? service.taskNames?.[planId] ?? [],
+    planId =>
+      plans.find(({plan}) => plan.id === planId)?.plan.task ?? service.taskNames?.[planId] ?? [],
   );
+}
+
+export function getServiceTitle(service: ServiceRecord, summary: BikeSummary): string {
+  return listServiceTasks(service, summary).join(', ') || 'Other work';
 }
 
 /** `Gear oil, 2 × Fork seal`. */
@@ -20,7 +28,9 @@ export function searchServices(summary: BikeSummary, query: string): ServiceReco
     return summary.services;
   }
   return summary.services.filter(service => {
-    const text = [...listServiceTasks(service, summary), describeParts(service), service.notes].join(' ').toLowerCase();
+    const text = [...listServiceTasks(service, summary), describeParts(service), service.notes]
+      .join(' ')
+      .toLowerCase();
     return words.every(word => text.includes(word));
   });
 }

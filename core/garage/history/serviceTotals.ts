@@ -29,7 +29,10 @@ function sumServices(services: readonly ServiceRecord[], riddenTenths: number): 
   const minorUnitsByCurrency = new Map<string, number>();
   for (const {cost, currency} of services) {
     if (cost) {
-      minorUnitsByCurrency.set(currency, (minorUnitsByCurrency.get(currency) ?? 0) + toMinorUnits(cost));
+      minorUnitsByCurrency.set(
+        currency,
+        (minorUnitsByCurrency.get(currency) ?? 0) + toMinorUnits(cost),
+      );
     }
   }
   const costs = [...minorUnitsByCurrency].map(([currency, minorUnits]) => {
@@ -46,7 +49,10 @@ export function sumAllSeasons({ledger, services}: BikeSummary): ServiceTotals {
 /** Lists the seasons with any riding or service, newest first. */
 export function listSeasonTotals({bike, ledger, services}: BikeSummary): SeasonTotals[] {
   const intervals = listUsageIntervals(ledger);
-  const boundaryTimes = [intervals.at(-1)?.startMs ?? ledger.latestEntry.timeMs, ledger.latestEntry.timeMs];
+  const boundaryTimes = [
+    intervals.at(-1)?.startMs ?? ledger.latestEntry.timeMs,
+    ledger.latestEntry.timeMs,
+  ];
   const boundaryYears = [
     ...boundaryTimes.map(timeMs => getBikeDate(bike, timeMs)),
     ...[services[0], services.at(-1)].flatMap(service => service?.date ?? []),

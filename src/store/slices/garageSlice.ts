@@ -27,15 +27,24 @@ export interface GarageState {
   plannedRide: PlannedRide;
 }
 
-const initialState: GarageState = {inbox: [], scheduledReminders: [], plannedRide: {date: '', hours: 3}};
+const initialState: GarageState = {
+  inbox: [],
+  scheduledReminders: [],
+  plannedRide: {date: '', hours: 3},
+};
 
 export const garageSlice = createSlice({
   name: 'garage',
   initialState,
   reducers: {
-    statusesAnnounced(state, {payload}: PayloadAction<{statuses: DueStatuses; reminders: InboxReminder[]}>) {
+    statusesAnnounced(
+      state,
+      {payload}: PayloadAction<{statuses: DueStatuses; reminders: InboxReminder[]}>,
+    ) {
       for (const reminder of state.inbox) {
-        reminder.isResolved ||= Object.keys(reminder.statuses).every(planId => !payload.statuses[planId]);
+        reminder.isResolved ||= Object.keys(reminder.statuses).every(
+          planId => !payload.statuses[planId],
+        );
       }
       state.announcedStatuses = payload.statuses;
       state.inbox = [...payload.reminders, ...state.inbox].slice(0, MAX_INBOX_LENGTH);
@@ -57,4 +66,10 @@ export const garageSlice = createSlice({
   },
 });
 
-export const {statusesAnnounced, remindersScheduled, remindersRead, inboxCleared, plannedRideChanged} = garageSlice.actions;
+export const {
+  statusesAnnounced,
+  remindersScheduled,
+  remindersRead,
+  inboxCleared,
+  plannedRideChanged,
+} = garageSlice.actions;

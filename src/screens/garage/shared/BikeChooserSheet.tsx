@@ -1,14 +1,13 @@
-import {describeBike, getBikeName} from '@roostline/core/garage/bikeName';
+import {getBikeName} from '@roostline/core/garage/bikeName';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Sheet, type SheetProps} from '../../../components/feedback/Sheet';
-import {Fill} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useActiveBikes} from '../../../garage/hooks';
 import {colors, radii, spacing} from '../../../theme';
-import {BikePicture} from './BikePicture';
+import {BikeRow} from './BikeRow';
 
 export interface BikeChooserSheetProps extends Omit<SheetProps, 'title' | 'children'> {
   selectedBikeId: string | undefined;
@@ -41,16 +40,7 @@ export function BikeChooserSheet({
             sheetProps.onClose();
           }}
           style={[styles.row, bike.id === selectedBikeId && styles.selected]}>
-          <BikePicture bike={bike} width={72} />
-          <Fill>
-            <Text variant="subheading" numberOfLines={2}>
-              {getBikeName(bike)}
-            </Text>
-            <Text variant="caption" color="muted">
-              {describeBike(bike)}
-            </Text>
-          </Fill>
-          {bike.id === selectedBikeId && <CircleCheck size={24} color={colors.accent} />}
+<BikeRow bike={bike} trailing={bike.id === selectedBikeId && <CircleCheck size={24} color={colors.accent} />} />
         </Touchable>
       ))}
     </Sheet>
@@ -59,9 +49,6 @@ export function BikeChooserSheet({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1.5,

@@ -1,0 +1,97 @@
+import {getBikeName} from '@roostline/core/garage/bikeName';
+import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
+import {searchServices} from '@roostline/core/garage/history/serviceHistory';
+import type {PlanProgress} from '@roostline/core/garage/planStatus';
+import type {ServiceRecord} from '@roostline/core/records/garage';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Timer from 'lucide-react-native/icons/timer';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../../components/Button';
+import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
+import {IconButton} from '../../../components/IconButton';
+import {Screen} from '../../../components/layout/Screen';
+import {ScreenHeader} from '../../../components/layout/ScreenHeader';
+import {SegmentedTabs} from '../../../components/SegmentedTabs';
+import {useBikeSummary} from '../../../garage/hooks';
+import type {ScreenProps} from '../../../navigation/params';
+import {useAppDispatch} from '../../../store/hooks';
+import {saveRecord} from '../../../store/records/edits';
+import {sizes} from '../../../theme';
+import {TiresTab} from '../../parts/tires/TiresTab';
+import {useLogHoursSheet} from '../hours/useLogHoursSheet';
+import type {BikeTab} from '../params';
+import {PlanCard} from '../plans/PlanCard';
+import {ServiceCard} from '../services/ServiceCard';
+import {DeletedRecordScreen} from '../shared/DeletedRecordScreen';
+import {OverviewList} from '../shared/OverviewList';
+import {BikeOverview} from './BikeOverview';
+import {HistoryHeader} from './HistoryHeader';
+import {MaintenanceFooter} from './MaintenanceFooter';
+
+const TABS: {value: BikeTab; label: string}[] = [
+  {value: 'maintenance', label: 'Maintenance'},
+  {value: 'history', label: 'History'},
+  {value: 'tires', label: 'Tires'},
+];
+
+/** The tabs share one list, so that switching between them keeps the scroll position. */
+function listTabItems(summary: BikeSummary, tab: BikeTab, query: string): (PlanProgress | ServiceRecord)[] {
+  if (tab === 'maintenance') {
+    return summary.plans;
+  }
+  return tab === 'history' ? searchServices(summary, query) : [];
+}
+
+export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>): ReactElement {
+  const {bikeId, tab = 'maintenance'} = route.params;
+  const dispatch = useAppDispatch();
+  const summary = useBikeSummary(bikeId);
+  const isLandscape = useIsLandscape();
+  const logHours = useLogHoursSheet();
+  const [query, setQuery] = useState('');
+  if (!summary) {
+    return <DeletedRecordScreen noun="bike" />;
+  }
+  const {bike} = summary;
+  const items = listTabItems(summary, tab, query);
+  const mainAction = bike.archivedAt
+    ? {icon: ArchiveRestore, label: 'Return to garage', onPress: () => dispatch(saveRecord('bikes', {...bike, archivedAt: undefined}))}
+    : {icon: Timer, label: 'Log hours', onPress: () => logHours.open(bikeId)};
+  const headerActions = (
+    <>
+      {isLandscape && <Button {...mainAction} style={styles.headerButton} />}
+      <IconButton icon={Pencil} label="Edit bike" onPress={() => navigation.navigate('BikeForm', {bikeId})} />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={getBikeName(bike)} actions={headerActions} />} isScrollable={false}>
+      <OverviewList
+        overview={
+          <>
+            <BikeOverview summary={summary} />
+            {!isLandscape && <Button {...mainAction} />}
+          </>
+        }
+        listHeader={
+          <>
+            <SegmentedTabs options={TABS} value={tab} onChange={value => navigation.setParams({tab: value})} />
+            {tab === 'history' && <HistoryHeader summary={summary} query={query} matchCount={items.length} onChangeQuery={setQuery} />}
+            {tab === 'tires' && <TiresTab bikeId={bikeId} />}
+</>
+        }
+        data={items}
+        keyExtractor={item => ('plan' in item ? item.plan.id : item.id)}
+        renderItem={({item}) =>
+          'plan' in item ? <PlanCard progress={item} summary={summary} /> : <ServiceCard service={item} summary={summary} />
+        }
+        ListFooterComponent={tab === 'maintenance' ? <MaintenanceFooter summary={summary} /> : null}
+      />
+      {logHours.sheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({headerButton: {minHeight: sizes.target}});

@@ -1,0 +1,25 @@
+import {describeBike, getBikeName} from '@roostline/core/garage/bikeName';
+import type {Bike} from '@roostline/core/records/garage';
+import type {ReactElement, ReactNode} from 'react';
+import {Fill, Row} from '../../../components/layout/Row';
+import {Text} from '../../../components/Text';
+import {BikePicture} from './BikePicture';
+
+export interface BikeRowProps {
+  bike: Bike;
+  caption?: string;
+  trailing?: ReactNode;
+}
+
+export function BikeRow({bike, caption = describeBike(bike), trailing}: BikeRowProps): ReactElement {
+  return (
+    <Row gap="md">
+      <BikePicture bike={bike} width={72} />
+      <Fill>
+        <Text variant="subheading" numberOfLines={2}>{getBikeName(bike)}</Text>
+        <Text variant="caption" color="muted">{caption}</Text>
+      </Fill>
+      {trailing}
+    </Row>
+  );
+}

@@ -1,0 +1,46 @@
+import type {ReactElement, ReactNode} from 'react';
+import {FlatList, type FlatListProps, ScrollView, StyleSheet, View} from 'react-native';
+import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
+import {screenContentStyle} from '../../../components/layout/Screen';
+import {spacing} from '../../../theme';
+
+interface OverviewListProps<Item>
+  extends Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor' | 'ListFooterComponent'> {
+  /** Scrolls away above the list in portrait, and has its own pane in landscape. */
+  overview: ReactNode;
+  listHeader?: ReactNode;
+}
+
+export function OverviewList<Item>({overview, listHeader, ...listProps}: OverviewListProps<Item>): ReactElement {
+  const isLandscape = useIsLandscape();
+  const header = (
+    <View style={styles.header}>
+      {!isLandscape && overview}
+      {listHeader}
+    </View>
+  );
+  return (
+    <View style={styles.panes}>
+      {isLandscape && (
+        <ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={[screenContentStyle, styles.overview]}>
+          {overview}
+        </ScrollView>
+      )}
+      <FlatList
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={styles.pane}
+        contentContainerStyle={screenContentStyle}
+        ListHeaderComponent={isLandscape && !listHeader ? null : header}
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row'},
+  pane: {flex: 1},
+  overview: {paddingRight: 0, paddingBottom: spacing.sm},
+  header: {gap: spacing.md},
+});
