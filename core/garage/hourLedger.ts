@@ -41,7 +41,10 @@ export interface RecordedHours {
 }
 
 /** The part of a service record that the ledger reads. */
-export type ServiceReading = Pick<ServiceRecord, 'id' | 'date' | 'hours' | 'meterId' | 'readAt' | 'updatedAt'>;
+export type ServiceReading = Pick<
+  ServiceRecord,
+  'id' | 'date' | 'hours' | 'meterId' | 'readAt' | 'updatedAt'
+>;
 
 type LedgerEvent = {id: string; timeMs: number} & (
   {reading: HourReading} | {service: ServiceReading}

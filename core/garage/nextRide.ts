@@ -40,11 +40,19 @@ export function listRideJobs({plans, ledger}: BikeSummary, ride: PlannedRide): R
 }
 
 /** `1 job overdue, 2 due within 3 h`. */
-export function describeRideJobs(jobs: readonly RideJob[], ride: PlannedRide, formatter: Formatter): string {
-  const countJobs = (reason: RideJob['reason']): number => jobs.filter(job => job.reason === reason).length;
+export function describeRideJobs(
+  jobs: readonly RideJob[],
+  ride: PlannedRide,
+  formatter: Formatter,
+): string {
+  const countJobs = (reason: RideJob['reason']): number =>
+    jobs.filter(job => job.reason === reason).length;
   const overdueCount = countJobs('overdue');
   const dueCount = countJobs('dueByDate') + countJobs('dueByHours');
-  const dueText = countJobs('dueByDate') > 0 ? `due by ${formatter.formatDate(ride.date, 'dayMonth')}` : `due within ${ride.hours} h`;
+  const dueText =
+    countJobs('dueByDate') > 0
+      ? `due by ${formatter.formatDate(ride.date, 'dayMonth')}`
+      : `due within ${ride.hours} h`;
   if (overdueCount > 0) {
     const overdueText = `${formatter.formatCount(overdueCount, 'job')} overdue`;
     return dueCount > 0 ? `${overdueText}, ${dueCount} ${dueText}` : overdueText;

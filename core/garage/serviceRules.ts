@@ -1,8 +1,20 @@
-import {type CalendarDate, addCalendarDays, toCalendarDate, toLocalMidnight} from '../calendar/calendarDate';
+import {
+  type CalendarDate,
+  addCalendarDays,
+  toCalendarDate,
+  toLocalMidnight,
+} from '../calendar/calendarDate';
 import type {HourReading, ServiceRecord} from '../records/garage';
 import type {Formatter} from '../units/createFormatter';
 import type {BikeSummary} from './bikeSummary';
-import {type HourLedger, type ServiceReading, buildHourLedger, findMeterAt, stampReading, toLifetimeTenths} from './hourLedger';
+import {
+  type HourLedger,
+  type ServiceReading,
+  buildHourLedger,
+  findMeterAt,
+  stampReading,
+  toLifetimeTenths,
+} from './hourLedger';
 import {findRangeError} from './readingRules';
 
 /** Where a service sits in the hour ledger. */
@@ -15,7 +27,11 @@ export interface ServiceEffect {
 }
 
 /** A service dated today follows the latest reading. An earlier one goes at the end of its day. */
-export function getServicePosition(ledger: HourLedger, date: CalendarDate, nowMs: number): ServicePosition {
+export function getServicePosition(
+  ledger: HourLedger,
+  date: CalendarDate,
+  nowMs: number,
+): ServicePosition {
   if (date >= toCalendarDate(nowMs)) {
     return {readAt: stampReading(ledger, nowMs), meterId: ledger.meterId};
   }
@@ -37,5 +53,8 @@ export function previewService(
     return {currentHours, error: 'That is above a later reading. Check the hours and the date'};
   }
   const isRaised = currentHours > ledger.currentHours;
-  return {currentHours, error: isRaised ? findRangeError(ledger.currentHours, currentHours, formatter) : undefined};
+  return {
+    currentHours,
+    error: isRaised ? findRangeError(ledger.currentHours, currentHours, formatter) : undefined,
+  };
 }

@@ -1,4 +1,4 @@
-import {type HourLedger, stampReading} from '@roostline/core/garage/hourLedger';
+import {type HourLedger, getHoursAt, stampReading} from '@roostline/core/garage/hourLedger';
 import {
   findReadingAfterRide,
   getRideHours,
@@ -7,6 +7,7 @@ import {
 import {toHours, toTenths} from '@roostline/core/garage/tenths';
 import type {HourReading} from '@roostline/core/records/garage';
 import type {RecordDraft} from '@roostline/core/records/kinds';
+import {selectCurrentSetup} from '../pitCard/selectors';
 import {type RecordEdit, editRecords} from '../store/records/edits';
 import {selectRecord} from '../store/records/selectors';
 import type {AppThunk, RootState} from '../store/rootReducer';
@@ -23,12 +24,9 @@ export function selectRideReading(state: RootState, rideId: string): HourReading
 function createReadingEdit(ledger: HourLedger, ride: RideDraft, readAt: string): RecordEdit {
   const id = getRideReadingId(ride.id);
   const addedHours = getRideHours(ride);
-  const readAtMs = Date.parse(readAt);
-  const previousEntry = ledger.entries
-    .filter(entry => entry.id !== id && entry.timeMs <= readAtMs)
-    .at(-1);
-  const previousTenths = previousEntry?.meterTenths ?? toTenths(ledger.bike.startingHours);
-  const hours = toHours(previousTenths + toTenths(addedHours));
+  const otherEntries = ledger.entries.filter(entry => entry.id !== id);
+  const previousHours = getHoursAt({...ledger, entries: otherEntries}, Date.parse(readAt));
+  const hours = toHours(toTenths(previousHours) + toTenths(addedHours));
   return {
     kind: 'hourReadings',
     save: {id, bikeId: ledger.bike.id, rideId: ride.id, source: 'ride', hours, addedHours, readAt},
@@ -56,11 +54,12 @@ export function listRideReadingEdits(state: RootState, editedRide: RideDraft): R
 export function setRideBike(rideId: string, bikeId: string): AppThunk {
   return (dispatch, getState) => {
     const ride = selectRecord(getState(), 'rides', rideId);
-    if (ride) {
+    const readingBikeId = selectRideReading(getState(), rideId)?.bikeId ?? bikeId;
+    if (ride && (ride.bikeId !== bikeId || readingBikeId !== bikeId)) {
       const editedRide = {
         ...ride,
         bikeId,
-        setupId: ride.bikeId === bikeId ? ride.setupId : undefined,
+        setupId: selectCurrentSetup(getState(), bikeId)?.id,
       };
       dispatch(
         editRecords([
@@ -80,9 +79,7 @@ export function addRideHours(rideId: string, bikeId: string): AppThunk {
     if (!ride || !ledger || selectRideReading(getState(), rideId)) {
       return;
     }
-    if (ride.bikeId !== bikeId) {
-      dispatch(setRideBike(rideId, bikeId));
-    }
+    dispatch(setRideBike(rideId, bikeId));
     const readAt = findReadingAfterRide(ledger, ride)
       ? stampReading(ledger, clock.now())
       : ride.endedAt;

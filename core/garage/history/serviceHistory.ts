@@ -2,10 +2,7 @@ import type {ServiceRecord} from '../../records/garage';
 import type {BikeSummary} from '../bikeSummary';
 
 /** Returns the names of the jobs that a service covered. A plan deleted since keeps the name it had then. */
-export function listServiceTasks(
-  service: ServiceRecord,
-  {plans}: BikeSummary,
-): string[] {
+export function listServiceTasks(service: ServiceRecord, {plans}: BikeSummary): string[] {
   return service.planIds.flatMap(
     planId =>
       plans.find(({plan}) => plan.id === planId)?.plan.task ?? service.taskNames?.[planId] ?? [],

@@ -36,7 +36,11 @@ function GarageHeader(): ReactElement {
       actions={
         <>
           <BellButton />
-          <IconButton icon={Plus} label="Add bike" onPress={() => navigation.navigate('BikeForm')} />
+          <IconButton
+            icon={Plus}
+            label="Add bike"
+            onPress={() => navigation.navigate('BikeForm')}
+          />
         </>
       }
     />
@@ -61,7 +65,11 @@ export function GarageScreen(): ReactElement {
         columnWrapperStyle={isLandscape ? styles.columns : undefined}
         contentContainerStyle={screenContentStyle}
         renderItem={({item}) => (
-          <BikeCard summary={item} onLogHours={logHours.open} style={isLandscape && styles.halfWidth} />
+          <BikeCard
+            summary={item}
+            onLogHours={logHours.open}
+            style={isLandscape && styles.halfWidth}
+          />
         )}
         ListHeaderComponent={summaries.length > 0 ? <NextRideBanner summaries={summaries} /> : null}
         ListEmptyComponent={<EmptyGarage />}
@@ -72,4 +80,7 @@ export function GarageScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({columns: {justifyContent: 'space-between'}, halfWidth: {width: '49.2%'}});
+const styles = StyleSheet.create({
+  columns: {justifyContent: 'space-between'},
+  halfWidth: {width: '49.2%'},
+});

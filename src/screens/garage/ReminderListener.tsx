@@ -13,7 +13,9 @@ export function ReminderListener(): ReactElement | null {
   const {reminders, devices, store} = useAccount();
   const openReminder = useOpenReminder();
   const bannerIds = useObservable(reminders.bannerIds);
-  const shownReminders = useAppSelector(selectUnreadReminders).filter(({id}) => bannerIds.includes(id));
+  const shownReminders = useAppSelector(selectUnreadReminders).filter(({id}) =>
+    bannerIds.includes(id),
+  );
 
   const openNotification = useEffectEvent((planId: string) => {
     const reminder = selectInbox(store.getState()).find(({statuses}) => planId in statuses);
@@ -23,7 +25,10 @@ export function ReminderListener(): ReactElement | null {
       navigation.navigate('PlanDetail', {planId});
     }
   });
-  useEffect(() => devices.pushGateway?.subscribeToPresses(planId => openNotification(planId)), [devices]);
+  useEffect(
+    () => devices.pushGateway?.subscribeToPresses(planId => openNotification(planId)),
+    [devices],
+  );
 
   function openInbox(): void {
     reminders.dismissBanner();
@@ -35,7 +40,14 @@ export function ReminderListener(): ReactElement | null {
     return null;
   }
   if (shownReminders.length === 1) {
-    return <ReminderBanner key={first.id} {...first} onPress={() => openReminder(first)} onDismiss={reminders.dismissBanner} />;
+    return (
+      <ReminderBanner
+        key={first.id}
+        {...first}
+        onPress={() => openReminder(first)}
+        onDismiss={reminders.dismissBanner}
+      />
+    );
   }
   return (
     <ReminderBanner

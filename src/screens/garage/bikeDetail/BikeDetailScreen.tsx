@@ -37,7 +37,11 @@ const TABS: {value: BikeTab; label: string}[] = [
 ];
 
 /** The tabs share one list, so that switching between them keeps the scroll position. */
-function listTabItems(summary: BikeSummary, tab: BikeTab, query: string): (PlanProgress | ServiceRecord)[] {
+function listTabItems(
+  summary: BikeSummary,
+  tab: BikeTab,
+  query: string,
+): (PlanProgress | ServiceRecord)[] {
   if (tab === 'maintenance') {
     return summary.plans;
   }
@@ -57,17 +61,27 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
   const {bike} = summary;
   const items = listTabItems(summary, tab, query);
   const mainAction = bike.archivedAt
-    ? {icon: ArchiveRestore, label: 'Return to garage', onPress: () => dispatch(saveRecord('bikes', {...bike, archivedAt: undefined}))}
+    ? {
+        icon: ArchiveRestore,
+        label: 'Return to garage',
+        onPress: () => dispatch(saveRecord('bikes', {...bike, archivedAt: undefined})),
+      }
     : {icon: Timer, label: 'Log hours', onPress: () => logHours.open(bikeId)};
   const headerActions = (
     <>
       {isLandscape && <Button {...mainAction} style={styles.headerButton} />}
-      <IconButton icon={Pencil} label="Edit bike" onPress={() => navigation.navigate('BikeForm', {bikeId})} />
+      <IconButton
+        icon={Pencil}
+        label="Edit bike"
+        onPress={() => navigation.navigate('BikeForm', {bikeId})}
+      />
     </>
   );
 
   return (
-    <Screen header={<ScreenHeader title={getBikeName(bike)} actions={headerActions} />} isScrollable={false}>
+    <Screen
+      header={<ScreenHeader title={getBikeName(bike)} actions={headerActions} />}
+      isScrollable={false}>
       <OverviewList
         overview={
           <>
@@ -77,15 +91,30 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
         }
         listHeader={
           <>
-            <SegmentedTabs options={TABS} value={tab} onChange={value => navigation.setParams({tab: value})} />
-            {tab === 'history' && <HistoryHeader summary={summary} query={query} matchCount={items.length} onChangeQuery={setQuery} />}
+            <SegmentedTabs
+              options={TABS}
+              value={tab}
+              onChange={value => navigation.setParams({tab: value})}
+            />
+            {tab === 'history' && (
+              <HistoryHeader
+                summary={summary}
+                query={query}
+                matchCount={items.length}
+                onChangeQuery={setQuery}
+              />
+            )}
             {tab === 'tires' && <TiresTab bikeId={bikeId} />}
-</>
+          </>
         }
         data={items}
         keyExtractor={item => ('plan' in item ? item.plan.id : item.id)}
         renderItem={({item}) =>
-          'plan' in item ? <PlanCard progress={item} summary={summary} /> : <ServiceCard service={item} summary={summary} />
+          'plan' in item ? (
+            <PlanCard progress={item} summary={summary} />
+          ) : (
+            <ServiceCard service={item} summary={summary} />
+          )
         }
         ListFooterComponent={tab === 'maintenance' ? <MaintenanceFooter summary={summary} /> : null}
       />

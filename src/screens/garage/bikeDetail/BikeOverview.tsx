@@ -62,14 +62,27 @@ export function BikeOverview({summary}: {summary: BikeSummary}): ReactElement {
   return (
     <Card testID="bike-overview" style={styles.card}>
       <Row>
-        <Touchable accessibilityHint="Opens the hour log" onPress={() => navigation.navigate('HourLog', {bikeId: bike.id})} style={styles.fill}>
+        <Touchable
+          accessibilityHint="Opens the hour log"
+          onPress={() => navigation.navigate('HourLog', {bikeId: bike.id})}
+          style={styles.fill}>
           <Figure variant="figureLarge" {...formatter.formatHours(ledger.currentHours)} />
-          {ledger.meters.length > 1 && <Text variant="caption">Lifetime {formatter.formatHours(ledger.lifetimeHours).text}</Text>}
+          {ledger.meters.length > 1 && (
+            <Text variant="caption">
+              Lifetime {formatter.formatHours(ledger.lifetimeHours).text}
+            </Text>
+          )}
           <Row gap="xs" style={styles.lastReading}>
-            <Text variant="caption" color="muted" style={styles.shrink}>{describeLastReading(summary, formatter)}</Text>
+            <Text variant="caption" color="muted" style={styles.shrink}>
+              {describeLastReading(summary, formatter)}
+            </Text>
             <ChevronRight size={14} color={colors.muted} />
           </Row>
-          {bike.archivedAt ? <Badge label="Archived" tone="muted" icon={Archive} /> : <StatusBadge status={summary.status} />}
+          {bike.archivedAt ? (
+            <Badge label="Archived" tone="muted" icon={Archive} />
+          ) : (
+            <StatusBadge status={summary.status} />
+          )}
         </Touchable>
         <OverviewPicture bike={bike} />
       </Row>
@@ -79,8 +92,12 @@ export function BikeOverview({summary}: {summary: BikeSummary}): ReactElement {
           <View style={styles.dueItems}>
             {dueItems.map(progress => (
               <Row key={progress.plan.id} accessible>
-                <Text numberOfLines={1} style={styles.fill}>{progress.plan.task}</Text>
-                <Text color={progress.status === 'ok' ? 'muted' : STATUS_TONES[progress.status]}>{describeRemaining(progress, formatter)}</Text>
+                <Text numberOfLines={1} style={styles.fill}>
+                  {progress.plan.task}
+                </Text>
+                <Text color={progress.status === 'ok' ? 'muted' : STATUS_TONES[progress.status]}>
+                  {describeRemaining(progress, formatter)}
+                </Text>
               </Row>
             ))}
           </View>
@@ -88,8 +105,12 @@ export function BikeOverview({summary}: {summary: BikeSummary}): ReactElement {
         </>
       )}
       <Row isWrapping gap="xs" style={styles.tires}>
-        <Text variant="caption" color="muted">F {tires.front.text}</Text>
-        <Text variant="caption" color="muted">R {tires.rear.text}</Text>
+        <Text variant="caption" color="muted">
+          F {tires.front.text}
+        </Text>
+        <Text variant="caption" color="muted">
+          R {tires.rear.text}
+        </Text>
       </Row>
       <BikeSyncMarker bikeId={bike.id} />
     </Card>

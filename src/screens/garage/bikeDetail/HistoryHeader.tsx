@@ -18,31 +18,55 @@ interface HistoryHeaderProps {
   onChangeQuery: (query: string) => void;
 }
 
-export function HistoryHeader({summary, query, matchCount, onChangeQuery}: HistoryHeaderProps): ReactElement {
+export function HistoryHeader({
+  summary,
+  query,
+  matchCount,
+  onChangeQuery,
+}: HistoryHeaderProps): ReactElement {
   const navigation = useNavigation();
   const bikeId = summary.bike.id;
-  const addButton = <Button variant="pill" icon={Plus} label="Add service" onPress={() => navigation.navigate('ServiceEntry', {bikeId})} />;
+  const addButton = (
+    <Button
+      variant="pill"
+      icon={Plus}
+      label="Add service"
+      onPress={() => navigation.navigate('ServiceEntry', {bikeId})}
+    />
+  );
   if (summary.services.length === 0) {
     return (
-      <EmptyState title="No services yet" message="Every job you record builds a service book that you can hand to a buyer.">
+      <EmptyState
+        title="No services yet"
+        message="Every job you record builds a service book that you can hand to a buyer.">
         {addButton}
       </EmptyState>
     );
   }
   return (
     <>
-      <SearchField label="Search jobs, parts and notes" value={query} onChangeText={onChangeQuery} />
+      <SearchField
+        label="Search jobs, parts and notes"
+        value={query}
+        onChangeText={onChangeQuery}
+      />
       {query === '' && (
         <>
           <ServiceTotalsCard summary={summary} />
           <Row>
             <Fill>{addButton}</Fill>
-            <IconButton icon={ChartColumn} label="Hour log" onPress={() => navigation.navigate('HourLog', {bikeId})} />
+            <IconButton
+              icon={ChartColumn}
+              label="Hour log"
+              onPress={() => navigation.navigate('HourLog', {bikeId})}
+            />
             <ServiceBookButton summary={summary} />
           </Row>
         </>
       )}
-      {matchCount === 0 && <EmptyState title="No service matches" message="Try another word, or clear the search." />}
+      {matchCount === 0 && (
+        <EmptyState title="No service matches" message="Try another word, or clear the search." />
+      )}
     </>
   );
 }

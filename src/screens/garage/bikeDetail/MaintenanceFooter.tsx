@@ -12,15 +12,27 @@ export function MaintenanceFooter({summary}: {summary: BikeSummary}): ReactEleme
   const bikeId = summary.bike.id;
   const buttons = (
     <FieldRow>
-      <Button variant="pill" icon={Plus} label="Add plan" onPress={() => navigation.navigate('PlanForm', {bikeId})} />
-      <Button variant="pill" icon={Lightbulb} label="Suggestions" onPress={() => navigation.navigate('SuggestedPlans', {bikeId})} />
+      <Button
+        variant="pill"
+        icon={Plus}
+        label="Add plan"
+        onPress={() => navigation.navigate('PlanForm', {bikeId})}
+      />
+      <Button
+        variant="pill"
+        icon={Lightbulb}
+        label="Suggestions"
+        onPress={() => navigation.navigate('SuggestedPlans', {bikeId})}
+      />
     </FieldRow>
   );
   if (summary.plans.length > 0) {
     return buttons;
   }
   return (
-    <EmptyState title="No service plans yet" message="A plan counts the hours or days to a job, and reminds you when it is due.">
+    <EmptyState
+      title="No service plans yet"
+      message="A plan counts the hours or days to a job, and reminds you when it is due.">
       {buttons}
     </EmptyState>
   );

@@ -27,13 +27,18 @@ function NewBikeForm({onDone}: {onDone: () => void}): ReactElement {
   const {clock} = useDevices();
   const {formatCount} = useFormatter();
   const form = useBikeForm(undefined);
-  const [type, stroke, engineCc, hoursText] = useWatch({control: form.control, name: ['type', 'stroke', 'engineCc', 'startingHours']});
+  const [type, stroke, engineCc, hoursText] = useWatch({
+    control: form.control,
+    name: ['type', 'stroke', 'engineCc', 'startingHours'],
+  });
   const bikeClass = bikeClassSchema.safeParse({type, stroke, engineCc}).data;
   const suggestions = useSuggestions(bikeClass);
 
   function addBike({isArchived, ...values}: BikeValues): false | void {
     const {selectedDrafts} = suggestions;
-    const draftAboveMeter = selectedDrafts.find(({baselineHours = 0}) => baselineHours > values.startingHours);
+    const draftAboveMeter = selectedDrafts.find(
+      ({baselineHours = 0}) => baselineHours > values.startingHours,
+    );
     if (draftAboveMeter) {
       const message = `That is below the last-done hours of ${draftAboveMeter.task}`;
       form.setError('startingHours', {message}, {shouldFocus: true});
@@ -41,7 +46,12 @@ function NewBikeForm({onDone}: {onDone: () => void}): ReactElement {
     }
     const now = new Date(clock.now());
     const id = createId();
-    const bike = {...values, id, createdAt: now.toISOString(), utcOffsetMin: -now.getTimezoneOffset()};
+    const bike = {
+      ...values,
+      id,
+      createdAt: now.toISOString(),
+      utcOffsetMin: -now.getTimezoneOffset(),
+    };
     dispatch(editRecords([{kind: 'bikes', save: bike}, ...toPlanEdits(selectedDrafts, id, id)]));
     if (selectedDrafts.length > 0) {
       showToast(`Bike added with ${formatCount(selectedDrafts.length, 'suggested plan')}`);
@@ -49,11 +59,19 @@ function NewBikeForm({onDone}: {onDone: () => void}): ReactElement {
   }
 
   return (
-    <FormScreen title="New bike" form={form} submitLabel="Save bike" onSave={addBike} onSaved={onDone}>
+    <FormScreen
+      title="New bike"
+      form={form}
+      submitLabel="Save bike"
+      onSave={addBike}
+      onSaved={onDone}>
       <BikeFields form={form} isNew />
       <SectionHeader title="Suggested plans" />
       {bikeClass ? (
-        <SuggestionList suggestions={suggestions} currentHours={hoursTextSchema.safeParse(hoursText).data ?? 0} />
+        <SuggestionList
+          suggestions={suggestions}
+          currentHours={hoursTextSchema.safeParse(hoursText).data ?? 0}
+        />
       ) : (
         <Notice message="Choose the type, engine size and stroke to see service plans for this bike." />
       )}
@@ -68,24 +86,40 @@ function EditBikeForm({bike, onDone}: {bike: Bike; onDone: () => void}): ReactEl
   const {field: archiveField} = useController({control: form.control, name: 'isArchived'});
 
   function saveBike({isArchived, ...values}: BikeValues): void {
-    const archivedAt = isArchived ? (bike.archivedAt ?? new Date(clock.now()).toISOString()) : undefined;
+    const archivedAt = isArchived
+      ? (bike.archivedAt ?? new Date(clock.now()).toISOString())
+      : undefined;
     dispatch(saveRecord('bikes', {...bike, ...values, archivedAt}));
   }
 
   const deletion = {
     label: 'Delete bike',
     title: `Delete ${getBikeName(bike)}?`,
-    message: 'Its services, readings, plans and setups are deleted for good. Its rides and routes stay. To keep its history, archive it instead.',
+    message:
+      'Its services, readings, plans and setups are deleted for good. Its rides and routes stay. To keep its history, archive it instead.',
     onDelete() {
       onDone();
       dispatch(deleteRecord('bikes', bike.id));
     },
   };
   return (
-    <FormScreen title="Edit bike" form={form} submitLabel="Save bike" onSave={saveBike} onSaved={onDone} deletion={deletion}>
+    <FormScreen
+      title="Edit bike"
+      form={form}
+      submitLabel="Save bike"
+      onSave={saveBike}
+      onSaved={onDone}
+      deletion={deletion}>
       <BikeFields form={form} isNew={false} />
       <Card>
-        <ToggleRow role="switch" icon={Archive} label="Archive this bike" description="For a bike you sold. Keeps its history and stops its reminders." value={archiveField.value} onChange={archiveField.onChange} />
+        <ToggleRow
+          role="switch"
+          icon={Archive}
+          label="Archive this bike"
+          description="For a bike you sold. Keeps its history and stops its reminders."
+          value={archiveField.value}
+          onChange={archiveField.onChange}
+        />
       </Card>
     </FormScreen>
   );
@@ -98,5 +132,9 @@ export function BikeFormScreen({route, navigation}: ScreenProps<'BikeForm'>): Re
   if (bikeId === undefined) {
     return <NewBikeForm onDone={returnToGarage} />;
   }
-  return bike ? <EditBikeForm bike={bike} onDone={returnToGarage} /> : <DeletedRecordScreen noun="bike" />;
+  return bike ? (
+    <EditBikeForm bike={bike} onDone={returnToGarage} />
+  ) : (
+    <DeletedRecordScreen noun="bike" />
+  );
 }

@@ -18,8 +18,16 @@ export function BikePhotoField({control}: Pick<BikeForm, 'control'>): ReactEleme
       <Row gap="md">
         <BikePicture bike={{make, photoUrl: field.value}} width={132} />
         <Fill>
-          <Button variant="pill" icon={Camera} label={hasPhoto ? 'Change' : 'Add photo'} accessibilityLabel={hasPhoto ? 'Change photo' : undefined} onPress={picker.open} />
-          {hasPhoto && <Button variant="link" label="Remove photo" onPress={() => field.onChange('')} />}
+          <Button
+            variant="pill"
+            icon={Camera}
+            label={hasPhoto ? 'Change' : 'Add photo'}
+            accessibilityLabel={hasPhoto ? 'Change photo' : undefined}
+            onPress={picker.open}
+          />
+          {hasPhoto && (
+            <Button variant="link" label="Remove photo" onPress={() => field.onChange('')} />
+          )}
         </Fill>
       </Row>
       {picker.sheet}

@@ -28,11 +28,12 @@ const bikeFormSchema = bikeClassSchema.extend({
   isArchived: z.boolean(),
 });
 
+type BikeInputs = z.input<typeof bikeFormSchema>;
 export type BikeValues = z.output<typeof bikeFormSchema>;
-export type BikeForm = UseFormReturn<z.input<typeof bikeFormSchema>, unknown, BikeValues>;
+export type BikeForm = UseFormReturn<BikeInputs, unknown, BikeValues>;
 
 export function useBikeForm(bike: Bike | undefined): BikeForm {
-  return useForm({
+  return useForm<BikeInputs, unknown, BikeValues>({
     resolver: zodResolver(bikeFormSchema),
     defaultValues: {
       make: bike?.make ?? '',

@@ -19,7 +19,9 @@ export function ArchivedBikes(): ReactElement | null {
     <View style={styles.section}>
       <SectionHeader title="Archived" />
       {bikes.map(bike => (
-        <Card key={bike.id} onPress={() => navigation.navigate('BikeDetail', {bikeId: bike.id, tab: 'history'})}>
+        <Card
+          key={bike.id}
+          onPress={() => navigation.navigate('BikeDetail', {bikeId: bike.id, tab: 'history'})}>
           <BikeRow bike={bike} trailing={<ChevronRight size={20} color={colors.muted} />} />
         </Card>
       ))}

@@ -24,23 +24,35 @@ interface BikeCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export const BikeCard = memo(function BikeCardView({summary, onLogHours, style}: BikeCardProps): ReactElement {
+export const BikeCard = memo(function BikeCardView({
+  summary,
+  onLogHours,
+  style,
+}: BikeCardProps): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const {bike, status} = summary;
   const [nextJob] = summary.plans;
   const name = getBikeName(bike);
   const hours = formatter.formatHours(summary.ledger.currentHours);
-  const nextJobText = nextJob ? `${nextJob.plan.task} · ${describeRemaining(nextJob, formatter)}` : 'No service plans yet';
+  const nextJobText = nextJob
+    ? `${nextJob.plan.task} · ${describeRemaining(nextJob, formatter)}`
+    : 'No service plans yet';
   const openBike = (): void => navigation.navigate('BikeDetail', {bikeId: bike.id});
   return (
     <Card testID="bike-card" style={style}>
-      <Touchable aria-label={[name, describeBike(bike), hours.text, STATUS_LABELS[status]].join(', ')} onPress={openBike}>
+      <Touchable
+        aria-label={[name, describeBike(bike), hours.text, STATUS_LABELS[status]].join(', ')}
+        onPress={openBike}>
         <Row gap="md">
           <BikePicture bike={bike} width={104} />
           <Fill>
-            <Text variant="subheading" numberOfLines={2}>{name}</Text>
-            <Text variant="caption" color="muted" numberOfLines={2}>{describeBike(bike)}</Text>
+            <Text variant="subheading" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {describeBike(bike)}
+            </Text>
             <Row gap="xs" isWrapping style={styles.figures}>
               <Figure {...hours} />
               <StatusBadge status={status} />
@@ -50,10 +62,18 @@ export const BikeCard = memo(function BikeCardView({summary, onLogHours, style}:
       </Touchable>
       <Row gap="md">
         <Touchable aria-label={nextJobText} onPress={openBike} style={styles.nextJob}>
-          <Text variant="caption" color={nextJob ? 'text' : 'muted'} numberOfLines={3}>{nextJobText}</Text>
+          <Text variant="caption" color={nextJob ? 'text' : 'muted'} numberOfLines={3}>
+            {nextJobText}
+          </Text>
           {nextJob && <PlanProgressBar progress={nextJob} />}
         </Touchable>
-        <Button variant="pill" icon={Timer} label="Log hours" accessibilityLabel={`Log hours for ${name}`} onPress={() => onLogHours(bike.id)} />
+        <Button
+          variant="pill"
+          icon={Timer}
+          label="Log hours"
+          accessibilityLabel={`Log hours for ${name}`}
+          onPress={() => onLogHours(bike.id)}
+        />
       </Row>
       <BikeSyncMarker bikeId={bike.id} />
     </Card>

@@ -27,7 +27,12 @@ export function EmptyGarage(): ReactElement {
       title={hasArchivedBikes ? 'Add your next bike' : 'Add your first bike'}
       message="Keep its hours and services in one place, and know what is due before you ride.">
       <Button icon={Plus} label="Add a bike" onPress={() => navigation.navigate('BikeForm')} />
-      {!hasCompletedPull && <Notice icon={CloudOff} message="Bikes already in your account will appear once you are back online." />}
+      {!hasCompletedPull && (
+        <Notice
+          icon={CloudOff}
+          message="Bikes already in your account will appear once you are back online."
+        />
+      )}
     </EmptyState>
   );
 }

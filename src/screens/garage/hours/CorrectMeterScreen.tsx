@@ -30,16 +30,28 @@ const correctionFormSchema = z.object({
   correction: z.enum(METER_CORRECTIONS, 'Choose what happened'),
 });
 
-function CorrectMeterForm({ledger, hoursText}: {ledger: HourLedger; hoursText: string}): ReactElement {
+function CorrectMeterForm({
+  ledger,
+  hoursText,
+}: {
+  ledger: HourLedger;
+  hoursText: string;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const {formatHours} = useFormatter();
   const records = useAppSelector(state => state.records);
-  const form = useForm({resolver: zodResolver(correctionFormSchema), defaultValues: {hours: hoursText}});
+  const form = useForm({
+    resolver: zodResolver(correctionFormSchema),
+    defaultValues: {hours: hoursText},
+  });
   const {control} = form;
   const {field: correction, fieldState} = useController({control, name: 'correction'});
   const [shouldRepair, setShouldRepair] = useState(true);
   const hours = hoursTextSchema.safeParse(useWatch({control, name: 'hours'})).data;
-  const repairs = hours !== undefined && correction.value === 'wrongReading' ? listMeterRepairs({records}, ledger, hours) : [];
+  const repairs =
+    hours !== undefined && correction.value === 'wrongReading'
+      ? listMeterRepairs({records}, ledger, hours)
+      : [];
 
   function saveCorrection(values: z.output<typeof correctionFormSchema>): void {
     const repairEdits = shouldRepair ? repairs.map(repair => repair.edit) : [];
@@ -48,13 +60,26 @@ function CorrectMeterForm({ledger, hoursText}: {ledger: HourLedger; hoursText: s
   }
 
   return (
-    <FormScreen title="Correct meter" form={form} submitLabel="Confirm correction" onSave={saveCorrection}>
+    <FormScreen
+      title="Correct meter"
+      form={form}
+      submitLabel="Confirm correction"
+      onSave={saveCorrection}>
       <Columns>
         <>
           <Card>
-            <BikeRow bike={ledger.bike} caption={`Last reading ${formatHours(ledger.currentHours).text}`} />
+            <BikeRow
+              bike={ledger.bike}
+              caption={`Last reading ${formatHours(ledger.currentHours).text}`}
+            />
           </Card>
-          <FormTextField control={control} name="hours" label="The meter shows" unit="h" inputMode="decimal" />
+          <FormTextField
+            control={control}
+            name="hours"
+            label="The meter shows"
+            unit="h"
+            inputMode="decimal"
+          />
         </>
         <FieldFrame label="What happened?" error={fieldState.error?.message}>
           <Card>
@@ -100,5 +125,9 @@ function CorrectMeterForm({ledger, hoursText}: {ledger: HourLedger; hoursText: s
 export function CorrectMeterScreen({route}: ScreenProps<'CorrectMeter'>): ReactElement {
   const {bikeId, hoursText = ''} = route.params;
   const ledger = useHourLedger(bikeId);
-  return ledger ? <CorrectMeterForm ledger={ledger} hoursText={hoursText} /> : <DeletedRecordScreen noun="bike" />;
+  return ledger ? (
+    <CorrectMeterForm ledger={ledger} hoursText={hoursText} />
+  ) : (
+    <DeletedRecordScreen noun="bike" />
+  );
 }

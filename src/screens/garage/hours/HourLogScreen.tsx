@@ -37,12 +37,22 @@ export function HourLogScreen({route, navigation}: ScreenProps<'HourLog'>): Reac
         overview={
           <>
             <MonthlyHoursCard summary={summary} />
-            <Button variant="outline" icon={Gauge} label="Correct meter" onPress={() => navigation.navigate('CorrectMeter', {bikeId})} />
+            <Button
+              variant="outline"
+              icon={Gauge}
+              label="Correct meter"
+              onPress={() => navigation.navigate('CorrectMeter', {bikeId})}
+            />
           </>
         }
         data={entries}
         renderItem={({item, index}) => (
-          <LedgerEntryRow bikeId={bikeId} entry={item} previousEntry={entries[index + 1]} onUndo={() => setReadingIdToUndo(item.id)} />
+          <LedgerEntryRow
+            bikeId={bikeId}
+            entry={item}
+            previousEntry={entries[index + 1]}
+            onUndo={() => setReadingIdToUndo(item.id)}
+          />
         )}
       />
       <ConfirmDialog

@@ -54,7 +54,13 @@ export interface HoursStepperProps {
   onSubmit: () => void;
 }
 
-export function HoursStepper({text, isInvalid, onChangeText, onAddHours, onSubmit}: HoursStepperProps): ReactElement {
+export function HoursStepper({
+  text,
+  isInvalid,
+  onChangeText,
+  onAddHours,
+  onSubmit,
+}: HoursStepperProps): ReactElement {
   return (
     <Row>
       <StepButton icon={Minus} label="0.1 hours less" onStep={() => onAddHours(-STEP_HOURS)} />
@@ -69,9 +75,15 @@ export function HoursStepper({text, isInvalid, onChangeText, onAddHours, onSubmi
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={() => onSubmit()}
-          style={[textInputStyle, styles.input, text.length > MAX_LARGE_TEXT_LENGTH && styles.longInput]}
+          style={[
+            textInputStyle,
+            styles.input,
+            text.length > MAX_LARGE_TEXT_LENGTH && styles.longInput,
+          ]}
         />
-        <Text variant="heading" color="muted" maxFontSizeMultiplier={1}>h</Text>
+        <Text variant="heading" color="muted" maxFontSizeMultiplier={1}>
+          h
+        </Text>
       </View>
       <StepButton icon={Plus} label="0.1 hours more" onStep={() => onAddHours(STEP_HOURS)} />
     </Row>
@@ -89,8 +101,19 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  box: {flex: 1, height: CONTROL_HEIGHT, gap: 0, paddingLeft: spacing.xl, borderColor: colors.accent},
+  box: {
+    flex: 1,
+    height: CONTROL_HEIGHT,
+    gap: 0,
+    paddingLeft: spacing.xl,
+    borderColor: colors.accent,
+  },
   invalid: {borderColor: colors.danger},
-  input: {paddingVertical: 0, textAlign: 'center', fontFamily: fonts.bold, fontSize: typography.figureLarge.fontSize},
+  input: {
+    paddingVertical: 0,
+    textAlign: 'center',
+    fontFamily: fonts.bold,
+    fontSize: typography.figureLarge.fontSize,
+  },
   longInput: {fontSize: typography.title.fontSize},
 });

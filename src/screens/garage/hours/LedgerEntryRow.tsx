@@ -38,7 +38,12 @@ interface LedgerEntryRowProps {
   onUndo: () => void;
 }
 
-export function LedgerEntryRow({bikeId, entry, previousEntry = entry, onUndo}: LedgerEntryRowProps): ReactElement {
+export function LedgerEntryRow({
+  bikeId,
+  entry,
+  previousEntry = entry,
+  onUndo,
+}: LedgerEntryRowProps): ReactElement {
   const navigation = useNavigation();
   const {formatHours, formatDate} = useFormatter();
   const {label, icon: Icon} = ENTRY_KINDS[entry.kind];
@@ -49,10 +54,18 @@ export function LedgerEntryRow({bikeId, entry, previousEntry = entry, onUndo}: L
   /** The starting hours and a service's hours are changed in their own records. */
   function getAction(): IconButtonProps {
     if (entry.kind === 'start') {
-      return {icon: Pencil, label: 'Edit starting hours', onPress: () => navigation.navigate('BikeForm', {bikeId})};
+      return {
+        icon: Pencil,
+        label: 'Edit starting hours',
+        onPress: () => navigation.navigate('BikeForm', {bikeId}),
+      };
     }
     if (entry.kind === 'service') {
-      return {icon: Pencil, label: `Edit the service at ${hours.text}`, onPress: () => navigation.navigate('ServiceEntry', {bikeId, serviceId: entry.id})};
+      return {
+        icon: Pencil,
+        label: `Edit the service at ${hours.text}`,
+        onPress: () => navigation.navigate('ServiceEntry', {bikeId, serviceId: entry.id}),
+      };
     }
     return {icon: Undo2, label: `Undo ${hours.text}`, onPress: onUndo};
   }

@@ -1,7 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {getBikeName} from '@roostline/core/garage/bikeName';
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
-import {describeReadingEffect, findRangeError, hoursTextSchema} from '@roostline/core/garage/readingRules';
+import {
+  describeReadingEffect,
+  findRangeError,
+  hoursTextSchema,
+} from '@roostline/core/garage/readingRules';
 import Gauge from 'lucide-react-native/icons/gauge';
 import {type ReactElement, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -21,7 +25,13 @@ import {HoursStepper} from './HoursStepper';
 
 const QUICK_ADDITIONS_HOURS = [0.5, 1, 2, 5];
 
-function ReadingEffectNotice({summary, hours}: {summary: BikeSummary; hours: number | undefined}): ReactElement {
+function ReadingEffectNotice({
+  summary,
+  hours,
+}: {
+  summary: BikeSummary;
+  hours: number | undefined;
+}): ReactElement {
   const formatter = useFormatter();
   if (hours === undefined || hours === summary.ledger.currentHours) {
     return <Notice tone="muted" icon={Gauge} message="Enter what the hour meter shows" />;
@@ -47,7 +57,8 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
   const outcome = useRef<'saved' | 'correctMeter'>(undefined);
 
   const {data: hours, error: parseError} = hoursTextSchema.safeParse(text);
-  const rangeError = hours === undefined ? undefined : findRangeError(currentHours, hours, formatter);
+  const rangeError =
+    hours === undefined ? undefined : findRangeError(currentHours, hours, formatter);
   const validHours = rangeError ? undefined : hours;
   // A half-typed number is usually out of range, so the error waits for Save.
   const error = text === submittedText ? (parseError?.issues[0]?.message ?? rangeError) : undefined;
@@ -90,7 +101,13 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
       <Text color="muted" align="center">
         {getBikeName(bike)} · last reading {formatter.formatHours(currentHours).text}
       </Text>
-      <HoursStepper text={text} isInvalid={error !== undefined} onChangeText={setText} onAddHours={addHours} onSubmit={saveReading} />
+      <HoursStepper
+        text={text}
+        isInvalid={error !== undefined}
+        onChangeText={setText}
+        onAddHours={addHours}
+        onSubmit={saveReading}
+      />
       {error !== undefined && <FieldError message={error} />}
       {error !== undefined && rangeError !== undefined ? (
         <Button variant="outline" icon={Gauge} label="Correct meter" onPress={requestCorrection} />
@@ -98,7 +115,14 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
         <>
           <Row isWrapping style={styles.additions}>
             {QUICK_ADDITIONS_HOURS.map(addedHours => (
-              <Button key={addedHours} variant="pill" label={`+${addedHours}`} accessibilityLabel={`+${addedHours} h`} onPress={() => addHours(addedHours)} style={styles.addition} />
+              <Button
+                key={addedHours}
+                variant="pill"
+                label={`+${addedHours}`}
+                accessibilityLabel={`+${addedHours} h`}
+                onPress={() => addHours(addedHours)}
+                style={styles.addition}
+              />
             ))}
           </Row>
           <ReadingEffectNotice summary={summary} hours={validHours} />

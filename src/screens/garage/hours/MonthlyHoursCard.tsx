@@ -35,7 +35,9 @@ export function MonthlyHoursCard({summary}: {summary: BikeSummary}): ReactElemen
     label: index % 2 === 1 ? formatDate(firstDate, 'month').slice(0, 3) : undefined,
     isHighlighted: index === MONTH_COUNT - 1,
   }));
-  const description = months.map(({firstDate, hours}) => `${formatDate(firstDate, 'month')} ${formatHours(hours).text}`);
+  const description = months.map(
+    ({firstDate, hours}) => `${formatDate(firstDate, 'month')} ${formatHours(hours).text}`,
+  );
   return (
     <Card>
       <Row isWrapping style={styles.figures}>
@@ -45,10 +47,19 @@ export function MonthlyHoursCard({summary}: {summary: BikeSummary}): ReactElemen
         ) : (
           <Figure {...formatHours(yearHours)} label="In 12 months" />
         )}
-        {usage.tenthsPerDay !== undefined && <Figure {...formatHours(toHours(usage.tenthsPerDay * 7))} label="A week, lately" />}
+        {usage.tenthsPerDay !== undefined && (
+          <Figure {...formatHours(toHours(usage.tenthsPerDay * 7))} label="A week, lately" />
+        )}
       </Row>
-      <BarChart label={`Hours a month: ${description.join(', ')}`} bars={bars} unit="h" height={110} />
-      <Text variant="caption" color="muted">Hours a month, last 12 months</Text>
+      <BarChart
+        label={`Hours a month: ${description.join(', ')}`}
+        bars={bars}
+        unit="h"
+        height={110}
+      />
+      <Text variant="caption" color="muted">
+        Hours a month, last 12 months
+      </Text>
     </Card>
   );
 }

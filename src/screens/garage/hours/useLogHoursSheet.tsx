@@ -12,7 +12,8 @@ export function useLogHoursSheet(): LogHoursControl {
   const [request, setRequest] = useState({bikeId: '', openCount: 0, isVisible: false});
   const summary = useBikeSummary(request.bikeId);
   const open = useCallback(
-    (bikeId: string) => setRequest(({openCount}) => ({bikeId, openCount: openCount + 1, isVisible: true})),
+    (bikeId: string) =>
+      setRequest(({openCount}) => ({bikeId, openCount: openCount + 1, isVisible: true})),
     [],
   );
   return {

@@ -25,7 +25,13 @@ const REASONS: Record<RideJob['reason'], {label: string; icon: LucideIcon; tone:
   dueAfter: {label: 'Can wait', icon: Hourglass, tone: 'muted'},
 };
 
-export function BikeJobsCard({summary, ride}: {summary: BikeSummary; ride: PlannedRide}): ReactElement {
+export function BikeJobsCard({
+  summary,
+  ride,
+}: {
+  summary: BikeSummary;
+  ride: PlannedRide;
+}): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const [selectionByPlanId, setSelectionByPlanId] = useState<Record<string, boolean>>({});
@@ -36,12 +42,19 @@ export function BikeJobsCard({summary, ride}: {summary: BikeSummary; ride: Plann
     .map(({progress}) => progress.plan.id);
   const hasPlans = summary.plans.length > 0;
   const isReady = hasPlans && jobs.every(job => job.reason === 'dueAfter');
-  const buttonLabel = planIds.length > 0 ? `Mark ${formatter.formatCount(planIds.length, 'job')} done` : 'Tick the jobs you did';
+  const buttonLabel =
+    planIds.length > 0
+      ? `Mark ${formatter.formatCount(planIds.length, 'job')} done`
+      : 'Tick the jobs you did';
   return (
     <Card testID="bike-jobs">
       <BikeRow
         bike={bike}
-        caption={hasPlans ? `${formatter.formatHours(currentHours + ride.hours).text} after the ride` : 'No service plans yet'}
+        caption={
+          hasPlans
+            ? `${formatter.formatHours(currentHours + ride.hours).text} after the ride`
+            : 'No service plans yet'
+        }
         trailing={isReady && <Badge label="Ready" tone="ok" icon={STATUS_ICONS.ok} />}
       />
       {jobs.length > 0 && (
@@ -56,7 +69,9 @@ export function BikeJobsCard({summary, ride}: {summary: BikeSummary; ride: Plann
               label={progress.plan.task}
               description={`${REASONS[reason].label} · ${describeRemaining(progress, formatter)}`}
               value={planIds.includes(progress.plan.id)}
-              onChange={isSelected => setSelectionByPlanId({...selectionByPlanId, [progress.plan.id]: isSelected})}
+              onChange={isSelected =>
+                setSelectionByPlanId({...selectionByPlanId, [progress.plan.id]: isSelected})
+              }
             />
           ))}
           <Button

@@ -22,8 +22,12 @@ export function NextRideBanner({summaries}: {summaries: BikeSummary[]}): ReactEl
       <Row gap="md">
         <Wrench size={28} color={colors.onAccent} />
         <Fill>
-          <Text variant="subheading" color="onAccent">Before your next ride</Text>
-          <Text variant="caption" color="onAccent">{describeRideJobs(jobs, ride, formatter)}</Text>
+          <Text variant="subheading" color="onAccent">
+            Before your next ride
+          </Text>
+          <Text variant="caption" color="onAccent">
+            {describeRideJobs(jobs, ride, formatter)}
+          </Text>
         </Fill>
         <ChevronRight size={22} color={colors.onAccent} />
       </Row>

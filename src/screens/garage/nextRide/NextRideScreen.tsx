@@ -31,14 +31,31 @@ function PlannedRideCard(): ReactElement {
   const moreHours = PLANNED_HOURS_STEPS.find(hours => hours > ride.hours);
   return (
     <Card>
-      <DateField label="Ride day" value={ride.date} minimum={today} onChange={date => dispatch(plannedRideChanged({date}))} />
+      <DateField
+        label="Ride day"
+        value={ride.date}
+        minimum={today}
+        onChange={date => dispatch(plannedRideChanged({date}))}
+      />
       <Row>
         <Fill>
           <Text variant="bodyMedium">Hours planned</Text>
         </Fill>
-        <IconButton icon={Minus} label="Fewer hours" backgroundColor="inset" isDisabled={!fewerHours} onPress={() => dispatch(plannedRideChanged({hours: fewerHours}))} />
+        <IconButton
+          icon={Minus}
+          label="Fewer hours"
+          backgroundColor="inset"
+          isDisabled={!fewerHours}
+          onPress={() => dispatch(plannedRideChanged({hours: fewerHours}))}
+        />
         <Figure {...formatHours(ride.hours)} style={styles.hours} />
-        <IconButton icon={Plus} label="More hours" backgroundColor="inset" isDisabled={!moreHours} onPress={() => dispatch(plannedRideChanged({hours: moreHours}))} />
+        <IconButton
+          icon={Plus}
+          label="More hours"
+          backgroundColor="inset"
+          isDisabled={!moreHours}
+          onPress={() => dispatch(plannedRideChanged({hours: moreHours}))}
+        />
       </Row>
     </Card>
   );

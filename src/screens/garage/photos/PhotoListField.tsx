@@ -24,22 +24,38 @@ export function PhotoListField({photoUrls, onChange}: PhotoListFieldProps): Reac
   const isFull = photoUrls.length >= MAX_PHOTOS_PER_RECORD;
   const countText = `${photoUrls.length} of ${MAX_PHOTOS_PER_RECORD}`;
   return (
-    <FieldFrame label="Photos" hint={isFull ? `${countText}. Remove one to add another.` : countText}>
+    <FieldFrame
+      label="Photos"
+      hint={isFull ? `${countText}. Remove one to add another.` : countText}>
       <Row isWrapping>
         {photoUrls.map((photoUrl, index) => (
-          <Touchable key={photoUrl} aria-label={`View photo ${index + 1}`} onPress={() => setViewedIndex(index)}>
-            <PhotoThumbnail photoUrl={photoUrl} label={`Photo ${index + 1}`} width={THUMBNAIL_WIDTH} />
+          <Touchable
+            key={photoUrl}
+            aria-label={`View photo ${index + 1}`}
+            onPress={() => setViewedIndex(index)}>
+            <PhotoThumbnail
+              photoUrl={photoUrl}
+              label={`Photo ${index + 1}`}
+              width={THUMBNAIL_WIDTH}
+            />
           </Touchable>
         ))}
         {!isFull && (
           <Touchable onPress={picker.open} style={styles.addButton}>
             <Camera size={22} color={colors.accent} />
-            <Text variant="captionStrong" color="accent">Add photo</Text>
+            <Text variant="captionStrong" color="accent">
+              Add photo
+            </Text>
           </Touchable>
         )}
       </Row>
       {picker.sheet}
-      <PhotoViewer photoUrls={photoUrls} index={viewedIndex} onChangeIndex={setViewedIndex} onRemove={removedUrl => onChange(photoUrls.filter(photoUrl => photoUrl !== removedUrl))} />
+      <PhotoViewer
+        photoUrls={photoUrls}
+        index={viewedIndex}
+        onChangeIndex={setViewedIndex}
+        onRemove={removedUrl => onChange(photoUrls.filter(photoUrl => photoUrl !== removedUrl))}
+      />
     </FieldFrame>
   );
 }

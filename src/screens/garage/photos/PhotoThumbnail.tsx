@@ -12,7 +12,12 @@ interface PhotoThumbnailProps {
 }
 
 /** A rounded 4:3 frame. */
-export function PhotoThumbnail({photoUrl, label, width, fallback}: PhotoThumbnailProps): ReactElement {
+export function PhotoThumbnail({
+  photoUrl,
+  label,
+  width,
+  fallback,
+}: PhotoThumbnailProps): ReactElement {
   return (
     <View style={[styles.frame, {width, height: width * 0.75}]}>
       {photoUrl ? <Photo photoUrl={photoUrl} label={label} fallback={fallback} /> : fallback}

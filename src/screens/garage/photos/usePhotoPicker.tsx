@@ -58,7 +58,10 @@ export function usePhotoPicker(onPicked: (photoUrl: string) => void): PhotoPicke
     const origin = chosenOrigin.current;
     if (origin) {
       pickPhoto(origin).catch(() =>
-        showToast(FAILURE_MESSAGES[origin], {tone: 'danger', action: {label: 'Settings', onPress: () => handoffs.openSettings()}}),
+        showToast(FAILURE_MESSAGES[origin], {
+          tone: 'danger',
+          action: {label: 'Settings', onPress: () => handoffs.openSettings()},
+        }),
       );
     }
   }
@@ -74,13 +77,23 @@ export function usePhotoPicker(onPicked: (photoUrl: string) => void): PhotoPicke
       setIsVisible(true);
     },
     sheet: (
-      <Sheet title="Add a photo" isVisible={isVisible} onClose={() => closeSheet()} onClosed={openChosenPicker}>
+      <Sheet
+        title="Add a photo"
+        isVisible={isVisible}
+        onClose={() => closeSheet()}
+        onClosed={openChosenPicker}>
         <Card>
           <ListRow icon={Camera} label="Take a photo" onPress={() => closeSheet('camera')} />
           <Divider />
-          <ListRow icon={Images} label="Choose from library" onPress={() => closeSheet('library')} />
+          <ListRow
+            icon={Images}
+            label="Choose from library"
+            onPress={() => closeSheet('library')}
+          />
         </Card>
-        <Text variant="caption" color="muted" align="center">Up to 10 MB each. Only you can see your photos.</Text>
+        <Text variant="caption" color="muted" align="center">
+          Up to 10 MB each. Only you can see your photos.
+        </Text>
       </Sheet>
     ),
   };

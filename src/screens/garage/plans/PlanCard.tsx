@@ -1,7 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
 import type {PlanProgress} from '@roostline/core/garage/planStatus';
-import {describeForecast, describeInterval, describeLastDone, describeRemaining} from '@roostline/core/garage/planText';
+import {
+  describeForecast,
+  describeInterval,
+  describeLastDone,
+  describeRemaining,
+} from '@roostline/core/garage/planText';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {type ReactElement, memo} from 'react';
 import {StyleSheet} from 'react-native';
@@ -21,16 +26,26 @@ export interface PlanCardProps {
   summary: BikeSummary;
 }
 
-export const PlanCard = memo(function PlanCardView({progress, summary}: PlanCardProps): ReactElement {
+export const PlanCard = memo(function PlanCardView({
+  progress,
+  summary,
+}: PlanCardProps): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const {plan} = progress;
-  const outlook = [describeRemaining(progress, formatter), describeForecast(progress, summary, formatter)];
+  const outlook = [
+    describeRemaining(progress, formatter),
+    describeForecast(progress, summary, formatter),
+  ];
   return (
     <Card testID="plan-card" style={styles.card}>
-      <Touchable onPress={() => navigation.navigate('PlanDetail', {planId: plan.id})} style={styles.heading}>
+      <Touchable
+        onPress={() => navigation.navigate('PlanDetail', {planId: plan.id})}
+        style={styles.heading}>
         <Row gap="xs">
-          <Text variant="subheading" numberOfLines={2} style={styles.task}>{plan.task}</Text>
+          <Text variant="subheading" numberOfLines={2} style={styles.task}>
+            {plan.task}
+          </Text>
           <ChevronRight size={16} color={colors.muted} />
           <Fill />
           <StatusBadge status={progress.status} />
@@ -48,7 +63,9 @@ export const PlanCard = memo(function PlanCardView({progress, summary}: PlanCard
           variant="pill"
           label="Mark done"
           accessibilityLabel={`Mark done: ${plan.task}`}
-          onPress={() => navigation.navigate('ServiceEntry', {bikeId: plan.bikeId, planIds: [plan.id]})}
+          onPress={() =>
+            navigation.navigate('ServiceEntry', {bikeId: plan.bikeId, planIds: [plan.id]})
+          }
         />
       </Row>
       <SyncMarker recordId={plan.id} />

@@ -30,16 +30,36 @@ export function PlanDetailScreen({route, navigation}: ScreenProps<'PlanDetail'>)
   }
   const {bikeId, task} = progress.plan;
   const taskKey = findTaskKey(progress.plan);
-  const recentServices = summary.services.filter(service => service.planIds.includes(planId)).slice(0, RECENT_SERVICE_COUNT);
+  const recentServices = summary.services
+    .filter(service => service.planIds.includes(planId))
+    .slice(0, RECENT_SERVICE_COUNT);
   return (
     <Screen
       header={
-        <ScreenHeader title={task} actions={<IconButton icon={Pencil} label="Edit plan" onPress={() => navigation.navigate('PlanForm', {bikeId, planId})} />} />
+        <ScreenHeader
+          title={task}
+          actions={
+            <IconButton
+              icon={Pencil}
+              label="Edit plan"
+              onPress={() => navigation.navigate('PlanForm', {bikeId, planId})}
+            />
+          }
+        />
       }
       footer={
         <FieldRow>
-          <Button variant="outline" icon={ShoppingBag} label="Find parts" onPress={() => navigation.navigate('PartSearch', {bikeId, task})} />
-          <Button icon={Check} label="Mark done" onPress={() => navigation.navigate('ServiceEntry', {bikeId, planIds: [planId]})} />
+          <Button
+            variant="outline"
+            icon={ShoppingBag}
+            label="Find parts"
+            onPress={() => navigation.navigate('PartSearch', {bikeId, task})}
+          />
+          <Button
+            icon={Check}
+            label="Mark done"
+            onPress={() => navigation.navigate('ServiceEntry', {bikeId, planIds: [planId]})}
+          />
         </FieldRow>
       }>
       <Columns>

@@ -20,17 +20,43 @@ export function PlanFields({form: {control}, hasService}: PlanFieldsProps): Reac
       <>
         <FormTextField control={control} name="task" label="Job" placeholder="Oil change" />
         <FieldRow>
-          <FormTextField control={control} name="intervalHours" label="Every (hours)" unit="h" inputMode="decimal" />
-          <FormTextField control={control} name="intervalDays" label="Every (days)" inputMode="numeric" />
+          <FormTextField
+            control={control}
+            name="intervalHours"
+            label="Every (hours)"
+            unit="h"
+            inputMode="decimal"
+          />
+          <FormTextField
+            control={control}
+            name="intervalDays"
+            label="Every (days)"
+            inputMode="numeric"
+          />
         </FieldRow>
-        <Text variant="caption" color="muted">With both, the job is due at whichever comes first.</Text>
+        <Text variant="caption" color="muted">
+          With both, the job is due at whichever comes first.
+        </Text>
       </>
       {hasService ? (
         <Notice message="Last done comes from this job’s latest service. Edit that service in History to change it." />
       ) : (
         <>
-          <FormTextField control={control} name="baselineHours" label="Last done at (optional)" unit="h" inputMode="decimal" />
-          <FormDateField control={control} name="baselineDate" label="Last done on (optional)" hint="Left empty, the job counts from when you added the bike." maximum={today} isClearable />
+          <FormTextField
+            control={control}
+            name="baselineHours"
+            label="Last done at (optional)"
+            unit="h"
+            inputMode="decimal"
+          />
+          <FormDateField
+            control={control}
+            name="baselineDate"
+            label="Last done on (optional)"
+            hint="Left empty, the job counts from when you added the bike."
+            maximum={today}
+            isClearable
+          />
         </>
       )}
     </Columns>

@@ -12,15 +12,30 @@ import {DeletedRecordScreen} from '../shared/DeletedRecordScreen';
 import {PlanFields} from './PlanFields';
 import {type PlanValues, usePlanForm} from './usePlanForm';
 
-function PlanEditor({ledger, progress}: {ledger: HourLedger; progress: PlanProgress | undefined}): ReactElement {
+function PlanEditor({
+  ledger,
+  progress,
+}: {
+  ledger: HourLedger;
+  progress: PlanProgress | undefined;
+}): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const plan = progress?.plan;
   const form = usePlanForm(plan ?? {}, ledger.currentHours);
 
   function savePlan(values: PlanValues): void {
-    const baselineMeterId = values.baselineHours === plan?.baselineHours ? plan?.baselineMeterId : ledger.meterId;
-    dispatch(saveRecord('servicePlans', {id: createId(), bikeId: ledger.bike.id, ...plan, ...values, baselineMeterId}));
+    const baselineMeterId =
+      values.baselineHours === plan?.baselineHours ? plan?.baselineMeterId : ledger.meterId;
+    dispatch(
+      saveRecord('servicePlans', {
+        id: createId(),
+        bikeId: ledger.bike.id,
+        ...plan,
+        ...values,
+        baselineMeterId,
+      }),
+    );
   }
 
   const deletion = plan && {
@@ -34,7 +49,12 @@ function PlanEditor({ledger, progress}: {ledger: HourLedger; progress: PlanProgr
     },
   };
   return (
-    <FormScreen title={plan ? 'Edit plan' : 'New plan'} form={form} submitLabel="Save plan" onSave={savePlan} deletion={deletion}>
+    <FormScreen
+      title={plan ? 'Edit plan' : 'New plan'}
+      form={form}
+      submitLabel="Save plan"
+      onSave={savePlan}
+      deletion={deletion}>
       <PlanFields form={form} hasService={progress?.lastDone.source === 'service'} />
     </FormScreen>
   );

@@ -1,6 +1,10 @@
 import {addCalendarDays} from '@roostline/core/calendar/calendarDate';
 import {getBikeName} from '@roostline/core/garage/bikeName';
-import {describeForecast, describeInterval, describeRemaining} from '@roostline/core/garage/planText';
+import {
+  describeForecast,
+  describeInterval,
+  describeRemaining,
+} from '@roostline/core/garage/planText';
 import {toHours} from '@roostline/core/garage/tenths';
 import type {Formatter} from '@roostline/core/units/createFormatter';
 import type {ReactElement} from 'react';
@@ -48,7 +52,9 @@ export function PlanStatusCard({progress, summary}: PlanCardProps): ReactElement
         value={`${formatter.formatHours(lastDone.hours).text}${meterNote} · ${formatter.formatDate(lastDone.date)}`}
       />
       {duePoint !== '' && <DetailRow label="Due" value={duePoint} />}
-      {forecast !== undefined && plan.intervalHours !== undefined && <DetailRow label="Forecast" value={forecast} />}
+      {forecast !== undefined && plan.intervalHours !== undefined && (
+        <DetailRow label="Forecast" value={forecast} />
+      )}
       <SyncMarker recordId={plan.id} />
     </Card>
   );

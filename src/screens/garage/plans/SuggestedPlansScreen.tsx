@@ -16,12 +16,18 @@ import {DeletedRecordScreen} from '../shared/DeletedRecordScreen';
 import {SuggestionList} from './SuggestionList';
 import {toPlanEdits, useSuggestions} from './useSuggestions';
 
-export function SuggestedPlansScreen({route, navigation}: ScreenProps<'SuggestedPlans'>): ReactElement {
+export function SuggestedPlansScreen({
+  route,
+  navigation,
+}: ScreenProps<'SuggestedPlans'>): ReactElement {
   const {bikeId} = route.params;
   const dispatch = useAppDispatch();
   const {formatCount} = useFormatter();
   const summary = useBikeSummary(bikeId);
-  const suggestions = useSuggestions(summary?.bike, summary?.plans.map(({plan}) => findTaskKey(plan)));
+  const suggestions = useSuggestions(
+    summary?.bike,
+    summary?.plans.map(({plan}) => findTaskKey(plan)),
+  );
   const guard = useDiscardGuard(suggestions.isEdited && summary !== undefined);
   const selectedCount = suggestions.selectedDrafts.length;
   const addPlans = useAsyncAction((meterId: string) => {
@@ -39,7 +45,11 @@ export function SuggestedPlansScreen({route, navigation}: ScreenProps<'Suggested
       footer={
         hasSuggestions && (
           <Button
-            label={selectedCount > 0 ? `Add ${formatCount(selectedCount, 'plan')}` : 'Tick the plans to add'}
+            label={
+              selectedCount > 0
+                ? `Add ${formatCount(selectedCount, 'plan')}`
+                : 'Tick the plans to add'
+            }
             isDisabled={selectedCount === 0}
             onPress={() => addPlans.run(summary.ledger.meterId)}
           />
@@ -48,8 +58,14 @@ export function SuggestedPlansScreen({route, navigation}: ScreenProps<'Suggested
       {hasSuggestions ? (
         <SuggestionList suggestions={suggestions} currentHours={summary.ledger.currentHours} />
       ) : (
-        <EmptyState icon={ListChecks} title="Nothing more to suggest" message="This bike has every plan that we would suggest.">
-          <Button label="Add your own plan" onPress={() => navigation.replace('PlanForm', {bikeId})} />
+        <EmptyState
+          icon={ListChecks}
+          title="Nothing more to suggest"
+          message="This bike has every plan that we would suggest.">
+          <Button
+            label="Add your own plan"
+            onPress={() => navigation.replace('PlanForm', {bikeId})}
+          />
         </EmptyState>
       )}
       {guard.dialog}

@@ -29,7 +29,10 @@ function describeDraft(draft: SuggestionDraft, formatter: Formatter): string {
     draft.baselineHours !== undefined && `at ${formatter.formatHours(draft.baselineHours).text}`,
     draft.baselineDate && `on ${formatter.formatDate(draft.baselineDate)}`,
   ].filter(Boolean);
-  return describeInterval(draft, formatter) + (lastDone.length > 0 ? ` · last ${lastDone.join(' ')}` : '');
+  return (
+    describeInterval(draft, formatter) +
+    (lastDone.length > 0 ? ` · last ${lastDone.join(' ')}` : '')
+  );
 }
 
 interface SuggestionSheetProps {
@@ -39,7 +42,12 @@ interface SuggestionSheetProps {
   onClosed: () => void;
 }
 
-function SuggestionSheet({draft, currentHours, onSave, onClosed}: SuggestionSheetProps): ReactElement {
+function SuggestionSheet({
+  draft,
+  currentHours,
+  onSave,
+  onClosed,
+}: SuggestionSheetProps): ReactElement {
   const [isVisible, setIsVisible] = useState(true);
   const form = usePlanForm(draft, currentHours);
   const submitForm = form.handleSubmit(values => {
@@ -47,14 +55,27 @@ function SuggestionSheet({draft, currentHours, onSave, onClosed}: SuggestionShee
     setIsVisible(false);
   });
   return (
-    <Sheet title={draft.task} isVisible={isVisible} onClose={() => setIsVisible(false)} onClosed={onClosed} footer={<Button label="Use this plan" onPress={submitForm} />}>
+    <Sheet
+      title={draft.task}
+      isVisible={isVisible}
+      onClose={() => setIsVisible(false)}
+      onClosed={onClosed}
+      footer={<Button label="Use this plan" onPress={submitForm} />}>
       <PlanFields form={form} />
-      <Text variant="caption" color="muted">{TASK_GUIDES[draft.taskKey].reason}</Text>
+      <Text variant="caption" color="muted">
+        {TASK_GUIDES[draft.taskKey].reason}
+      </Text>
     </Sheet>
   );
 }
 
-export function SuggestionList({suggestions, currentHours}: {suggestions: Suggestions; currentHours: number}): ReactElement {
+export function SuggestionList({
+  suggestions,
+  currentHours,
+}: {
+  suggestions: Suggestions;
+  currentHours: number;
+}): ReactElement {
   const formatter = useFormatter();
   const {drafts, updateDraft} = suggestions;
   const [editedKey, setEditedKey] = useState<TaskKey>();
@@ -63,7 +84,10 @@ export function SuggestionList({suggestions, currentHours}: {suggestions: Sugges
     <>
       <Columns>
         <>
-          <Notice icon={BookOpen} message="These are suggestions, not the maker’s figures. Check them against your owner’s manual." />
+          <Notice
+            icon={BookOpen}
+            message="These are suggestions, not the maker’s figures. Check them against your owner’s manual."
+          />
           <ChoiceField
             label="How is it ridden?"
             hint="Use a pencil to change an interval or, on a used bike, to say when the job was last done."
@@ -75,9 +99,20 @@ export function SuggestionList({suggestions, currentHours}: {suggestions: Sugges
         <Card>
           {drafts.map(draft => (
             <Row key={draft.taskKey} gap="md">
-              <IconButton icon={Pencil} label={`Edit ${draft.task}`} backgroundColor="inset" onPress={() => setEditedKey(draft.taskKey)} />
+              <IconButton
+                icon={Pencil}
+                label={`Edit ${draft.task}`}
+                backgroundColor="inset"
+                onPress={() => setEditedKey(draft.taskKey)}
+              />
               <Fill>
-                <ToggleRow role="checkbox" label={draft.task} description={describeDraft(draft, formatter)} value={draft.isSelected} onChange={isSelected => updateDraft(draft.taskKey, {isSelected})} />
+                <ToggleRow
+                  role="checkbox"
+                  label={draft.task}
+                  description={describeDraft(draft, formatter)}
+                  value={draft.isSelected}
+                  onChange={isSelected => updateDraft(draft.taskKey, {isSelected})}
+                />
               </Fill>
             </Row>
           ))}

@@ -23,11 +23,19 @@ function GuideSection({icon: Icon, title, lines}: GuideSectionProps): ReactEleme
     <Row gap="md" style={styles.topAligned}>
       <Icon size={20} color={colors.accent} />
       <Fill>
-        <Text role="heading" aria-level={2} variant="bodyStrong">{title}</Text>
+        <Text role="heading" aria-level={2} variant="bodyStrong">
+          {title}
+        </Text>
         {lines.map(line => (
           <Row key={line} style={styles.topAligned}>
-            {lines.length > 1 && <Text aria-hidden color="muted">•</Text>}
-            <Text color="muted" style={styles.line}>{line}</Text>
+            {lines.length > 1 && (
+              <Text aria-hidden color="muted">
+                •
+              </Text>
+            )}
+            <Text color="muted" style={styles.line}>
+              {line}
+            </Text>
           </Row>
         ))}
       </Fill>
@@ -50,4 +58,8 @@ export function TaskGuideCard({guide}: {guide: TaskGuide}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({card: {gap: spacing.md}, topAligned: {alignItems: 'flex-start'}, line: {flex: 1}});
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  topAligned: {alignItems: 'flex-start'},
+  line: {flex: 1},
+});

@@ -1,4 +1,9 @@
-import {type BikeClass, type PlanSuggestion, type RidingUse, suggestPlans} from '@roostline/core/garage/guidance/suggestPlans';
+import {
+  type BikeClass,
+  type PlanSuggestion,
+  type RidingUse,
+  suggestPlans,
+} from '@roostline/core/garage/guidance/suggestPlans';
 import type {TaskKey} from '@roostline/core/garage/guidance/taskGuides';
 import {useState} from 'react';
 import {v4 as createId} from 'uuid';
@@ -17,7 +22,10 @@ export interface Suggestions {
 }
 
 /** The suggested plans for `bikeClass` with the rider's edits, which survive a change of class or use. */
-export function useSuggestions(bikeClass: BikeClass | undefined, excludedKeys: readonly (TaskKey | undefined)[] = []): Suggestions {
+export function useSuggestions(
+  bikeClass: BikeClass | undefined,
+  excludedKeys: readonly (TaskKey | undefined)[] = [],
+): Suggestions {
   const [use, setUse] = useState<RidingUse>('normal');
   const [changesByKey, setChangesByKey] = useState<Record<string, Partial<SuggestionDraft>>>({});
   const drafts = (bikeClass ? suggestPlans(bikeClass, use) : [])
@@ -34,7 +42,11 @@ export function useSuggestions(bikeClass: BikeClass | undefined, excludedKeys: r
   };
 }
 
-export function toPlanEdits(drafts: readonly SuggestionDraft[], bikeId: string, meterId: string): RecordEdit[] {
+export function toPlanEdits(
+  drafts: readonly SuggestionDraft[],
+  bikeId: string,
+  meterId: string,
+): RecordEdit[] {
   return drafts.map(({isSelected, ...plan}) => ({
     kind: 'servicePlans',
     save: {...plan, id: createId(), bikeId, baselineMeterId: meterId},

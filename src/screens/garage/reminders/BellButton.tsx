@@ -8,5 +8,12 @@ import {useAppSelector} from '../../../store/hooks';
 export function BellButton(): ReactElement {
   const navigation = useNavigation();
   const unreadCount = useAppSelector(selectUnreadReminders).length;
-  return <IconButton icon={Bell} label="Reminders" badgeCount={unreadCount} onPress={() => navigation.navigate('Reminders')} />;
+  return (
+    <IconButton
+      icon={Bell}
+      label="Reminders"
+      badgeCount={unreadCount}
+      onPress={() => navigation.navigate('Reminders')}
+    />
+  );
 }

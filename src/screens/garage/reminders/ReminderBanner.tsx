@@ -19,7 +19,13 @@ interface ReminderBannerProps extends Pick<Reminder, 'kind' | 'title' | 'body'> 
 }
 
 /** Covers the header like a system notification, which leaves room below it for a toast with Undo. */
-export function ReminderBanner({kind, title, body, onPress, onDismiss}: ReminderBannerProps): ReactElement {
+export function ReminderBanner({
+  kind,
+  title,
+  body,
+  onPress,
+  onDismiss,
+}: ReminderBannerProps): ReactElement {
   const {top} = useSafeAreaInsets();
   useEffect(() => {
     const timeout = setTimeout(onDismiss, VISIBLE_MS);
@@ -27,15 +33,29 @@ export function ReminderBanner({kind, title, body, onPress, onDismiss}: Reminder
   }, [onDismiss]);
   return (
     <View style={[styles.layer, {top: top + 2}]}>
-      <Row testID="reminder-banner" role="alert" aria-live="polite" style={[styles.banner, {backgroundColor: colors[STATUS_TONES[kind]]}]}>
+      <Row
+        testID="reminder-banner"
+        role="alert"
+        aria-live="polite"
+        style={[styles.banner, {backgroundColor: colors[STATUS_TONES[kind]]}]}>
         <Touchable onPress={() => onPress()} style={styles.message}>
           <BellRing size={24} color={colors.onAccent} />
           <Fill>
-            <Text variant="subheading" color="onAccent" numberOfLines={1}>{title}</Text>
-            <Text variant="caption" color="onAccent" numberOfLines={1}>{body}</Text>
+            <Text variant="subheading" color="onAccent" numberOfLines={1}>
+              {title}
+            </Text>
+            <Text variant="caption" color="onAccent" numberOfLines={1}>
+              {body}
+            </Text>
           </Fill>
         </Touchable>
-        <IconButton icon={X} label="Dismiss reminder" color="onAccent" backgroundColor="transparent" onPress={onDismiss} />
+        <IconButton
+          icon={X}
+          label="Dismiss reminder"
+          color="onAccent"
+          backgroundColor="transparent"
+          onPress={onDismiss}
+        />
       </Row>
     </View>
   );
@@ -44,5 +64,12 @@ export function ReminderBanner({kind, title, body, onPress, onDismiss}: Reminder
 const styles = StyleSheet.create({
   layer: {position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none'},
   banner: {width: '92%', maxWidth: 480, paddingRight: spacing.xs, borderRadius: radii.card},
-  message: {flex: 1, minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.lg},
+  message: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+  },
 });

@@ -38,7 +38,9 @@ function ReminderCard({reminder}: {reminder: InboxReminder}): ReactElement {
           <Icon size={22} color={colors[tone]} />
         </View>
         <Fill>
-          <Text variant="subheading" color={isResolved ? 'muted' : 'text'}>{title}</Text>
+          <Text variant="subheading" color={isResolved ? 'muted' : 'text'}>
+            {title}
+          </Text>
           <Text color={isResolved ? 'muted' : 'text'}>{body}</Text>
           <Row isWrapping style={styles.footer}>
             <Text variant="caption" color="muted">
@@ -61,16 +63,24 @@ export function RemindersScreen({navigation}: ScreenProps<'Reminders'>): ReactEl
 
   // Reminders keep their "New" badge for as long as the screen is open.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => dispatch(remindersRead(inbox.map(({id}) => id)))),
+    () =>
+      navigation.addListener('beforeRemove', () =>
+        dispatch(remindersRead(inbox.map(({id}) => id))),
+      ),
     [navigation, dispatch, inbox],
   );
 
-  const clearButton = inbox.length > 0 && <IconButton icon={ListX} label="Clear reminders" onPress={() => dispatch(inboxCleared())} />;
+  const clearButton = inbox.length > 0 && (
+    <IconButton icon={ListX} label="Clear reminders" onPress={() => dispatch(inboxCleared())} />
+  );
   const disabledNotice = (
     <Notice
       icon={BellOff}
       message="Notifications are off, so reminders only appear here."
-      action={{label: 'Turn on', onPress: () => updateSettings(account, {notificationsEnabled: true})}}
+      action={{
+        label: 'Turn on',
+        onPress: () => updateSettings(account, {notificationsEnabled: true}),
+      }}
     />
   );
   return (
@@ -82,7 +92,11 @@ export function RemindersScreen({navigation}: ScreenProps<'Reminders'>): ReactEl
         renderItem={({item}) => <ReminderCard reminder={item} />}
         ListHeaderComponent={notificationsEnabled ? null : disabledNotice}
         ListEmptyComponent={
-          <EmptyState icon={Bell} title="No reminders" message="You get one when a job is due soon, and one more if it becomes overdue." />
+          <EmptyState
+            icon={Bell}
+            title="No reminders"
+            message="You get one when a job is due soon, and one more if it becomes overdue."
+          />
         }
       />
     </Screen>

@@ -49,12 +49,31 @@ export function ServiceBookButton({summary}: {summary: BikeSummary}): ReactEleme
   return (
     <>
       <IconButton icon={Share2} label="Share service book" onPress={() => setIsVisible(true)} />
-      <Sheet title="Share service book" isVisible={isVisible} onClose={() => closeSheet()} onClosed={shareChosenFormat}>
-        <ToggleRow role="switch" label="Include costs" value={includesCosts} onChange={setIncludesCosts} />
+      <Sheet
+        title="Share service book"
+        isVisible={isVisible}
+        onClose={() => closeSheet()}
+        onClosed={shareChosenFormat}>
+        <ToggleRow
+          role="switch"
+          label="Include costs"
+          value={includesCosts}
+          onChange={setIncludesCosts}
+        />
         <Card>
-          <ListRow icon={FileText} label="Printable document" description="For a buyer. Opens in any browser." onPress={() => closeSheet('html')} />
+          <ListRow
+            icon={FileText}
+            label="Printable document"
+            description="For a buyer. Opens in any browser."
+            onPress={() => closeSheet('html')}
+          />
           <Divider />
-          <ListRow icon={FileSpreadsheet} label="Spreadsheet (CSV)" description="One row for each service." onPress={() => closeSheet('csv')} />
+          <ListRow
+            icon={FileSpreadsheet}
+            label="Spreadsheet (CSV)"
+            description="One row for each service."
+            onPress={() => closeSheet('csv')}
+          />
         </Card>
       </Sheet>
     </>

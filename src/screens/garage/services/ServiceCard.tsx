@@ -19,31 +19,50 @@ interface ServiceCardProps {
   summary: BikeSummary;
 }
 
-export const ServiceCard = memo(function ServiceCardView({service, summary}: ServiceCardProps): ReactElement {
+export const ServiceCard = memo(function ServiceCardView({
+  service,
+  summary,
+}: ServiceCardProps): ReactElement {
   const navigation = useNavigation();
   const {formatDate, formatHours, formatMoney} = useFormatter();
   const isOnOldMeter = findMeterOf(summary.ledger, service).id !== summary.ledger.meterId;
   return (
-    <Card testID="service-card" onPress={() => navigation.navigate('ServiceEntry', {bikeId: service.bikeId, serviceId: service.id})}>
+    <Card
+      testID="service-card"
+      onPress={() =>
+        navigation.navigate('ServiceEntry', {bikeId: service.bikeId, serviceId: service.id})
+      }>
       <Row gap="md" style={styles.heading}>
         <Fill>
-          <Text variant="subheading" numberOfLines={3}>{getServiceTitle(service, summary)}</Text>
+          <Text variant="subheading" numberOfLines={3}>
+            {getServiceTitle(service, summary)}
+          </Text>
           <Text variant="caption" color="muted">
             {formatDate(service.date)} · {formatHours(service.hours).text}
             {isOnOldMeter && ' (old meter)'}
           </Text>
         </Fill>
-        {service.cost !== undefined && <Text variant="subheading" color="accent">{formatMoney(service.cost, service.currency)}</Text>}
+        {service.cost !== undefined && (
+          <Text variant="subheading" color="accent">
+            {formatMoney(service.cost, service.currency)}
+          </Text>
+        )}
       </Row>
       {service.parts.length > 0 && (
         <Row>
           <Package size={16} color={colors.muted} />
           <Fill>
-            <Text variant="caption" numberOfLines={2}>{describeParts(service)}</Text>
+            <Text variant="caption" numberOfLines={2}>
+              {describeParts(service)}
+            </Text>
           </Fill>
         </Row>
       )}
-      {service.notes !== '' && <Text variant="caption" color="muted" numberOfLines={2}>{service.notes}</Text>}
+      {service.notes !== '' && (
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {service.notes}
+        </Text>
+      )}
       {service.photoUrls.length > 0 && (
         <Row gap="xs">
           {service.photoUrls.map(photoUrl => (

@@ -51,7 +51,8 @@ function ServiceEditor({summary, service, planIds}: ServiceEditorProps): ReactEl
   const [prefilledHoursText, setPrefilledHoursText] = useState(service ? undefined : hoursText);
 
   function toServiceReading(hours: number): ServiceReading {
-    const {readAt, meterId} = date === service?.date ? service : getServicePosition(ledger, date, clock.now());
+    const {readAt, meterId} =
+      date === service?.date ? service : getServicePosition(ledger, date, clock.now());
     return {id, date, hours, readAt, meterId, updatedAt: new Date(clock.now()).toISOString()};
   }
 
@@ -74,13 +75,19 @@ function ServiceEditor({summary, service, planIds}: ServiceEditorProps): ReactEl
       return false;
     }
     const coveredPlans = summary.plans.filter(({plan}) => values.planIds.includes(plan.id));
-    const taskNames = {...service?.taskNames, ...Object.fromEntries(coveredPlans.map(({plan}) => [plan.id, plan.task]))};
+    const taskNames = {
+      ...service?.taskNames,
+      ...Object.fromEntries(coveredPlans.map(({plan}) => [plan.id, plan.task])),
+    };
     dispatch(saveRecord('serviceRecords', {...values, ...reading, bikeId: bike.id, taskNames}));
     showToast('Service saved');
   }
 
   const hours = hoursTextSchema.safeParse(hoursText).data;
-  const effect = hours === undefined ? undefined : previewService(summary, readings, toServiceReading(hours), formatter);
+  const effect =
+    hours === undefined
+      ? undefined
+      : previewService(summary, readings, toServiceReading(hours), formatter);
   const currentHoursText = formatter.formatHours(ledger.currentHours).text;
   const deletion = service && {
     label: 'Delete service',
@@ -93,16 +100,31 @@ function ServiceEditor({summary, service, planIds}: ServiceEditorProps): ReactEl
   };
 
   return (
-    <FormScreen title={service ? 'Edit service' : 'Service entry'} form={form} submitLabel="Save service" onSave={saveService} deletion={deletion}>
+    <FormScreen
+      title={service ? 'Edit service' : 'Service entry'}
+      form={form}
+      submitLabel="Save service"
+      onSave={saveService}
+      deletion={deletion}>
       <Columns>
         <>
           <BikeRow bike={bike} caption={`The meter reads ${currentHoursText}`} />
           <FieldRow>
             <DateField label="Date" value={date} maximum={summary.today} onChange={changeDate} />
-            <FormTextField control={control} name="hours" label="Hours" unit="h" inputMode="decimal" selectTextOnFocus />
+            <FormTextField
+              control={control}
+              name="hours"
+              label="Hours"
+              unit="h"
+              inputMode="decimal"
+              selectTextOnFocus
+            />
           </FieldRow>
           {effect && !effect.error && effect.currentHours !== ledger.currentHours && (
-            <Notice icon={Gauge} message={`Saving moves the meter from ${currentHoursText} to ${formatter.formatHours(effect.currentHours).text}.`} />
+            <Notice
+              icon={Gauge}
+              message={`Saving moves the meter from ${currentHoursText} to ${formatter.formatHours(effect.currentHours).text}.`}
+            />
           )}
           <ServicePlansField control={control} plans={summary.plans} />
         </>
@@ -110,7 +132,14 @@ function ServiceEditor({summary, service, planIds}: ServiceEditorProps): ReactEl
           <ServicePartsField control={control} />
           <FieldRow>
             <FormTextField control={control} name="cost" label="Cost" inputMode="decimal" />
-            <FormTextField control={control} name="currency" label="Currency" autoCapitalize="characters" autoCorrect={false} selectTextOnFocus />
+            <FormTextField
+              control={control}
+              name="currency"
+              label="Currency"
+              autoCapitalize="characters"
+              autoCorrect={false}
+              selectTextOnFocus
+            />
           </FieldRow>
           <FormTextField control={control} name="notes" label="Notes" multiline />
           <PhotoListField photoUrls={photosField.value} onChange={photosField.onChange} />

@@ -19,8 +19,21 @@ export function ServicePartsField({control}: Pick<ServiceForm, 'control'>): Reac
       {fields.length === 0 && <Text variant="bodyMedium">Parts used</Text>}
       {fields.map((row, index) => (
         <Row key={row.id} style={styles.row}>
-          <FormTextField control={control} name={`parts.${index}.name`} label={`Part ${index + 1}`} style={styles.name} />
-          <FormTextField control={control} name={`parts.${index}.qty`} label="Qty" aria-label={`Qty of part ${index + 1}`} inputMode="numeric" selectTextOnFocus style={styles.quantity} />
+          <FormTextField
+            control={control}
+            name={`parts.${index}.name`}
+            label={`Part ${index + 1}`}
+            style={styles.name}
+          />
+          <FormTextField
+            control={control}
+            name={`parts.${index}.qty`}
+            label="Qty"
+            aria-label={`Qty of part ${index + 1}`}
+            inputMode="numeric"
+            selectTextOnFocus
+            style={styles.quantity}
+          />
           <View style={styles.removeButton}>
             <IconButton icon={X} label={`Remove part ${index + 1}`} onPress={() => remove(index)} />
           </View>
@@ -28,8 +41,15 @@ export function ServicePartsField({control}: Pick<ServiceForm, 'control'>): Reac
       ))}
       {fields.length < MAX_PARTS_PER_SERVICE && (
         <Row isWrapping>
-          <Button variant="pill" icon={Plus} label="Add part" onPress={() => append({name: '', qty: '1'})} />
-          <DeliveredPartsPicker onPick={({name, qty}) => append({name, qty: String(qty)}, {shouldFocus: false})} />
+          <Button
+            variant="pill"
+            icon={Plus}
+            label="Add part"
+            onPress={() => append({name: '', qty: '1'})}
+          />
+          <DeliveredPartsPicker
+            onPick={({name, qty}) => append({name, qty: String(qty)}, {shouldFocus: false})}
+          />
         </Row>
       )}
     </View>

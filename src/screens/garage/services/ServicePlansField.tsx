@@ -12,12 +12,17 @@ import type {ServiceForm} from './useServiceForm';
 const COLLAPSED_PLAN_COUNT = 5;
 
 /** Shows the most urgent plans and those ticked at the start; the others are one tap away. */
-export function ServicePlansField({control, plans}: Pick<ServiceForm, 'control'> & {plans: PlanProgress[]}): ReactElement {
+export function ServicePlansField({
+  control,
+  plans,
+}: Pick<ServiceForm, 'control'> & {plans: PlanProgress[]}): ReactElement {
   const {field, fieldState} = useController({control, name: 'planIds'});
   const selectedIds = field.value;
   const [initialIds] = useState(selectedIds);
   const [isExpanded, setIsExpanded] = useState(false);
-  const visiblePlans = plans.filter(({plan}, index) => isExpanded || index < COLLAPSED_PLAN_COUNT || initialIds.includes(plan.id));
+  const visiblePlans = plans.filter(
+    ({plan}, index) => isExpanded || index < COLLAPSED_PLAN_COUNT || initialIds.includes(plan.id),
+  );
   const hiddenCount = plans.length - visiblePlans.length;
 
   function renderChip({plan, status}: PlanProgress): ReactElement {
@@ -30,7 +35,11 @@ export function ServicePlansField({control, plans}: Pick<ServiceForm, 'control'>
         label={plan.task}
         icon={isSelected ? Check : statusIcon}
         isSelected={isSelected}
-        onPress={() => field.onChange(isSelected ? selectedIds.filter(id => id !== plan.id) : [...selectedIds, plan.id])}
+        onPress={() =>
+          field.onChange(
+            isSelected ? selectedIds.filter(id => id !== plan.id) : [...selectedIds, plan.id],
+          )
+        }
       />
     );
   }
@@ -39,10 +48,20 @@ export function ServicePlansField({control, plans}: Pick<ServiceForm, 'control'>
     <FieldFrame
       label="Jobs done"
       error={fieldState.error?.message}
-      hint={plans.length === 0 ? 'This bike has no plans yet. Say what you did in the notes.' : undefined}>
+      hint={
+        plans.length === 0
+          ? 'This bike has no plans yet. Say what you did in the notes.'
+          : undefined
+      }>
       <Row role="group" aria-label="Jobs done" isWrapping>
         {visiblePlans.map(renderChip)}
-        {hiddenCount > 0 && <Button variant="link" label={`Show ${hiddenCount} more`} onPress={() => setIsExpanded(true)} />}
+        {hiddenCount > 0 && (
+          <Button
+            variant="link"
+            label={`Show ${hiddenCount} more`}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </Row>
     </FieldFrame>
   );

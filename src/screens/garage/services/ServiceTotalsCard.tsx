@@ -1,5 +1,9 @@
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
-import {type ServiceTotals, listSeasonTotals, sumAllSeasons} from '@roostline/core/garage/history/serviceTotals';
+import {
+  type ServiceTotals,
+  listSeasonTotals,
+  sumAllSeasons,
+} from '@roostline/core/garage/history/serviceTotals';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {Fragment, type ReactElement, useState} from 'react';
@@ -24,19 +28,26 @@ function TotalsRow({title, totals, icon}: TotalsRowProps): ReactElement {
     <Row style={styles.row}>
       <Fill>
         <Row gap="xs">
-          <Text variant="subheading" style={styles.title}>{title}</Text>
+          <Text variant="subheading" style={styles.title}>
+            {title}
+          </Text>
           {icon}
         </Row>
         <Text variant="caption" color="muted">
-          {formatCount(totals.serviceCount, 'service')} · {formatHours(totals.riddenHours).text} ridden
+          {formatCount(totals.serviceCount, 'service')} · {formatHours(totals.riddenHours).text}{' '}
+          ridden
         </Text>
       </Fill>
       <View>
         {totals.costs.map(({currency, amount, amountPerHour}) => (
           <Fragment key={currency}>
-            <Text variant="subheading" align="right">{formatMoney(amount, currency)}</Text>
+            <Text variant="subheading" align="right">
+              {formatMoney(amount, currency)}
+            </Text>
             {amountPerHour !== undefined && (
-              <Text variant="caption" color="muted" align="right">{formatMoney(amountPerHour, currency)} per hour</Text>
+              <Text variant="caption" color="muted" align="right">
+                {formatMoney(amountPerHour, currency)} per hour
+              </Text>
             )}
           </Fragment>
         ))}
@@ -51,7 +62,11 @@ export function ServiceTotalsCard({summary}: {summary: BikeSummary}): ReactEleme
   return (
     <Card style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <TotalsRow title="All seasons" totals={sumAllSeasons(summary)} icon={<Chevron size={20} color={colors.accent} />} />
+        <TotalsRow
+          title="All seasons"
+          totals={sumAllSeasons(summary)}
+          icon={<Chevron size={20} color={colors.accent} />}
+        />
       </Touchable>
       {isExpanded &&
         listSeasonTotals(summary).map(season => (
@@ -65,7 +80,12 @@ export function ServiceTotalsCard({summary}: {summary: BikeSummary}): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: {paddingVertical: spacing.sm, borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.inset},
+  card: {
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.inset,
+  },
   row: {minHeight: sizes.target},
   title: {flexShrink: 1},
 });

@@ -1,8 +1,16 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
 import {hoursTextSchema} from '@roostline/core/garage/readingRules';
-import {acceptDecimalText, acceptOptionalDecimalText, acceptOptionalText} from '@roostline/core/input/textSchemas';
-import {type ServiceRecord, servicePartSchema, serviceRecordSchema} from '@roostline/core/records/garage';
+import {
+  acceptDecimalText,
+  acceptOptionalDecimalText,
+  acceptOptionalText,
+} from '@roostline/core/input/textSchemas';
+import {
+  type ServiceRecord,
+  servicePartSchema,
+  serviceRecordSchema,
+} from '@roostline/core/records/garage';
 import {type UseFormReturn, useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {useSettings} from '../../../account/useSettings';
@@ -18,13 +26,18 @@ const serviceFormSchema = serviceRecordSchema
     hours: hoursTextSchema,
     cost: acceptOptionalDecimalText(serviceRecordSchema.shape.cost),
     // A row left without a name is not a part.
-    parts: z.array(partRowSchema).transform(rows => rows.flatMap(({name, qty}) => (name ? {name, qty} : []))),
+    parts: z
+      .array(partRowSchema)
+      .transform(rows => rows.flatMap(({name, qty}) => (name ? {name, qty} : []))),
   });
 
 export type ServiceValues = z.output<typeof serviceFormSchema>;
 export type ServiceForm = UseFormReturn<z.input<typeof serviceFormSchema>, unknown, ServiceValues>;
 
-export function useServiceForm({ledger, today}: BikeSummary, service: Partial<ServiceRecord>): ServiceForm {
+export function useServiceForm(
+  {ledger, today}: BikeSummary,
+  service: Partial<ServiceRecord>,
+): ServiceForm {
   const {currency} = useSettings();
   return useForm({
     resolver: zodResolver(serviceFormSchema),

@@ -40,7 +40,10 @@ export function BikeChooserSheet({
             sheetProps.onClose();
           }}
           style={[styles.row, bike.id === selectedBikeId && styles.selected]}>
-<BikeRow bike={bike} trailing={bike.id === selectedBikeId && <CircleCheck size={24} color={colors.accent} />} />
+          <BikeRow
+            bike={bike}
+            trailing={bike.id === selectedBikeId && <CircleCheck size={24} color={colors.accent} />}
+          />
         </Touchable>
       ))}
     </Sheet>

@@ -12,6 +12,11 @@ interface BikePictureProps {
 /** The bike's photo, or an illustration in the colour of its make. */
 export function BikePicture({bike, width}: BikePictureProps): ReactElement {
   return (
-    <PhotoThumbnail photoUrl={bike.photoUrl} label="Bike photo" width={width} fallback={<BikeIllustration width={width * 0.88} color={getMakeColor(bike.make)} />} />
+    <PhotoThumbnail
+      photoUrl={bike.photoUrl}
+      label="Bike photo"
+      width={width}
+      fallback={<BikeIllustration width={width * 0.88} color={getMakeColor(bike.make)} />}
+    />
   );
 }

@@ -11,13 +11,21 @@ export interface BikeRowProps {
   trailing?: ReactNode;
 }
 
-export function BikeRow({bike, caption = describeBike(bike), trailing}: BikeRowProps): ReactElement {
+export function BikeRow({
+  bike,
+  caption = describeBike(bike),
+  trailing,
+}: BikeRowProps): ReactElement {
   return (
     <Row gap="md">
       <BikePicture bike={bike} width={72} />
       <Fill>
-        <Text variant="subheading" numberOfLines={2}>{getBikeName(bike)}</Text>
-        <Text variant="caption" color="muted">{caption}</Text>
+        <Text variant="subheading" numberOfLines={2}>
+          {getBikeName(bike)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
       </Fill>
       {trailing}
     </Row>

@@ -11,8 +11,14 @@ export function DeletedRecordScreen({noun}: {noun: 'bike' | 'plan' | 'service'})
   const navigation = useNavigation();
   return (
     <Screen header={<ScreenHeader title="Garage" />}>
-      <EmptyState icon={SearchX} title={`This ${noun} was deleted`} message="It is no longer in your garage.">
-        <Button label="Back to Garage" onPress={() => navigation.navigate('Tabs', {screen: 'Garage'}, {pop: true})} />
+      <EmptyState
+        icon={SearchX}
+        title={`This ${noun} was deleted`}
+        message="It is no longer in your garage.">
+        <Button
+          label="Back to Garage"
+          onPress={() => navigation.navigate('Tabs', {screen: 'Garage'}, {pop: true})}
+        />
       </EmptyState>
     </Screen>
   );

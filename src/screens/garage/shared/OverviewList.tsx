@@ -4,14 +4,20 @@ import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
 import {screenContentStyle} from '../../../components/layout/Screen';
 import {spacing} from '../../../theme';
 
-interface OverviewListProps<Item>
-  extends Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor' | 'ListFooterComponent'> {
+interface OverviewListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor' | 'ListFooterComponent'
+> {
   /** Scrolls away above the list in portrait, and has its own pane in landscape. */
   overview: ReactNode;
   listHeader?: ReactNode;
 }
 
-export function OverviewList<Item>({overview, listHeader, ...listProps}: OverviewListProps<Item>): ReactElement {
+export function OverviewList<Item>({
+  overview,
+  listHeader,
+  ...listProps
+}: OverviewListProps<Item>): ReactElement {
   const isLandscape = useIsLandscape();
   const header = (
     <View style={styles.header}>
@@ -22,7 +28,10 @@ export function OverviewList<Item>({overview, listHeader, ...listProps}: Overvie
   return (
     <View style={styles.panes}>
       {isLandscape && (
-        <ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={[screenContentStyle, styles.overview]}>
+        <ScrollView
+          tabIndex={0}
+          style={styles.pane}
+          contentContainerStyle={[screenContentStyle, styles.overview]}>
           {overview}
         </ScrollView>
       )}

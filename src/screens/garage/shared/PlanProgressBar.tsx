@@ -5,6 +5,10 @@ import {STATUS_TONES} from './StatusBadge';
 
 export function PlanProgressBar({progress}: {progress: PlanProgress}): ReactElement {
   return (
-    <ProgressBar fraction={progress.usedFraction} color={STATUS_TONES[progress.status]} label={`${progress.plan.task} interval used`} />
+    <ProgressBar
+      fraction={progress.usedFraction}
+      color={STATUS_TONES[progress.status]}
+      label={`${progress.plan.task} interval used`}
+    />
   );
 }
