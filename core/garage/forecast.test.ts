@@ -4,7 +4,11 @@ import {describeForecast} from './planText';
 
 /** 6 h in the 30 days up to 1 June. */
 const bike = {createdAt: '2026-05-03T00:00:00.000Z'};
-const readings = [readMeterOn('2026-05-10', 2), readMeterOn('2026-05-20', 4), readMeterOn('2026-05-30', 6)];
+const readings = [
+  readMeterOn('2026-05-10', 2),
+  readMeterOn('2026-05-20', 4),
+  readMeterOn('2026-05-30', 6),
+];
 
 function getForecastText(records) {
   const summary = buildSummary({bike, readings, ...records});
@@ -25,7 +29,10 @@ test('a due date that comes before the hours is given exactly', () => {
 });
 
 test('a corrected typo does not count as riding', () => {
-  const mistake = [readMeterOn('2026-05-31', 96), readMeterOn('2026-06-01', 6, {correction: 'wrongReading'})];
+  const mistake = [
+    readMeterOn('2026-05-31', 96),
+    readMeterOn('2026-06-01', 6, {correction: 'wrongReading'}),
+  ];
   expect(getForecastText({readings: [...readings, ...mistake]})).toBe('about 16 Jul');
 });
 

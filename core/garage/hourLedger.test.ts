@@ -9,7 +9,11 @@ test('a bike with no readings is at its starting hours', () => {
 });
 
 test('a manual reading sets the meter and later rides add to it', () => {
-  const readings = [readMeterOn('2026-02-01', 10), addRideOn('2026-02-02', 0.1), addRideOn('2026-02-03', 0.2)];
+  const readings = [
+    readMeterOn('2026-02-01', 10),
+    addRideOn('2026-02-02', 0.1),
+    addRideOn('2026-02-03', 0.2),
+  ];
   expect(buildLedger({readings}).currentHours).toBe(10.3);
 });
 
@@ -19,7 +23,10 @@ test('a manual reading already includes the rides before it', () => {
 });
 
 test('readings are ordered by instant, whatever their UTC offset', () => {
-  const readings = [{readAt: '2026-02-01T20:00:00+13:00', hours: 5}, {readAt: '2026-02-01T08:00:00Z', hours: 6}];
+  const readings = [
+    {readAt: '2026-02-01T20:00:00+13:00', hours: 5},
+    {readAt: '2026-02-01T08:00:00Z', hours: 6},
+  ];
   expect(buildLedger({readings}).currentHours).toBe(6);
 });
 
@@ -31,10 +38,15 @@ test('a voided reading has no effect', () => {
 test.each([
   [14, 15],
   [8, 11],
-])('with 10 h read before it and a 1 h ride after it, a service at %d h gives %d h', (hours, expected) => {
-  const readings = [readMeterOn('2026-02-01', 10), addRideOn('2026-02-09', 1)];
-  expect(buildLedger({readings, services: [{date: '2026-02-05', hours}]}).currentHours).toBe(expected);
-});
+])(
+  'with 10 h read before it and a 1 h ride after it, a service at %d h gives %d h',
+  (hours, expected) => {
+    const readings = [readMeterOn('2026-02-01', 10), addRideOn('2026-02-09', 1)];
+    expect(buildLedger({readings, services: [{date: '2026-02-05', hours}]}).currentHours).toBe(
+      expected,
+    );
+  },
+);
 
 test('a new reading sorts after one from a phone whose clock ran ahead', () => {
   const ledger = buildLedger({readings: [readMeterOn('2026-07-01', 10)]});
@@ -42,7 +54,11 @@ test('a new reading sorts after one from a phone whose clock ran ahead', () => {
 });
 
 describe('a meter replaced at 90 h', () => {
-  const readings = [readMeterOn('2026-03-01', 90), readMeterOn('2026-03-02', 0, {correction: 'newMeter'}), readMeterOn('2026-03-09', 4)];
+  const readings = [
+    readMeterOn('2026-03-01', 90),
+    readMeterOn('2026-03-02', 0, {correction: 'newMeter'}),
+    readMeterOn('2026-03-09', 4),
+  ];
 
   test('keeps lifetime hours', () => {
     expect(buildLedger({readings})).toMatchObject({currentHours: 4, lifetimeHours: 94});
@@ -60,13 +76,22 @@ describe('a meter replaced at 90 h', () => {
 });
 
 describe('ride hours', () => {
-  test.each([[179, 0], [180, 0.1], [1416, 0.4], [3600, 1]])('%d s of moving time is %d h', (movingSec, expected) => {
+  test.each([
+    [179, 0],
+    [180, 0.1],
+    [1416, 0.4],
+    [3600, 1],
+  ])('%d s of moving time is %d h', (movingSec, expected) => {
     expect(getRideHours({movingSec})).toBe(expected);
   });
 
   test.each([
     ['a later manual reading', {readings: [readMeterOn('2026-02-02', 5)]}, 'manual'],
-    ['later starting hours', {bike: {startingHours: 5, createdAt: '2026-03-01T00:00:00Z'}}, 'start'],
+    [
+      'later starting hours',
+      {bike: {startingHours: 5, createdAt: '2026-03-01T00:00:00Z'}},
+      'start',
+    ],
     ['a later start at zero', {bike: {createdAt: '2026-03-01T00:00:00Z'}}, undefined],
     ['a later ride', {readings: [addRideOn('2026-02-02', 1)]}, undefined],
     ['an earlier reading', {readings: [readMeterOn('2026-01-20', 5)]}, undefined],

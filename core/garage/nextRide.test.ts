@@ -29,5 +29,7 @@ test.each([
   ['2026-07-04', 1, '1 job overdue, 1 due by 4 Jul'],
 ])('a ride on %s of %d h is summarised as "%s"', (date, hours, expected) => {
   const ride = {date, hours};
-  expect(describeRideJobs(listRideJobs(summary, ride), ride, createFormatter('metric'))).toBe(expected);
+  expect(describeRideJobs(listRideJobs(summary, ride), ride, createFormatter('metric'))).toBe(
+    expected,
+  );
 });

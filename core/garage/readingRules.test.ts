@@ -4,7 +4,12 @@ import {describeReadingEffect, findRangeError, hoursTextSchema} from './readingR
 
 const formatter = createFormatter('metric');
 
-test.each([['12,5', 12.5], [' 12.5 ', 12.5], ['0012.50', 12.5], ['1,234.5', 1234.5]])('%j is read as %d h', (text, expected) => {
+test.each([
+  ['12,5', 12.5],
+  [' 12.5 ', 12.5],
+  ['0012.50', 12.5],
+  ['1,234.5', 1234.5],
+])('%j is read as %d h', (text, expected) => {
   expect(hoursTextSchema.parse(text)).toBe(expected);
 });
 
@@ -26,6 +31,9 @@ test.each([
   [13.6, '+3.6 h makes Oil change due soon'],
   [21, '+11.0 h makes Oil change and Fork service overdue'],
 ])('the effect of logging %d h is "%s"', (hours, expected) => {
-  const summary = buildSummary({readings: [readMeterOn('2026-02-01', 10)], plans: [{}, {task: 'Fork service', intervalHours: 20}]});
+  const summary = buildSummary({
+    readings: [readMeterOn('2026-02-01', 10)],
+    plans: [{}, {task: 'Fork service', intervalHours: 20}],
+  });
   expect(describeReadingEffect(summary, hours, formatter).message).toBe(expected);
 });

@@ -8,7 +8,12 @@ function previewServiceOn(date, hours) {
   const readings = [buildReading('bike', readMeterOn('2026-05-01', 30))];
   const summary = buildSummary({bike: {id: 'bike'}, readings});
   const position = getServicePosition(summary.ledger, date, new Date(2026, 5, 1, 12).getTime());
-  return previewService(summary, readings, {id: 'service', date, hours, ...position}, createFormatter('metric'));
+  return previewService(
+    summary,
+    readings,
+    {id: 'service', date, hours, ...position},
+    createFormatter('metric'),
+  );
 }
 
 test('a service today above the meter raises it', () => {

@@ -18,7 +18,12 @@ async function seedBike(rider: ApiRider, demoBike: DemoBike, nowMs: number): Pro
     return new Date(nowMs - ageDays * MS_PER_DAY).toISOString();
   }
 
-  await rider.putRecord('bikes', {...bike, id: bikeId, createdAt: getReadingTime(-1), utcOffsetMin: -new Date(nowMs).getTimezoneOffset()});
+  await rider.putRecord('bikes', {
+    ...bike,
+    id: bikeId,
+    createdAt: getReadingTime(-1),
+    utcOffsetMin: -new Date(nowMs).getTimezoneOffset(),
+  });
   const plans = suggestPlans(bike, 'normal')
     .filter(suggestion => suggestion.isSelected)
     .map(suggestion => ({...suggestion, id: deriveId(bikeId, suggestion.taskKey), bikeId}));
@@ -27,7 +32,13 @@ async function seedBike(rider: ApiRider, demoBike: DemoBike, nowMs: number): Pro
   }
   for (const [index, hours] of readings.entries()) {
     const id = deriveId(bikeId, `reading-${index}`);
-    await rider.putRecord('hourReadings', {id, bikeId, hours, readAt: getReadingTime(index), source: 'manual'});
+    await rider.putRecord('hourReadings', {
+      id,
+      bikeId,
+      hours,
+      readAt: getReadingTime(index),
+      source: 'manual',
+    });
   }
   for (const {hours, tasks, parts, cost, notes = ''} of services) {
     const readAt = getReadingTime(readings.indexOf(hours));

@@ -30,18 +30,28 @@ describe('bikes', () => {
   });
 
   test('a new bike without startingHours starts at currentHours', async () => {
-    const bike = await rider.putRecord('bikes', buildBike({startingHours: undefined, currentHours: 12}));
+    const bike = await rider.putRecord(
+      'bikes',
+      buildBike({startingHours: undefined, currentHours: 12}),
+    );
     expect(bike).toMatchObject({startingHours: 12, currentHours: 12});
   });
 
   test('an update without startingHours keeps them', async () => {
     const bike = await rider.putRecord('bikes', buildBike({startingHours: 12}));
-    const updated = await putNewerVersion('bikes', {...bike, model: '250 EXC', startingHours: undefined, currentHours: 30});
+    const updated = await putNewerVersion('bikes', {
+      ...bike,
+      model: '250 EXC',
+      startingHours: undefined,
+      currentHours: 30,
+    });
     expect(updated).toMatchObject({model: '250 EXC', startingHours: 12, currentHours: 12});
   });
 
   test('negative currentHours are refused', async () => {
-    await expect(rider.putRecord('bikes', buildBike({startingHours: undefined, currentHours: -1}))).rejects.toThrow(/400.*currentHours/);
+    await expect(
+      rider.putRecord('bikes', buildBike({startingHours: undefined, currentHours: -1})),
+    ).rejects.toThrow(/400.*currentHours/);
   });
 });
 
@@ -49,7 +59,10 @@ describe('service plans', () => {
   test('status follows the readings', async () => {
     const {bikeId, planIds} = await putBikeWithPlans(rider);
     await rider.putRecord('hourReadings', buildReading(bikeId, {hours: 13.6}));
-    expect(await getResource(`/service-plans/${planIds[0]}`)).toMatchObject({status: 'dueSoon', lastDoneHours: 0});
+    expect(await getResource(`/service-plans/${planIds[0]}`)).toMatchObject({
+      status: 'dueSoon',
+      lastDoneHours: 0,
+    });
   });
 
   test('status follows the date', async () => {
@@ -60,21 +73,41 @@ describe('service plans', () => {
 
   test('a service sets last done', async () => {
     const {bikeId, planIds} = await putBikeWithPlans(rider);
-    await rider.putRecord('serviceRecords', buildService(bikeId, {planIds, hours: 16, date: '2026-03-08'}));
-    expect(await getResource(`/service-plans/${planIds[0]}`)).toMatchObject({status: 'ok', lastDoneHours: 16, lastDoneDate: '2026-03-08'});
+    await rider.putRecord(
+      'serviceRecords',
+      buildService(bikeId, {planIds, hours: 16, date: '2026-03-08'}),
+    );
+    expect(await getResource(`/service-plans/${planIds[0]}`)).toMatchObject({
+      status: 'ok',
+      lastDoneHours: 16,
+      lastDoneDate: '2026-03-08',
+    });
   });
 
   test('last-done values in a write become the baseline', async () => {
     const bike = await rider.putRecord('bikes', buildBike({startingHours: 60}));
     const lastDone = {lastDoneHours: 40, lastDoneDate: '2026-01-05'};
-    expect(await rider.putRecord('servicePlans', buildPlan(bike.id, lastDone))).toMatchObject({...lastDone, status: 'overdue'});
+    expect(await rider.putRecord('servicePlans', buildPlan(bike.id, lastDone))).toMatchObject({
+      ...lastDone,
+      status: 'overdue',
+    });
   });
 
   test('writing a response back does not store its derived last-done values', async () => {
-    const {bikeId, planIds} = await putBikeWithPlans(rider, {bike: {startingHours: 9}, plans: [{lastDoneHours: 5}]});
+    const {bikeId, planIds} = await putBikeWithPlans(rider, {
+      bike: {startingHours: 9},
+      plans: [{lastDoneHours: 5}],
+    });
     const path = `/service-plans/${planIds[0]}`;
-    const service = await rider.putRecord('serviceRecords', buildService(bikeId, {planIds, hours: 16}));
-    await putNewerVersion('servicePlans', {...(await getResource(path)), baselineHours: undefined, task: 'Oil'});
+    const service = await rider.putRecord(
+      'serviceRecords',
+      buildService(bikeId, {planIds, hours: 16}),
+    );
+    await putNewerVersion('servicePlans', {
+      ...(await getResource(path)),
+      baselineHours: undefined,
+      task: 'Oil',
+    });
     await rider.http.delete(`/service-records/${service.id}`);
     expect(await getResource(path)).toMatchObject({task: 'Oil', lastDoneHours: 5});
   });
@@ -85,7 +118,11 @@ test('hoursAdded is true only while the ride has a reading that is not voided', 
   const ride = await rider.putRecord('rides', buildRide({bikeId}));
   expect(ride.hoursAdded).toBe(false);
 
-  const reading = buildReading(bikeId, {id: getRideReadingId(ride.id), source: 'ride', addedHours: 1});
+  const reading = buildReading(bikeId, {
+    id: getRideReadingId(ride.id),
+    source: 'ride',
+    addedHours: 1,
+  });
   await rider.putRecord('hourReadings', reading);
   expect((await getResource(`/rides/${ride.id}`)).hoursAdded).toBe(true);
 

@@ -8,8 +8,14 @@ import {selectHourLedger} from './selectors';
 const bike = buildBike({startingHours: 12, createdAt: '2026-01-01T00:00:00Z', utcOffsetMin: 0});
 const records = [
   ['bikes', bike],
-  ['serviceRecords', buildService(bike.id, {date: '2026-02-01', readAt: '2026-02-01T12:00:00Z', hours: 12.5})],
-  ['serviceRecords', buildService(bike.id, {date: '2026-03-01', readAt: '2026-03-01T12:00:00Z', hours: 103})],
+  [
+    'serviceRecords',
+    buildService(bike.id, {date: '2026-02-01', readAt: '2026-02-01T12:00:00Z', hours: 12.5}),
+  ],
+  [
+    'serviceRecords',
+    buildService(bike.id, {date: '2026-03-01', readAt: '2026-03-01T12:00:00Z', hours: 103}),
+  ],
   ['servicePlans', buildPlan(bike.id, {baselineHours: 100})],
   ['tireSetups', {id: 'tire', bikeId: bike.id, fittedAt: '2026-03-02', fittedHours: 103}],
 ];
@@ -33,6 +39,10 @@ test('mistyped starting hours are lowered too', () => {
 });
 
 test('records from a replaced meter are left alone', () => {
-  const replacement = buildReading(bike.id, {hours: 9, correction: 'newMeter', readAt: '2026-04-01T12:00:00Z'});
+  const replacement = buildReading(bike.id, {
+    hours: 9,
+    correction: 'newMeter',
+    readAt: '2026-04-01T12:00:00Z',
+  });
   expect(listRepairs([...records, ['hourReadings', replacement]], 1)).toEqual([]);
 });

@@ -17,8 +17,14 @@ let ride;
 
 beforeEach(async () => {
   rider = await signInRider(stack);
-  otherBike = await rider.putRecord('bikes', buildBike({createdAt: '2025-01-01T00:00:00Z', startingHours: 50}));
-  bike = await rider.putRecord('bikes', buildBike({createdAt: '2026-01-01T00:00:00Z', startingHours: 12}));
+  otherBike = await rider.putRecord(
+    'bikes',
+    buildBike({createdAt: '2025-01-01T00:00:00Z', startingHours: 50}),
+  );
+  bike = await rider.putRecord(
+    'bikes',
+    buildBike({createdAt: '2026-01-01T00:00:00Z', startingHours: 12}),
+  );
   ride = await rider.putRecord('rides', buildRide({bikeId: bike.id, movingSec: 3600}));
   phone = await startTestPhone(stack, rider.email);
 });
@@ -29,7 +35,12 @@ function getHours({id}) {
 
 function trimRide() {
   const trimmedRide = {...ride, movingSec: 1800, endedAt: '2026-05-09T08:40:00.000Z'};
-  phone.dispatch(editRecords([{kind: 'rides', save: trimmedRide}, ...listRideReadingEdits(phone.getState(), trimmedRide)]));
+  phone.dispatch(
+    editRecords([
+      {kind: 'rides', save: trimmedRide},
+      ...listRideReadingEdits(phone.getState(), trimmedRide),
+    ]),
+  );
 }
 
 async function addOnTwoPhones(firstRide, secondRide) {
@@ -83,7 +94,11 @@ test('undone hours can go to another bike', async () => {
 });
 
 test('the hours can go to another bike after the first is deleted', async () => {
-  for (const edit of [addRideHours(ride.id, bike.id), deleteRecord('bikes', bike.id), addRideHours(ride.id, otherBike.id)]) {
+  for (const edit of [
+    addRideHours(ride.id, bike.id),
+    deleteRecord('bikes', bike.id),
+    addRideHours(ride.id, otherBike.id),
+  ]) {
     phone.dispatch(edit);
     await phone.syncNow();
   }

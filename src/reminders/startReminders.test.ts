@@ -26,7 +26,8 @@ async function startGarage(records) {
     bikeId,
     planIds,
     logHours: hours => phone.dispatch(logReading({bikeId, hours})),
-    editRecord: (kind, id, changes) => phone.dispatch(saveRecord(kind, {...selectRecord(phone.getState(), kind, id), ...changes})),
+    editRecord: (kind, id, changes) =>
+      phone.dispatch(saveRecord(kind, {...selectRecord(phone.getState(), kind, id), ...changes})),
     async advanceDays(dayCount) {
       await waitForGateway();
       isForeground.setValue(false);
@@ -68,7 +69,9 @@ describe('reminders by hours', () => {
   });
 
   test('undoing a mistyped reading withdraws its reminder, and the real one still comes', async () => {
-    const {phone, bikeId, logHours, listDeliveredTitles} = await startGarage({bike: {startingHours: 12}});
+    const {phone, bikeId, logHours, listDeliveredTitles} = await startGarage({
+      bike: {startingHours: 12},
+    });
     phone.dispatch(voidReading(logHours(103)));
     expect(selectHourLedger(phone.getState(), bikeId).currentHours).toBe(12);
     expect(selectUnreadReminders(phone.getState())).toEqual([]);
@@ -77,7 +80,9 @@ describe('reminders by hours', () => {
   });
 
   test('plans that fall due together make one reminder', async () => {
-    const {logHours, listDeliveredTitles} = await startGarage({plans: [{}, {task: 'Oil filter'}, {task: 'Fork service', intervalHours: 20}]});
+    const {logHours, listDeliveredTitles} = await startGarage({
+      plans: [{}, {task: 'Oil filter'}, {task: 'Fork service', intervalHours: 20}],
+    });
     logHours(19);
     expect(await listDeliveredTitles()).toEqual(['2 overdue, 1 due soon']);
   });
@@ -90,7 +95,10 @@ describe('reminders by hours', () => {
   });
 
   test('the first sync announces nothing', async () => {
-    const {phone, listDeliveredTitles} = await startGarage({bike: {startingHours: 20}, plans: [{baselineHours: 0}]});
+    const {phone, listDeliveredTitles} = await startGarage({
+      bike: {startingHours: 20},
+      plans: [{baselineHours: 0}],
+    });
     expect(await listDeliveredTitles()).toEqual([]);
     expect(selectInbox(phone.getState())).toEqual([]);
   });
@@ -116,20 +124,30 @@ describe('reminders by date', () => {
   });
 
   test('a grouped notification fires while the app is closed and is not repeated at launch', async () => {
-    const {phone, advanceDays, listDeliveredTitles} = await startGarage({plans: [THIRTY_DAY_PLAN, {...THIRTY_DAY_PLAN, task: 'Coolant'}]});
+    const {phone, advanceDays, listDeliveredTitles} = await startGarage({
+      plans: [THIRTY_DAY_PLAN, {...THIRTY_DAY_PLAN, task: 'Coolant'}],
+    });
     await phone.account.flushStore();
     await phone.killAndRestart(async () => {
       await advanceDays(18);
       expect(await listDeliveredTitles()).toEqual(['2 jobs due soon']);
     });
     expect(await listDeliveredTitles()).toEqual(['2 jobs due soon']);
-    expect(selectInbox(phone.getState())).toMatchObject([{body: 'KTM 300 EXC: Brake fluid and Coolant'}]);
+    expect(selectInbox(phone.getState())).toMatchObject([
+      {body: 'KTM 300 EXC: Brake fluid and Coolant'},
+    ]);
   });
 
   test.each([
     ['deleting the bike', ({phone, bikeId}) => phone.dispatch(deleteRecord('bikes', bikeId))],
-    ['archiving the bike', ({editRecord, bikeId}) => editRecord('bikes', bikeId, {archivedAt: new Date().toISOString()})],
-    ['turning notifications off', ({phone}) => updateSettings(phone.account, {notificationsEnabled: false})],
+    [
+      'archiving the bike',
+      ({editRecord, bikeId}) => editRecord('bikes', bikeId, {archivedAt: new Date().toISOString()}),
+    ],
+    [
+      'turning notifications off',
+      ({phone}) => updateSettings(phone.account, {notificationsEnabled: false}),
+    ],
     ['signing out', ({phone}) => phone.session.signOut()],
   ])('%s cancels a reminder that is due tomorrow', async (_name, applyChange) => {
     const garage = await startGarage({plans: [{...THIRTY_DAY_PLAN, intervalDays: 15}]});

@@ -9,7 +9,18 @@ export function buildPlan(bikeId, overrides = {}) {
 }
 
 export function buildService(bikeId, overrides = {}) {
-  return {id: randomUUID(), bikeId, date: toCalendarDate(Date.now()), hours: 0, planIds: [], parts: [], currency: 'EUR', notes: '', photoUrls: [], ...overrides};
+  return {
+    id: randomUUID(),
+    bikeId,
+    date: toCalendarDate(Date.now()),
+    hours: 0,
+    planIds: [],
+    parts: [],
+    currency: 'EUR',
+    notes: '',
+    photoUrls: [],
+    ...overrides,
+  };
 }
 
 /** A manual reading at noon UTC, for `buildSummary`. */
@@ -22,13 +33,21 @@ export function addRideOn(date, addedHours) {
 }
 
 /** Evaluates a bike added on 1 January 2026. Each record is given as overrides; a service covers every plan by default. */
-export function buildSummary({bike, readings = [], plans = [{}], services = [], today = '2026-06-01'}) {
+export function buildSummary({
+  bike,
+  readings = [],
+  plans = [{}],
+  services = [],
+  today = '2026-06-01',
+}) {
   const updatedAt = '2030-01-01T00:00:00.000Z';
   const bikeRecord = buildBike({createdAt: '2026-01-01T10:00:00.000Z', utcOffsetMin: 0, ...bike});
   const planRecords = plans.map(plan => buildPlan(bikeRecord.id, plan));
   const planIds = planRecords.map(plan => plan.id);
   const readingRecords = readings.map(reading => buildReading(bikeRecord.id, reading));
-  const serviceRecords = services.map(service => buildService(bikeRecord.id, {planIds, updatedAt, ...service}));
+  const serviceRecords = services.map(service =>
+    buildService(bikeRecord.id, {planIds, updatedAt, ...service}),
+  );
   const ledger = buildHourLedger(bikeRecord, readingRecords, serviceRecords);
   return summarizeBike(ledger, planRecords, serviceRecords, today);
 }
@@ -36,6 +55,8 @@ export function buildSummary({bike, readings = [], plans = [{}], services = [], 
 /** Stores a bike and its plans through the API. */
 export async function putBikeWithPlans(rider, {bike, plans = [{}]} = {}) {
   const bikeRecord = await rider.putRecord('bikes', buildBike(bike));
-  const planRecords = await Promise.all(plans.map(plan => rider.putRecord('servicePlans', buildPlan(bikeRecord.id, plan))));
+  const planRecords = await Promise.all(
+    plans.map(plan => rider.putRecord('servicePlans', buildPlan(bikeRecord.id, plan))),
+  );
   return {bikeId: bikeRecord.id, planIds: planRecords.map(plan => plan.id)};
 }

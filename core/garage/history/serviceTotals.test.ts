@@ -27,5 +27,7 @@ test('each season has its own hours and services', () => {
 });
 
 test('a bike that was not ridden has no cost per hour', () => {
-  expect(sumAllSeasons(buildSummary({services: [{cost: 10}]})).costs).toEqual([{currency: 'EUR', amount: 10}]);
+  expect(sumAllSeasons(buildSummary({services: [{cost: 10}]})).costs).toEqual([
+    {currency: 'EUR', amount: 10},
+  ]);
 });
