@@ -1,5 +1,5 @@
 import {TILE_PIXELS} from '@roostline/core/geo/mercator';
-import simplify from 'simplify-js';
+import {simplifyLine} from '@roostline/core/geo/simplifyLine';
 import type {LineKind, MapLine} from './mapLines';
 import type {TerrainStyle} from './paintTerrain';
 import {type Tile, getPixelSizeM, toTilePixel} from './tileGeometry';
@@ -48,9 +48,8 @@ const SATELLITE_STROKES: Stroke[] = [
 ];
 
 function toPathData(tile: Tile, {points}: MapLine): string {
-  const pixels = simplify(
-    points.map(point => toTilePixel(tile, point)),
-    0.2,
+  const pixels = simplifyLine(points, getPixelSizeM(tile) / 5).map(point =>
+    toTilePixel(tile, point),
   );
   return `M${pixels.map(({x, y}) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 }

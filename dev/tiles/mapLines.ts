@@ -1,5 +1,4 @@
 import type {GeoPoint} from '@roostline/core/geo/point';
-import {getBounds} from 'geolib';
 import {classifyWay} from '../../server/routing/import/classifyWay';
 import {type Network, findRuns, getWayAt} from '../../server/routing/network/buildNetwork';
 import {type WayClass, listPoints} from '../../server/routing/network/way';
@@ -15,11 +14,20 @@ export interface MapLine {
   points: GeoPoint[];
 }
 
-let practiceLines: (MapLine & ReturnType<typeof getBounds>)[] | undefined;
+let practiceLines: (MapLine & Bounds)[] | undefined;
 
 function toMapLine({tags, points}: TaggedWay): MapLine {
   const kind = tags === WAY_TAGS.circuit ? 'circuit' : (classifyWay(tags)?.wayClass ?? 'footpath');
   return {kind, points};
+}
+
+function getBounds(points: GeoPoint[]): Bounds {
+  const lats = points.map(point => point.lat);
+  const lons = points.map(point => point.lon);
+  return {
+    southWest: {lat: Math.min(...lats), lon: Math.min(...lons)},
+    northEast: {lat: Math.max(...lats), lon: Math.max(...lons)},
+  };
 }
 
 export function findPracticeLines({southWest, northEast}: Bounds): MapLine[] {
@@ -29,10 +37,10 @@ export function findPracticeLines({southWest, northEast}: Bounds): MapLine[] {
   }));
   return practiceLines.filter(
     line =>
-      line.maxLat >= southWest.lat &&
-      line.minLat <= northEast.lat &&
-      line.maxLng >= southWest.lon &&
-      line.minLng <= northEast.lon,
+      line.northEast.lat >= southWest.lat &&
+      line.southWest.lat <= northEast.lat &&
+      line.northEast.lon >= southWest.lon &&
+      line.southWest.lon <= northEast.lon,
   );
 }
 

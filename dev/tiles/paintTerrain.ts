@@ -101,7 +101,7 @@ function paintSatellite(pixel: Pixel): void {
   const canopyShare = Math.min(1, Math.max(0, (pixel.woodedness + 0.07 * texture) * 22));
   pixel.fill(PASTURE);
   pixel.blend(crop, (0.16 - pixel.slope) * 20);
-  pixel.blend(ROCK, (pixel.heightM - 1000) / 900 + 0.15 * texture);
+  pixel.blend(ROCK, (pixel.heightM - 1000) / 1900 + 0.15 * texture);
   pixel.blend(CANOPY, canopyShare);
   const textureDepth = (0.03 + 0.2 * canopyShare) * Math.min(1, 0.4 + 2 / pixel.sizeM);
   pixel.blend(BLACK, 0.14 - 0.55 * pixel.light + textureDepth * texture);
@@ -158,7 +158,7 @@ export function paintTerrain(tile: Tile, style: TerrainStyle, gridHeights: numbe
           woodland[index]! +
           Math.min(pixel.slope * 4, 0.7) -
           0.45 -
-          Math.max(0, pixel.heightM - 1050) / 900;
+          Math.max(0, pixel.heightM - 1050) / 2600;
         paintPixel(pixel);
       }
       const offset = (row * TILE_PIXELS + column) * 3;

@@ -25,6 +25,24 @@ export function listGridPoints(tile: Tile): GeoPoint[] {
   return diagonal.flatMap(({lat}) => diagonal.map(({lon}) => ({lat, lon})));
 }
 
+/** Replaces each run of NaN that has a known value at both ends of it in its row by a linear ramp. */
+function fillVoids(values: Float64Array, rowLength: number): Float64Array {
+  let knownIndex = -1;
+  values.forEach((value, index) => {
+    if (Number.isNaN(value)) {
+      return;
+    }
+    if (knownIndex >= index - (index % rowLength)) {
+      const increment = (value - values[knownIndex]!) / (index - knownIndex);
+      for (let voidIndex = knownIndex + 1; voidIndex < index; voidIndex += 1) {
+        values[voidIndex] = values[voidIndex - 1]! + increment;
+      }
+    }
+    knownIndex = index;
+  });
+  return values;
+}
+
 /** Resamples each row of `values` to `RASTER_SIDE` with a cubic B-spline, and transposes the result. */
 function resampleRows(values: Float64Array, rowLength: number, step: number): Float64Array {
   const rowCount = values.length / rowLength;
@@ -52,5 +70,6 @@ function resampleRows(values: Float64Array, rowLength: number, step: number): Fl
 export function interpolateRaster(tile: Tile, gridValues: number[]): Float64Array {
   const side = getGridSide(tile);
   const step = getStepPixels(tile);
-  return resampleRows(resampleRows(new Float64Array(gridValues), side, step), side, step);
+  const values = fillVoids(new Float64Array(gridValues), side);
+  return resampleRows(resampleRows(values, side, step), side, step);
 }

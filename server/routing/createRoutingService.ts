@@ -9,9 +9,11 @@ import type {GeoPoint, RoutePoint} from '@roostline/core/geo/point';
 import {estimateDistanceM} from '@roostline/core/geo/projection';
 import {MAX_ROUTE_POINTS} from '@roostline/core/records/routes';
 import type {Database} from '../database/openDatabase';
+import {levelOffGroundHeights} from './levelOffGroundHeights';
 import {type Path, findPath} from './network/findPath';
 import {subdivideLine} from './network/subdivideLine';
 import {createRiderGraphCache} from './ownTracks/createRiderGraphCache';
+import type {Heights} from './regions/createHeightReader';
 import {type LoadedRegions, createRegionCache, listRegions} from './regions/createRegionCache';
 
 // The cost limit keeps the search for an unreachable goal from scanning a whole country.
@@ -25,12 +27,15 @@ export interface RoutingService {
   addHeights(points: GeoPoint[]): Promise<RoutePoint[]>;
 }
 
-async function addHeights(regions: LoadedRegions, points: GeoPoint[]): Promise<RoutePoint[]> {
-  const heights = await regions.readHeights(points);
+function toRoutePoints(points: GeoPoint[], heights: Heights): RoutePoint[] {
   return points.map(({lat, lon}, index) => {
     const height = heights[index];
     return height === undefined ? {lat, lon} : {lat, lon, ele: Math.round(height * 10) / 10};
   });
+}
+
+async function addHeights(regions: LoadedRegions, points: GeoPoint[]): Promise<RoutePoint[]> {
+  return toRoutePoints(points, await regions.readHeights(points));
 }
 
 export function createRoutingService(database: Database): RoutingService {
@@ -65,7 +70,8 @@ export function createRoutingService(database: Database): RoutingService {
       const result =
         request.mode === 'tracks' ? await followTracks(regions, ownerId, request) : 'requested';
       if (typeof result !== 'string') {
-        const points = await addHeights(regions, result.points);
+        const heights = levelOffGroundHeights(result, await regions.readHeights(result.points));
+        const points = toRoutePoints(result.points, heights);
         return {kind: 'tracks', points, usesOneWay: result.usesOneWay};
       }
       const {from, to} = request;

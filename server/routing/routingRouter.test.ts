@@ -1,6 +1,12 @@
 import {HEIGHTS_PATH, SEGMENT_PATH} from '@roostline/core/api/routing';
 import {createHttpClient} from '../../dev/server/signInRider';
-import {buildHgt, buildLine, buildOsmWay, buildPoint} from '../../test/support/regionFiles';
+import {
+  buildHgt,
+  buildLine,
+  buildOsmWay,
+  buildPoint,
+  testPlane,
+} from '../../test/support/regionFiles';
 import {setUpRouting} from '../../test/support/setUpRouting';
 import {startServer} from '../startServer';
 
@@ -8,6 +14,7 @@ const {stack, rider, importWays, requestSegment, requestHeights} = setUpRouting(
 
 const DIRECT = '0,0 1000,0';
 const DETOUR = '0,0 0,200 1000,200 1000,0';
+const HILL_HGT = buildHgt(({x}) => (x > 300 && x < 700 ? 900 : 800));
 
 describe('a segment along tracks', () => {
   test('snaps to the nearest point between two nodes', async () => {
@@ -102,7 +109,7 @@ describe('a straight segment', () => {
 
   test('includes the hill between its ends', async () => {
     await importWays([buildOsmWay(DETOUR)], {
-      hgt: buildHgt(({x}) => (x > 300 && x < 700 ? 900 : 800)),
+      hgt: HILL_HGT,
     });
     const {points} = await requestSegment('0,0', '1000,0', {mode: 'straight'});
     expect(Math.max(...points.map(point => point.ele))).toBe(900);
@@ -114,6 +121,26 @@ describe('heights', () => {
     await importWays([buildOsmWay(DETOUR)], {hgt: buildHgt(({x, y}) => 800 + x / 10 + y / 5)});
     const {points} = await requestSegment('0,0', '500,200');
     expect([points[0].ele, points.at(-1).ele].map(Math.round)).toEqual([800, 890]);
+  });
+
+  test.each(['0,0', '500,0'])('in a tunnel entered at %s ignore the hill above it', async from => {
+    const tunnel = ['200,0 600,0', '600,0 800,0'].map(part => buildOsmWay(part, {tunnel: 'yes'}));
+    await importWays([buildOsmWay('0,0 200,0'), ...tunnel, buildOsmWay('800,0 1000,0')], {
+      hgt: HILL_HGT,
+    });
+    const {points} = await requestSegment(from, '1000,0');
+    expect(new Set(points.map(point => point.ele))).toEqual(new Set([800]));
+  });
+
+  test('rise evenly across a bridge', async () => {
+    const ways = [
+      buildOsmWay('0,0 200,0'),
+      buildOsmWay('200,0 500,0 800,0', {bridge: 'viaduct'}),
+      buildOsmWay('800,0 1000,0'),
+    ];
+    await importWays(ways, {hgt: buildHgt(({x}) => (x < 700 ? 800 : 860))});
+    const {points} = await requestSegment('0,0', '1000,0');
+    expect(points.find(point => testPlane.project(point).x > 499).ele).toBe(830);
   });
 
   test('are left out where a way leaves the tiles', async () => {

@@ -96,8 +96,16 @@ export function classifyWay(tags: Tags): OsmWayRules | undefined {
   }
   const isForwardOpen = isDirectionOpen(tags, 'forward');
   const isBackwardOpen = isDirectionOpen(tags, 'backward');
+  const isOffGround = [tags.tunnel, tags.bridge].some(
+    value => value !== undefined && value !== 'no',
+  );
   return isForwardOpen || isBackwardOpen
-    ? {wayClass, isOneWay: isForwardOpen !== isBackwardOpen, isReversed: !isForwardOpen}
+    ? {
+        wayClass,
+        isOffGround,
+        isOneWay: isForwardOpen !== isBackwardOpen,
+        isReversed: !isForwardOpen,
+      }
     : undefined;
 }
 

@@ -4,6 +4,8 @@ export class SearchLabels {
   /** The points at which the last move to each node began and ended. */
   departures = new Int32Array(0);
   arrivals = new Int32Array(0);
+  /** 1 for a node that has been expanded at its current cost. */
+  expandedFlags = new Uint8Array(0);
   private labelledNodes: number[] = [];
 
   reset(nodeCount: number): void {
@@ -15,6 +17,7 @@ export class SearchLabels {
       this.costs = new Float64Array(nodeCount).fill(Infinity);
       this.departures = new Int32Array(nodeCount);
       this.arrivals = new Int32Array(nodeCount);
+      this.expandedFlags = new Uint8Array(nodeCount);
     }
   }
 
@@ -23,5 +26,6 @@ export class SearchLabels {
     this.costs[node] = cost;
     this.departures[node] = departure;
     this.arrivals[node] = arrival;
+    this.expandedFlags[node] = 0;
   }
 }

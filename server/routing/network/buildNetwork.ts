@@ -62,13 +62,13 @@ export function buildNetwork(sourceWays: Way[]): Network {
   const ways: NetworkWay[] = [];
   const runStarts: number[] = [];
 
-  for (const {wayClass, isOneWay, coordinates: wayCoordinates} of sourceWays) {
+  for (const {wayClass, isOneWay, isOffGround, coordinates: wayCoordinates} of sourceWays) {
     const first = (ways.at(-1)?.last ?? -1) + 1;
     const last = first + wayCoordinates.length / 2 - 1;
     const costFactor = COST_FACTORS[wayClass];
     coordinates.set(wayCoordinates, first * 2);
     wayIndexes.fill(ways.length, first, last + 1);
-    ways.push({wayClass, isOneWay, first, last});
+    ways.push({wayClass, isOneWay, isOffGround, first, last});
     for (let index = first; index < last; index += 1) {
       const legM = estimateDistanceM(
         getPoint(coordinates, index),

@@ -11,6 +11,8 @@ const NO_POINT = -1;
 export interface Path {
   /** At least two; equal only if the path has no length. */
   points: GeoPoint[];
+  /** The way that each leg, from one point to the next, lies on. */
+  legWays: NetworkWay[];
   cost: number;
   usesOneWay: boolean;
 }
@@ -29,8 +31,8 @@ function getLegCost({network, index}: Snap): number {
   return network.costs[index + 1]! - network.costs[index]!;
 }
 
-function isOnOneWay({network, index}: Snap): boolean {
-  return getWayAt(network, index).isOneWay;
+function createPath(points: GeoPoint[], legWays: NetworkWay[], cost: number): Path {
+  return {points, legWays, cost, usesOneWay: cost > 0 && legWays.some(way => way.isOneWay)};
 }
 
 function isInsideLeg({fraction}: Snap): boolean {
@@ -39,7 +41,7 @@ function isInsideLeg({fraction}: Snap): boolean {
 
 /** The point that the snap lies on, or else the ends of its leg; of a one-way leg, only `oneWayEnd`. */
 function listLegEnds(graph: RiderGraph, snap: Snap, oneWayEnd: 0 | 1): LegEnd[] {
-  const openEnds = isOnOneWay(snap) ? [oneWayEnd] : [0, 1];
+  const openEnds = snap.way.isOneWay ? [oneWayEnd] : [0, 1];
   return (isInsideLeg(snap) ? openEnds : [snap.fraction]).map(end => {
     const pointId = graph.getIdOffset(snap.network) + snap.index + end;
     const cost = Math.abs(end - snap.fraction) * getLegCost(snap);
@@ -50,15 +52,12 @@ function listLegEnds(graph: RiderGraph, snap: Snap, oneWayEnd: 0 | 1): LegEnd[] 
 /** A* that moves along each way from junction to junction. */
 class PathSearch {
   private readonly queue = new FlatQueue();
-  private readonly goalWay: NetworkWay;
 
   constructor(
     private readonly graph: RiderGraph,
     private readonly start: Snap,
     private readonly goal: Snap,
-  ) {
-    this.goalWay = getWayAt(goal.network, goal.index);
-  }
+  ) {}
 
   findPath(maxCost: number): Path | undefined {
     const {graph, start, goal, queue} = this;
@@ -72,6 +71,10 @@ class PathSearch {
 
     while (queue.length > 0 && queue.peekValue()! < bestCost) {
       const nodeId = queue.pop()!;
+      if (labels.expandedFlags[nodeId] === 1) {
+        continue;
+      }
+      labels.expandedFlags[nodeId] = 1;
       const cost = labels.costs[nodeId]!;
       for (const end of goalEnds) {
         if (end.nodeId === nodeId && cost + end.cost < bestCost) {
@@ -92,7 +95,7 @@ class PathSearch {
     let index = nodeId - offset;
     do {
       const way = getWayAt(network, index);
-      const stopsAtEveryPoint = way === this.goalWay || graph.joinedWays.has(way);
+      const stopsAtEveryPoint = way === this.goal.way || graph.joinedWays.has(way);
       for (let step = way.isOneWay ? 1 : -1; step <= 1; step += 2) {
         const wayEnd = step === 1 ? way.last : way.first;
         if (index === wayEnd) {
@@ -128,29 +131,36 @@ class PathSearch {
     }
   }
 
+  /** Walks the labels back from the goal. */
   private tracePath(lastNodeId: number, cost: number): Path {
     const {graph, start, goal} = this;
-    let usesOneWay = [start, goal].some(snap => isInsideLeg(snap) && isOnOneWay(snap));
+    const points = [goal.point];
+    const legWays: NetworkWay[] = [];
+    function addLeg(way: NetworkWay, point: GeoPoint): void {
+      legWays.push(way);
+      points.push(point);
+    }
 
-    const points = isInsideLeg(goal) ? [goal.point] : [];
-    points.push(graph.getPoint(lastNodeId));
+    if (isInsideLeg(goal)) {
+      addLeg(goal.way, graph.getPoint(lastNodeId));
+    }
     for (let nodeId = lastNodeId; labels.departures[nodeId] !== NO_POINT;) {
       const departure = labels.departures[nodeId]!;
       const arrival = labels.arrivals[nodeId]!;
-      // A move between the two networks has no length.
-      if (graph.getNetwork(departure) === graph.getNetwork(arrival)) {
-        usesOneWay ||= graph.getWay(arrival).isOneWay;
+      const way = graph.getWay(arrival);
+      // Otherwise the move is a join between the two networks, which has no length.
+      if (graph.getWay(departure) === way) {
         const step = Math.sign(departure - arrival);
         for (let pointId = arrival; pointId !== departure; pointId += step) {
-          points.push(graph.getPoint(pointId + step));
+          addLeg(way, graph.getPoint(pointId + step));
         }
       }
       nodeId = graph.getNodeId(departure);
     }
     if (isInsideLeg(start) || points.length === 1) {
-      points.push(start.point);
+      addLeg(start.way, start.point);
     }
-    return {points: points.reverse(), cost, usesOneWay};
+    return createPath(points.reverse(), legWays.reverse(), cost);
   }
 }
 
@@ -163,12 +173,12 @@ export function findPath(
 ): Path | undefined {
   const advance = goal.fraction - start.fraction;
   const isSameLeg = start.network === goal.network && start.index === goal.index;
-  if (isSameLeg && (advance >= 0 || !isOnOneWay(start))) {
-    return {
-      points: [start.point, goal.point],
-      cost: Math.abs(advance) * getLegCost(start),
-      usesOneWay: advance > 0 && isOnOneWay(start),
-    };
+  if (isSameLeg && (advance >= 0 || !start.way.isOneWay)) {
+    return createPath(
+      [start.point, goal.point],
+      [start.way],
+      Math.abs(advance) * getLegCost(start),
+    );
   }
   return new PathSearch(graph, start, goal).findPath(maxCost);
 }

@@ -5,7 +5,7 @@ import {
   RADIANS_PER_DEGREE,
   estimateDistanceM,
 } from '@roostline/core/geo/projection';
-import {type Network, findRuns} from './buildNetwork';
+import {type Network, type NetworkWay, findRuns, getWayAt} from './buildNetwork';
 import {UNITS_PER_DEGREE, getPoint} from './way';
 
 /** A snap this close to a point moves onto it, so that rounding cannot push a junction into a one-way. */
@@ -14,6 +14,7 @@ const POINT_TOLERANCE_M = 0.5;
 /** A position on the leg from point `index` to point `index + 1`. */
 export interface Snap {
   network: Network;
+  way: NetworkWay;
   index: number;
   fraction: number;
   point: GeoPoint;
@@ -74,6 +75,7 @@ export function snapToNetwork(
   const fraction = toEndM < POINT_TOLERANCE_M ? nearerEnd : nearest.fraction;
   return {
     network,
+    way: getWayAt(network, nearest.index),
     index: nearest.index,
     fraction,
     point: fraction === 1 ? to : interpolatePoint(from, to, fraction),

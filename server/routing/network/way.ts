@@ -22,6 +22,8 @@ export interface WayRules {
   wayClass: WayClass;
   /** True if the way may be ridden only in the order of its points. */
   isOneWay: boolean;
+  /** True for a tunnel or bridge, whose height is not that of the terrain. */
+  isOffGround: boolean;
 }
 
 /** Ways connect wherever two of their points have equal coordinates. */
@@ -30,15 +32,18 @@ export interface Way extends WayRules {
   coordinates: Int32Array;
 }
 
-const HEADER_LENGTH = 3;
+const HEADER_LENGTH = 4;
 
-export function createWay({wayClass, isOneWay}: WayRules, points: readonly GeoPoint[]): Way {
+export function createWay(
+  {wayClass, isOneWay, isOffGround}: WayRules,
+  points: readonly GeoPoint[],
+): Way {
   const coordinates = new Int32Array(points.length * 2);
   points.forEach(({lat, lon}, index) => {
     coordinates[index * 2] = Math.round(lat * UNITS_PER_DEGREE);
     coordinates[index * 2 + 1] = Math.round(lon * UNITS_PER_DEGREE);
   });
-  return {wayClass, isOneWay, coordinates};
+  return {wayClass, isOneWay, isOffGround, coordinates};
 }
 
 export function getPoint(coordinates: Int32Array, index: number): GeoPoint {
@@ -56,10 +61,15 @@ export function listPoints(coordinates: Int32Array): GeoPoint[] {
   return points;
 }
 
-/** Each way is 32-bit integers: class, one-way flag, coordinate count, coordinates. */
+/** Each way is 32-bit integers: class, one-way flag, off-ground flag, coordinate count, coordinates. */
 export function encodeWays(ways: Way[]): Buffer {
-  const arrays = ways.flatMap(({wayClass, isOneWay, coordinates}) => [
-    Int32Array.of(WAY_CLASSES.indexOf(wayClass), Number(isOneWay), coordinates.length),
+  const arrays = ways.flatMap(({wayClass, isOneWay, isOffGround, coordinates}) => [
+    Int32Array.of(
+      WAY_CLASSES.indexOf(wayClass),
+      Number(isOneWay),
+      Number(isOffGround),
+      coordinates.length,
+    ),
     coordinates,
   ]);
   return Buffer.concat(
@@ -72,10 +82,11 @@ export function decodeWays(bytes: Buffer): Way[] {
   const values = new Int32Array(new Uint8Array(bytes).buffer);
   const ways: Way[] = [];
   for (let offset = 0; offset < values.length;) {
-    const end = offset + HEADER_LENGTH + values[offset + 2]!;
+    const end = offset + HEADER_LENGTH + values[offset + 3]!;
     ways.push({
       wayClass: WAY_CLASSES[values[offset]!]!,
       isOneWay: values[offset + 1] === 1,
+      isOffGround: values[offset + 2] === 1,
       coordinates: values.subarray(offset + HEADER_LENGTH, end),
     });
     offset = end;

@@ -8,7 +8,7 @@ import {subdivideLine} from '../network/subdivideLine';
 import {COST_FACTORS, type Way, type WayRules, createWay, getPoint} from '../network/way';
 import {PointGrid, getCellKey} from './PointGrid';
 
-export const OWN_WAY_RULES: WayRules = {wayClass: 'own', isOneWay: false};
+export const OWN_WAY_RULES: WayRules = {wayClass: 'own', isOneWay: false, isOffGround: false};
 
 const SAMPLE_SPACING_M = 15;
 /** A track this close to a way touches it. */

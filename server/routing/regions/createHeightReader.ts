@@ -5,8 +5,9 @@ import {type ElevationBlock, getCell, interpolateHeight} from './elevationGrid';
 
 const MAX_CACHED_BYTES = 64 * 1024 * 1024;
 
-/** Resolves to metres above sea level for each point; undefined where unknown. */
-export type HeightReader = (points: readonly GeoPoint[]) => Promise<(number | undefined)[]>;
+/** Metres above sea level for each of a list of points; undefined where unknown. */
+export type Heights = (number | undefined)[];
+export type HeightReader = (points: readonly GeoPoint[]) => Promise<Heights>;
 
 export async function createHeightReader(
   database: Database,
