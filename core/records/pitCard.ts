@@ -1,5 +1,8 @@
 import {z} from 'zod';
+import {deriveId} from './deriveId';
 import {calendarDateField, createTextField, idField, instantField, recordSchema} from './fields';
+
+export const MAX_SAG_MM = 300;
 
 const shortText = createTextField(60).optional();
 const longText = createTextField(500).optional();
@@ -9,15 +12,26 @@ const toothCount = z
   .min(8, 'Enter 8 to 80 teeth')
   .max(80, 'Enter 8 to 80 teeth')
   .optional();
-const sagMm = z.number().min(0).max(300, 'That is more than the suspension travel').optional();
+const sagMm = z
+  .number()
+  .min(0)
+  .max(MAX_SAG_MM, 'That is more than the suspension travel')
+  .optional();
+const tirePressureBar = z.number().min(0).max(5, 'That pressure is too high').optional();
 const volumeL = z.number().min(0).max(50, 'That is more than a bike holds').optional();
 
 export const BLOOD_GROUPS = ['O+', 'O-', 'A+', 'A-', 'B+', 'B-', 'AB+', 'AB-'] as const;
+
+export const MAX_TORQUES = 50;
+export const MAX_CHECKLIST_ITEMS = 60;
+
+const PREMIX_RANGE_MESSAGE = 'Enter a ratio from 10:1 to 150:1';
 
 export const healthNotesSchema = recordSchema.extend({
   bloodGroup: z.enum(BLOOD_GROUPS).optional(),
   allergies: longText,
   medication: longText,
+  conditions: longText,
   insurer: createTextField(120).optional(),
 });
 
@@ -41,7 +55,7 @@ export const bikeSpecSchema = recordSchema.extend({
   gearOil: shortText,
   gearOilL: volumeL,
   fuel: shortText,
-  premixRatio: z.number().min(10, 'Enter 10 to 150').max(150, 'Enter 10 to 150').optional(),
+  premixRatio: z.number().min(10, PREMIX_RANGE_MESSAGE).max(150, PREMIX_RANGE_MESSAGE).optional(),
   sparkPlug: shortText,
   torques: z
     .array(
@@ -50,10 +64,14 @@ export const bikeSpecSchema = recordSchema.extend({
         torqueNm: z.number().positive('Enter the torque').max(500, 'That torque is too high'),
       }),
     )
-    .max(50)
+    .max(MAX_TORQUES)
     .default([]),
   notes: createTextField(2000).optional(),
 });
+
+export function getBikeSpecId(bikeId: string): string {
+  return deriveId(bikeId, 'bikeSpecs');
+}
 
 export const bikeSetupSchema = recordSchema.extend({
   bikeId: idField,
@@ -65,18 +83,22 @@ export const bikeSetupSchema = recordSchema.extend({
   jetting: createTextField(200).optional(),
   forkCompression: clickCount,
   forkRebound: clickCount,
+  forkAirBar: z.number().min(0).max(30, 'That pressure is too high').optional(),
+  forkHeightMm: z.number().min(0).max(60, 'That is higher than a fork can sit').optional(),
   shockCompression: clickCount,
   shockHighSpeedTurns: z.number().min(0).max(10, 'Enter 10 turns at most').optional(),
   shockRebound: clickCount,
   staticSagMm: sagMm,
   riderSagMm: sagMm,
+  frontPressureBar: tirePressureBar,
+  rearPressureBar: tirePressureBar,
   notes: longText,
 });
 
 export const checklistSchema = recordSchema.extend({
   items: z
     .array(z.object({id: idField, text: createTextField(80).min(1, 'Say what to check')}))
-    .max(60),
+    .max(MAX_CHECKLIST_ITEMS),
 });
 
 export type HealthNotes = z.output<typeof healthNotesSchema>;

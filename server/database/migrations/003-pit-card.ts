@@ -3,7 +3,7 @@ import {createBikeRecordTable, createRecordTable} from './createRecordTable';
 export default [
   createRecordTable(
     'health_notes',
-    'blood_group text, allergies text, medication text, insurer text',
+    'blood_group text, allergies text, medication text, conditions text, insurer text',
   ),
   createRecordTable(
     'race_papers',
@@ -39,11 +39,15 @@ export default [
      jetting text,
      fork_compression integer,
      fork_rebound integer,
+     fork_air_bar double precision,
+     fork_height_mm double precision,
      shock_compression integer,
      shock_high_speed_turns double precision,
      shock_rebound integer,
      static_sag_mm double precision,
      rider_sag_mm double precision,
+     front_pressure_bar double precision,
+     rear_pressure_bar double precision,
      notes text`,
   ),
 ].join('\n');
