@@ -1,1 +1,8 @@
-export type ProfileParams = {};
+export type ProfileParams = {
+  ProfileForm: undefined;
+  SyncStatus: undefined;
+  Export: undefined;
+  Privacy: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
+};

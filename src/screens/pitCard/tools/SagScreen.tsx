@@ -1,0 +1,91 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {MIN_FULL_SIZE_CC, type Sag, createSagSchema} from '@roostline/core/pitCard/sag';
+import {type ReactElement, useMemo, useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {v4 as createUuid} from 'uuid';
+import {showToast} from '../../../components/feedback/toast';
+import {ChoiceField} from '../../../components/forms/ChoiceField';
+import {FormTextField} from '../../../components/forms/formFields';
+import {FormScreen} from '../../../components/forms/FormScreen';
+import {Columns} from '../../../components/layout/Columns';
+import type {ScreenProps} from '../../../navigation/params';
+import {useInitialFormatter} from '../../../pitCard/hooks';
+import {selectCurrentSetup, selectSetups} from '../../../pitCard/selectors';
+import {saveSetup} from '../../../pitCard/setupEdits';
+import {useAppDispatch, useAppSelector, useRecord} from '../../../store/hooks';
+import {DeletedBikeScreen} from '../DeletedBikeScreen';
+import {SagInstructions} from './SagInstructions';
+import {SagResult} from './SagResult';
+
+const FIRST_SETUP_NAME = 'Base';
+const MEASUREMENT_FIELDS = [
+  {name: 'extendedMm', label: 'On the stand', hint: 'Rear wheel hanging free.'},
+  {
+    name: 'bikeAloneMm',
+    label: 'Bike alone',
+    hint: 'Upright on level ground, under its own weight.',
+  },
+  {name: 'withRiderMm', label: 'With rider', hint: 'In full gear, feet on the pegs.'},
+] as const;
+
+export function SagScreen({route}: ScreenProps<'Sag'>): ReactElement {
+  const {bikeId} = route.params;
+  const dispatch = useAppDispatch();
+  const formatter = useInitialFormatter();
+  const bike = useRecord('bikes', bikeId);
+  const setups = useAppSelector(state => selectSetups(state, bikeId));
+  const currentSetup = useAppSelector(state => selectCurrentSetup(state, bikeId));
+  const [targetId, setTargetId] = useState(currentSetup?.id);
+  const targetSetup = setups.find(setup => setup.id === targetId) ?? setups[0];
+
+  const schema = useMemo(() => createSagSchema(formatter), [formatter]);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {extendedMm: '', bikeAloneMm: '', withRiderMm: ''},
+  });
+  const sag = schema.safeParse(useWatch({control: form.control})).data;
+  if (!bike) {
+    return <DeletedBikeScreen />;
+  }
+
+  function saveSag(measuredSag: Sag): void {
+    const setup = targetSetup ?? {id: createUuid(), bikeId, name: FIRST_SETUP_NAME};
+    dispatch(saveSetup({...setup, ...measuredSag}));
+    showToast(`Sag saved to ${setup.name}`);
+  }
+
+  return (
+    <FormScreen
+      title="Sag"
+      form={form}
+      submitLabel={`Save to ${targetSetup?.name ?? 'a new setup'}`}
+      onSave={saveSag}>
+      <Columns>
+        {sag ? (
+          <SagResult sag={sag} isFullSize={bike.engineCc >= MIN_FULL_SIZE_CC} />
+        ) : (
+          <SagInstructions />
+        )}
+        <>
+          {MEASUREMENT_FIELDS.map(field => (
+            <FormTextField
+              key={field.name}
+              control={form.control}
+              unit={formatter.getUnit('lengthMm')}
+              inputMode="decimal"
+              {...field}
+            />
+          ))}
+          {setups.length > 1 && (
+            <ChoiceField
+              label="Setup"
+              options={setups.map(({id, name}) => ({value: id, label: name}))}
+              value={targetSetup?.id}
+              onChange={setTargetId}
+            />
+          )}
+        </>
+      </Columns>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type {ReactElement} from 'react';
+import {AccountNotice} from '../../components/feedback/AccountNotice';
+import {Notice} from '../../components/feedback/Notice';
+import {useDevices} from '../../device/devices';
+import {useObservable} from '../../store/useObservable';
+
+/** For a screen whose action needs the server: shows that the phone is offline or the sign-in has expired. */
+export function ConnectionNotice({offlineMessage}: {offlineMessage: string}): ReactElement {
+  const isOnline = useObservable(useDevices().isOnline);
+  return isOnline ? (
+    <AccountNotice />
+  ) : (
+    <Notice tone="warning" icon={CloudOff} message={offlineMessage} />
+  );
+}

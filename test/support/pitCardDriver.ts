@@ -1,0 +1,62 @@
+import {randomUUID} from 'node:crypto';
+import {deriveId} from '@roostline/core/records/deriveId';
+import {expect} from './browserTest';
+
+export function putRiderRecord(rider, kind, fields) {
+  return rider.putRecord(kind, {id: deriveId(rider.id, kind), ...fields});
+}
+
+export function putSettings(rider, overrides = {}) {
+  return putRiderRecord(rider, 'settings', {
+    displayName: 'Alex Moreau',
+    emergencyContact: 'Sam (partner) +1 202 555 0142',
+    units: 'metric',
+    currency: 'EUR',
+    notificationsEnabled: true,
+    ...overrides,
+  });
+}
+
+export function putSetup(rider, bike, fields) {
+  return rider.putRecord('bikeSetups', {
+    id: randomUUID(),
+    bikeId: bike.id,
+    activatedAt: new Date().toISOString(),
+    ...fields,
+  });
+}
+
+export function getFact({page}, label, value) {
+  return page.getByRole('group', {name: `${label}: ${value}`, exact: true});
+}
+
+export function expectFact(phone, label, value) {
+  return expect(getFact(phone, label, value)).toBeVisible();
+}
+
+export async function fillFields(phone, textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await phone.getField(label).fill(text);
+  }
+}
+
+export function chooseOption({page}, name) {
+  return page.getByRole('radio', {name, exact: true}).click();
+}
+
+export async function startRecording(phone) {
+  await phone.openTab('Map');
+  await phone.pressButton('Record');
+  await expect(phone.getButton('Pause')).toBeVisible();
+}
+
+export async function openCardOffline(phone, rider) {
+  await phone.signIn(rider);
+  await phone.setOnline(false);
+  await phone.pressButton('Pit card');
+}
+
+export async function openProfile(phone, rider) {
+  await phone.signIn(rider);
+  await phone.openTab('Profile');
+}
