@@ -113,10 +113,6 @@ const BIKE_DETAILS: Record<DemoBike, DemoBikeDetails> = {
   },
 };
 
-export function getDemoSetupId(rider: {id: string}, bike: DemoBike, setupIndex = 0): string {
-  return deriveId(getDemoBikeId(rider, bike), `setup-${setupIndex}`);
-}
-
 async function seedRiderDetails(stack: Stack, rider: ApiRider): Promise<void> {
   const today = toCalendarDate(stack.clock.now());
   await rider.putRecord('settings', {
@@ -155,7 +151,7 @@ async function seedBikeDetails(stack: Stack, rider: ApiRider, bike: DemoBike): P
   for (const [index, setup] of setups.entries()) {
     await rider.putRecord('bikeSetups', {
       ...setup,
-      id: getDemoSetupId(rider, bike, index),
+      id: deriveId(bikeId, setup.name),
       bikeId,
       activatedAt: new Date(stack.clock.now() - (index + 1) * 7 * MS_PER_DAY).toISOString(),
     });

@@ -34,7 +34,7 @@ describe('the export of a populated account', () => {
   });
 
   test('holds the profile and the orders', () => {
-    expect(readJson('profile.json')).toMatchObject({email: rider.email, displayName: rider.text});
+    expect(readJson('profile.json')).toMatchObject({id: rider.id, email: rider.email});
     expect(readJson('orders.json')).toMatchObject([
       {id: rider.order.id, shipTo: {name: rider.text}},
     ]);

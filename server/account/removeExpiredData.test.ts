@@ -1,7 +1,7 @@
 import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
 import {createHttpClient, signInRider} from '../../dev/server/signInRider';
 import {buildBike} from '../../test/support/builders';
-import {countTraces, createPopulatedRider, uploadPhoto} from '../../test/support/populatedAccount';
+import {countTraces, createPopulatedRider, addPhoto} from '../../test/support/populatedAccount';
 import {setUpStack} from '../../test/support/setUpStack';
 import {removeExpiredData} from './removeExpiredData';
 
@@ -44,7 +44,7 @@ test('the photos of bikes and services are kept', async () => {
 
 test('a photo is removed 30 days after its last reference, however old it is', async () => {
   const rider = await signInRider(stack);
-  const photo = await uploadPhoto(rider);
+  const photo = await addPhoto(rider);
   const bike = await rider.putRecord('bikes', buildBike({photoUrl: photo.url}));
   await runCleanupAfterDays(100);
   await (await signInRider(stack, rider.email)).http.delete(`/bikes/${bike.id}`);
@@ -57,7 +57,7 @@ test('a photo is removed 30 days after its last reference, however old it is', a
 
 test('a photo that gains a reference within 30 days is kept', async () => {
   const rider = await signInRider(stack);
-  const photo = await uploadPhoto(rider);
+  const photo = await addPhoto(rider);
   await runCleanupAfterDays(0);
   await rider.putRecord('bikes', buildBike({photoUrl: photo.url}));
   await runCleanupAfterDays(31);

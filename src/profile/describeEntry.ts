@@ -1,6 +1,7 @@
 import {getBikeName} from '@roostline/core/garage/bikeName';
 import type {RecordKind, RecordOf} from '@roostline/core/records/kinds';
 import {formatDate} from '@roostline/core/units/formatTime';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import {getRideTitle} from '../rides/rideTime';
 import {selectRecord} from '../store/records/selectors';
 import type {QueueEntry} from '../store/records/state';
@@ -63,7 +64,7 @@ export function describeEntry(
 ): {title: string; detail: string} {
   return {
     title: getRecordTitle(state, entry.kind, entry.id),
-    detail: [describeChange(entry), getParentName(state, entry)].filter(Boolean).join(' · '),
+    detail: joinDetails(describeChange(entry), getParentName(state, entry)),
   };
 }
 

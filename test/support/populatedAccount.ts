@@ -1,21 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
-import {deriveId} from '@roostline/core/records/deriveId';
-import {getBikeSpecId} from '@roostline/core/records/pitCard';
-import sharp from 'sharp';
 import {seedCatalogue} from '../../dev/seed/seedCatalogue';
 import {signInRider} from '../../dev/server/signInRider';
 import {enqueueOrderChecks} from '../../server/orders/startOrderJobs';
-import {buildBike, buildReading, buildRide, buildRoute, buildTrackPoints} from './builders';
+import {buildTrackPoints} from './builders';
+import {createPhoto, uploadPhoto} from './photos';
+import {putOneOfEachKind} from './recordBuilders';
 
 /** Resolves to the photo's `id` and `url`. */
-export async function uploadPhoto(rider) {
-  const jpeg = await sharp({create: {width: 8, height: 8, channels: 3, background: 'orange'}})
-    .jpeg()
-    .toBuffer();
-  const form = new FormData();
-  form.append('file', new Blob([jpeg], {type: 'image/jpeg'}), 'photo.jpg');
-  return (await rider.http.post('/media', form)).data;
+export async function addPhoto(rider) {
+  return (await uploadPhoto(rider, await createPhoto())).data;
 }
 
 async function placeOrder(stack, rider, name) {
@@ -36,47 +30,19 @@ async function placeOrder(stack, rider, name) {
 export async function createPopulatedRider(stack) {
   const rider = await signInRider(stack);
   const text = `text-${randomUUID().slice(0, 8)}`;
-  const photos = [await uploadPhoto(rider), await uploadPhoto(rider)];
-  const bike = buildBike({photoUrl: photos[0].url});
-  const bikeId = bike.id;
-  const points = buildTrackPoints(120);
-  const ride = buildRide({bikeId, pointCount: points.length});
-  const records = {
-    settings: {displayName: text, units: 'metric', currency: 'EUR', notificationsEnabled: true},
+  const photos = [await addPhoto(rider), await addPhoto(rider)];
+  const records = await putOneOfEachKind(rider);
+  const changesByKind = {
     healthNotes: {allergies: text},
-    racePapers: {licence: text},
-    checklists: {items: [{id: randomUUID(), text}]},
-    carts: {items: [], currency: 'EUR'},
-    bikes: bike,
-    hourReadings: buildReading(bikeId),
-    servicePlans: {bikeId, task: text, intervalDays: 90},
-    serviceRecords: {
-      bikeId,
-      date: '2026-05-01',
-      hours: 0,
-      planIds: [],
-      parts: [],
-      currency: 'EUR',
-      notes: text,
-      photoUrls: [photos[1].url],
-    },
-    tireSetups: {
-      bikeId,
-      position: 'rear',
-      tireModelId: 'unlisted',
-      fittedAt: '2026-05-01',
-      fittedHours: 0,
-    },
-    bikeSpecs: {id: getBikeSpecId(bikeId), bikeId, plate: text},
-    bikeSetups: {bikeId, name: text},
-    routes: buildRoute(),
-    rides: ride,
-    rideEvents: {rideId: ride.id, kind: 'stop', at: ride.startedAt, lat: 47.12345, lon: 11.54321},
+    bikes: {photoUrl: photos[0].url},
+    servicePlans: {intervalDays: 90},
+    serviceRecords: {photoUrls: [photos[1].url]},
   };
-  for (const [kind, draft] of Object.entries(records)) {
-    records[kind] = await rider.putRecord(kind, {id: deriveId(rider.id, kind), ...draft});
+  for (const [kind, changes] of Object.entries(changesByKind)) {
+    await rider.putRecord(kind, {...records[kind], ...changes});
   }
-  await rider.uploadPoints(ride.id, points);
+  const points = buildTrackPoints(120);
+  await rider.uploadPoints(records.rides.id, points);
   const order = await placeOrder(stack, rider, text);
   const ids = [rider, order, ...photos, ...Object.values(records)].map(({id}) => id);
   return {...rider, records, points, photos, order, text, markers: [rider.email, text, ...ids]};

@@ -4,6 +4,7 @@ import {describeRemaining} from '@roostline/core/garage/planText';
 import type {Bike} from '@roostline/core/records/garage';
 import type {BikeSpec} from '@roostline/core/records/pitCard';
 import type {Formatter} from '@roostline/core/units/createFormatter';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import type {ReactElement} from 'react';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
@@ -17,7 +18,7 @@ import {BikePicture} from '../../garage/shared/BikePicture';
 import {STATUS_TONES, StatusBadge} from '../../garage/shared/StatusBadge';
 import {useTireSummary} from '../../parts/tires/useTireSummary';
 import {ENGINE_OIL_LABELS} from '../engineOilLabels';
-import {type Fact, FactGrid, joinParts} from './FactGrid';
+import {type Fact, FactGrid} from './FactGrid';
 
 function listMaintenanceFacts({ledger, plans}: BikeSummary, formatter: Formatter): Fact[] {
   const hours = {label: 'Hours', value: formatter.formatHours(ledger.currentHours).text};
@@ -28,7 +29,7 @@ function listMaintenanceFacts({ledger, plans}: BikeSummary, formatter: Formatter
   return [
     hours,
     {
-      label: joinParts('Next job', describeRemaining(nextJob, formatter)),
+      label: joinDetails('Next job', describeRemaining(nextJob, formatter)),
       value: nextJob.plan.task,
       color: nextJob.status === 'ok' ? undefined : STATUS_TONES[nextJob.status],
     },
@@ -46,13 +47,13 @@ function createTireFact(
     ? formatter.formatQuantity('pressureBar', setupPressureBar).text
     : tire.inflation;
   return inflation
-    ? {label: joinParts(label, tire.size), value: inflation}
+    ? {label: joinDetails(label, tire.size), value: inflation}
     : {label, value: tire.size};
 }
 
 function listEngineFacts(spec: BikeSpec, bike: Bike, formatter: Formatter): Fact[] {
   function describeOil(grade: string | undefined, volumeL: number | undefined): string {
-    return joinParts(grade, volumeL ? formatter.formatQuantity('oilL', volumeL).text : undefined);
+    return joinDetails(grade, volumeL ? formatter.formatQuantity('oilL', volumeL).text : undefined);
   }
   const hasPremix = bike.stroke === '2T' && spec.premixRatio !== undefined;
   return [

@@ -8,6 +8,7 @@ import {
 } from '@roostline/core/pitCard/setupFields';
 import type {BikeSetup} from '@roostline/core/records/pitCard';
 import type {Formatter} from '@roostline/core/units/createFormatter';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type {ReactElement} from 'react';
 import {useFormatter} from '../../../account/useSettings';
@@ -17,7 +18,7 @@ import {Text} from '../../../components/Text';
 import {selectCurrentSetup} from '../../../pitCard/selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {CardHeading} from './CardHeading';
-import {type Fact, FactGrid, joinParts} from './FactGrid';
+import {type Fact, FactGrid} from './FactGrid';
 
 /** The sprockets are shown together as gearing, and the pressures beside the tire sizes. */
 const OMITTED_FIELDS: SetupField[] = [
@@ -45,7 +46,7 @@ export function CurrentSetupCard({bikeId}: {bikeId: string}): ReactElement {
     <Card>
       <CardHeading
         icon={SlidersHorizontal}
-        title={joinParts('Setup', setup?.name)}
+        title={joinDetails('Setup', setup?.name)}
         action={{label: 'Setups', onPress: () => navigation.navigate('Setups', {bikeId})}}
       />
       {setup ? (

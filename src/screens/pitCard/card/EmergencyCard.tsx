@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
@@ -15,7 +16,7 @@ import {usePhoneNumber, useRiderRecord} from '../../../pitCard/hooks';
 import {colors} from '../../../theme';
 import {CardHeading} from './CardHeading';
 import {EmergencyActions} from './EmergencyActions';
-import {type Fact, FactGrid, hasValue, joinParts} from './FactGrid';
+import {type Fact, FactGrid, hasValue} from './FactGrid';
 
 export function EmergencyCard(): ReactElement {
   const navigation = useNavigation();
@@ -25,7 +26,7 @@ export function EmergencyCard(): ReactElement {
   const raceNumber = useRiderRecord('racePapers').record?.raceNumber;
   const phoneNumber = usePhoneNumber(emergencyContact ?? '');
   const facts: Fact[] = [
-    {label: 'Rider', value: joinParts(displayName, raceNumber?.replace(/^#?/, '#'))},
+    {label: 'Rider', value: joinDetails(displayName, raceNumber?.replace(/^#?/, '#'))},
     {label: 'Blood group', value: healthNotes?.bloodGroup},
     {label: 'Allergies', value: healthNotes?.allergies},
     {label: 'Medication', value: healthNotes?.medication},

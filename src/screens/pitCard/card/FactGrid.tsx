@@ -23,11 +23,6 @@ export function hasValue(fact: Fact): boolean {
   return Boolean(fact.value);
 }
 
-/** Joins the `parts` that are set: `15W-50 · 0.8 L`. */
-export function joinParts(...parts: (string | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 function FactCell({label, value = '', color, isFullWidth, isCopyable}: Fact): ReactElement {
   const copyText = useCopyText();
   const isLong = value.length * useWindowDimensions().fontScale > MAX_HALF_WIDTH_LENGTH;

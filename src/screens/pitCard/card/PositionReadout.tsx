@@ -1,5 +1,6 @@
 import type {Fix} from '@roostline/core/geo/point';
 import {describeFixQuality, formatCoordinates, isFixStale} from '@roostline/core/pitCard/position';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type {ReactElement} from 'react';
@@ -10,7 +11,6 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {hasPreciseLocation} from '../../../recording/startPositionFeed';
 import {useLocationPermission} from '../../../recording/usePosition';
-import {joinParts} from './FactGrid';
 import {useCopyText} from './useCopyText';
 
 export function PositionReadout({fix, ageSec}: {fix: Fix; ageSec: number}): ReactElement {
@@ -24,7 +24,7 @@ export function PositionReadout({fix, ageSec}: {fix: Fix; ageSec: number}): Reac
       accessibilityHint="Copies the position"
       onPress={() => copyText('Position', coordinates)}>
       <Text variant="caption" color={isStale ? 'warning' : 'muted'}>
-        {joinParts(title, ...describeFixQuality(fix, ageSec, formatter))}
+        {joinDetails(title, ...describeFixQuality(fix, ageSec, formatter))}
       </Text>
       <Text variant="title">{coordinates}</Text>
     </Touchable>
