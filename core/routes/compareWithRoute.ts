@@ -1,5 +1,4 @@
 import type {GeoPoint} from '../geo/point';
-import {simplifyLine} from '../geo/simplifyLine';
 import {createLineIndex} from './lineIndex';
 import {
   type MeasuredLine,
@@ -11,7 +10,7 @@ import {
 import {OFF_ROUTE_DISTANCE_M} from './routeTracker';
 
 const SAMPLE_COUNT = 1000;
-const SIMPLIFY_TOLERANCE_M = 5;
+const MIN_POINT_SPACING_M = 25;
 
 export interface RouteComparison {
   /** The share of the route, from 0 to 1, that the ride passed within the off-route distance. */
@@ -20,10 +19,18 @@ export interface RouteComparison {
   offRouteM: number;
 }
 
+/** Drops closely spaced points, which keeps the index small. The line keeps its measured length. */
+function thinLine(line: MeasuredLine): MeasuredLine {
+  let nextAlongM = 0;
+  return line.filter(({alongM}, index) => {
+    const isKept = alongM >= nextAlongM || index === line.length - 1;
+    nextAlongM = isKept ? alongM + MIN_POINT_SPACING_M : nextAlongM;
+    return isKept;
+  });
+}
+
 function prepareLines(lines: readonly (readonly GeoPoint[])[]): MeasuredLine[] {
-  return lines
-    .filter(line => line.length > 1)
-    .map(line => measureLine(simplifyLine(line, SIMPLIFY_TOLERANCE_M)));
+  return lines.filter(line => line.length > 1).map(line => thinLine(measureLine(line)));
 }
 
 function sumLengthsM(lines: MeasuredLine[]): number {

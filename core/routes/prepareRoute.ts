@@ -2,6 +2,7 @@ import {isLoop, measureRoute} from '../geo/measureRoute';
 import type {RoutePoint} from '../geo/point';
 import {MAX_ROUTE_POINTS, type Route, type RoutePlan} from '../records/routes';
 import {isCounterClockwise} from './direction';
+import {isSamePoint} from './isSamePoint';
 import {createOverview, limitPointCount} from './overview';
 
 // Files mark an unknown height with values such as -32768.
@@ -22,12 +23,21 @@ function roundPoint({lat, lon, ele}: RoutePoint): RoutePoint {
   return point;
 }
 
+/** A ride repeats its position for as long as the rider stands. Both ends stay. */
+function dropRepeatedPoints(points: readonly RoutePoint[]): RoutePoint[] {
+  return points.filter(
+    (point, index) =>
+      index === 0 || index === points.length - 1 || !isSamePoint(point, points[index - 1]!),
+  );
+}
+
 /** Returns the points as they are stored, a loop clockwise, and the record fields that follow from them. */
 export function prepareRoute(
   drawnPoints: readonly RoutePoint[],
   segments?: RoutePlan['segments'],
 ): PreparedRoute {
-  const points = limitPointCount(drawnPoints, MAX_ROUTE_POINTS).map(roundPoint);
+  const distinctPoints = segments ? drawnPoints : dropRepeatedPoints(drawnPoints);
+  const points = limitPointCount(distinctPoints, MAX_ROUTE_POINTS).map(roundPoint);
   const isReversed = isLoop(points) && isCounterClockwise(points);
   if (isReversed) {
     points.reverse();

@@ -1,7 +1,8 @@
 import type {SegmentRequest, StraightReason} from '../../api/routing';
 import type {GeoPoint, RoutePoint} from '../../geo/point';
 import type {RoutePlan} from '../../records/routes';
-import {type SegmentMode, type Waypoints, isClosed, isSamePoint} from './waypoints';
+import {isSamePoint} from '../isSamePoint';
+import {type SegmentMode, type Waypoints, isClosed} from './waypoints';
 
 /** A reply from the server, or a segment of a saved route. */
 export interface Segment {
@@ -13,7 +14,7 @@ export interface Segment {
 }
 
 /**
- * Segments are keyed by their request, not by their place in the route. A late reply therefore
+ * Segments are keyed by their request, not by their index in the route. A late reply therefore
  * cannot overwrite a newer edit, and undo needs no request.
  */
 export interface Plan {

@@ -1,5 +1,6 @@
 import type {RoutePoint} from '../../geo/point';
 import type {Route, RoutePlan} from '../../records/routes';
+import {sampleStraightLine} from '../sampleStraightLine';
 import type {Plan, Segment} from './resolvePlan';
 import type {Waypoint} from './waypoints';
 
@@ -19,6 +20,13 @@ export function joinSegments(segments: readonly Segment[]): {
       return {kind, endIndex, usesOneWay};
     }),
   };
+}
+
+/** Gives a segment planned offline the intermediate points whose heights are filled in later. */
+export function sampleBareSegment(segment: Segment): Segment {
+  const {kind, points} = segment;
+  const hasEndsOnly = kind === 'straight' && points.length === 2;
+  return hasEndsOnly ? {...segment, points: sampleStraightLine(points[0]!, points[1]!)} : segment;
 }
 
 function createImportedPlan(pointCount: number): RoutePlan {

@@ -1,5 +1,6 @@
 import type {SegmentRequest} from '../../api/routing';
 import type {GeoPoint} from '../../geo/point';
+import {isSamePoint} from '../isSamePoint';
 
 export type SegmentMode = SegmentRequest['mode'];
 
@@ -11,10 +12,6 @@ export interface Waypoint extends GeoPoint {
 }
 
 export type Waypoints = readonly Waypoint[];
-
-export function isSamePoint(a: GeoPoint, b: GeoPoint): boolean {
-  return a.lat === b.lat && a.lon === b.lon;
-}
 
 /** True when the last waypoint is the first one again. The two then move together. */
 export function isClosed(waypoints: Waypoints): boolean {

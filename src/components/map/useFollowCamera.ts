@@ -39,19 +39,22 @@ export function useFollowCamera(position: GeoPoint | undefined): FollowCamera {
   const dispatch = useAppDispatch();
   const isHeadingUp = useAppSelector(state => state.routes.isHeadingUp);
   const [isFollowing, setIsFollowing] = useState(true);
+  // Once the rider has moved the map, the zoom is theirs.
+  const [zoom, setZoom] = useState<number | undefined>(RIDING_ZOOM);
   const travelHeadingDeg = useHeadingDeg(position);
   const headingDeg = isHeadingUp ? travelHeadingDeg : 0;
   const camera = useMemo(
     (): MapCamera | undefined =>
-      isFollowing && position
-        ? {kind: 'center', point: position, zoom: RIDING_ZOOM, headingDeg}
-        : undefined,
-    [isFollowing, position, headingDeg],
+      isFollowing && position ? {kind: 'center', point: position, zoom, headingDeg} : undefined,
+    [isFollowing, position, zoom, headingDeg],
   );
 
   return {
     camera,
-    onPan: () => setIsFollowing(false),
+    onPan() {
+      setIsFollowing(false);
+      setZoom(position ? undefined : RIDING_ZOOM);
+    },
     isFollowing,
     isHeadingUp,
     resumeFollowing: () => setIsFollowing(true),

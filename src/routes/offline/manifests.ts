@@ -4,6 +4,8 @@ import {readAtomicFile, writeAtomicFile} from '../../account/atomicFiles';
 import {getTileDirectory} from '../mapLayers';
 import {type TileSizes, isImageFile} from './tileFiles';
 
+const PARALLEL_READ_COUNT = 32;
+
 /** The tiles of one route's corridor. No tile in a manifest is evicted. */
 export interface Manifest {
   layerId: string;
@@ -55,16 +57,21 @@ export async function verifyManifest(
   storedSizes: TileSizes,
 ): Promise<boolean> {
   const directory = getTileDirectory(account, manifest.layerId);
-  let hasChanged = false;
-  for (const [key, verifiedSize] of Object.entries(manifest.sizes)) {
-    const size = storedSizes.get(key) ?? 0;
-    if (size !== verifiedSize) {
-      const isImage = size > 0 && (await isImageFile(account.devices.files, `${directory}/${key}`));
-      manifest.sizes[key] = isImage ? size : 0;
-      hasChanged = true;
-    }
+  const getSize = (key: TileKey): number => storedSizes.get(key) ?? 0;
+  const changedKeys = Object.keys(manifest.sizes).filter(
+    key => getSize(key) !== manifest.sizes[key],
+  );
+
+  async function verifyTile(key: TileKey): Promise<void> {
+    const isImage =
+      getSize(key) > 0 && (await isImageFile(account.devices.files, `${directory}/${key}`));
+    manifest.sizes[key] = isImage ? getSize(key) : 0;
   }
-  return hasChanged;
+
+  for (let offset = 0; offset < changedKeys.length; offset += PARALLEL_READ_COUNT) {
+    await Promise.all(changedKeys.slice(offset, offset + PARALLEL_READ_COUNT).map(verifyTile));
+  }
+  return changedKeys.length > 0;
 }
 
 export function listMissingTiles({sizes}: Manifest): TileKey[] {

@@ -7,7 +7,7 @@ import {loadRoutePoints} from '../../sync/routeFiles';
 import {getTileDirectory} from '../mapLayers';
 import type {DownloadFailure} from './downloadTiles';
 import {MAX_DOWNLOAD_BYTES, RESERVED_FREE_BYTES} from './limits';
-import {type Manifest, listMissingTiles, readManifest, verifyManifest} from './manifests';
+import {type Manifest, readManifest} from './manifests';
 import {listStoredTiles, sumSizes} from './tileFiles';
 
 const TYPICAL_TILE_BYTES = 22_000;
@@ -50,7 +50,7 @@ export function summariseManifest({layerId, pointsVersion, sizes}: Manifest): Of
   };
 }
 
-/** Works out what is missing and whether it fits. `usedBytes` is the size of all downloads so far. */
+/** Estimates what is missing, without reading any tile, and whether it fits. `usedBytes` is the size of all downloads so far. */
 export async function planDownload(
   account: AccountContext,
   route: Route,
@@ -63,12 +63,12 @@ export async function planDownload(
     return {estimatedBytes: 0, refusal: 'tooLong'};
   }
   const storedSizes = await listStoredTiles(files, getTileDirectory(account, layer.id));
-  await verifyManifest(account, manifest, storedSizes);
+  const missingTileCount = Object.keys(manifest.sizes).filter(key => !storedSizes.has(key)).length;
   const tileBytes =
     storedSizes.size >= MIN_SAMPLE_TILE_COUNT
       ? sumSizes(storedSizes.values()) / storedSizes.size
       : TYPICAL_TILE_BYTES;
-  const estimatedBytes = listMissingTiles(manifest).length * tileBytes;
+  const estimatedBytes = missingTileCount * tileBytes;
   if (usedBytes + estimatedBytes > MAX_DOWNLOAD_BYTES) {
     return {manifest, estimatedBytes, refusal: 'sizeLimit'};
   }

@@ -14,9 +14,10 @@ import {createTaskQueue} from '../createTaskQueue';
 import {getTileDirectory, getTileRoot, isDownloadable} from '../mapLayers';
 import {type DownloadFailure, downloadTiles} from './downloadTiles';
 import {MAX_CACHE_BYTES, MAX_DOWNLOAD_BYTES} from './limits';
-import {listMissingTiles, writeManifest} from './manifests';
+import {listMissingTiles, verifyManifest, writeManifest} from './manifests';
 import {type DownloadPlan, planDownload, summariseManifest} from './planDownload';
 import {type TileUsage, reconcileTiles} from './reconcileTiles';
+import {listStoredTiles} from './tileFiles';
 
 const CACHE_CHECK_INTERVAL_MS = 3_600_000;
 
@@ -77,10 +78,15 @@ export function startOfflineMaps(account: AccountContext): OfflineMaps {
       return 'refused';
     }
     const {manifest, refusal} = await planDownload(account, route, layer, getUsedBytes());
-    if (!manifest || refusal || signal.aborted) {
+    if (!manifest || refusal) {
       return refusal;
     }
+    const directory = getTileDirectory(account, layer.id);
+    await verifyManifest(account, manifest, await listStoredTiles(files, directory));
     await writeManifest(account, route.id, manifest);
+    if (signal.aborted) {
+      return undefined;
+    }
     const map = summariseManifest(manifest);
     store.dispatch(offlineMapAdded({routeId: route.id, map}));
     await account.flushStore();
@@ -89,7 +95,7 @@ export function startOfflineMaps(account: AccountContext): OfflineMaps {
     let reportedPercent = 0;
     const failure = await downloadTiles({
       files,
-      directory: getTileDirectory(account, layer.id),
+      directory,
       urlTemplate: layer.urlTemplate,
       keys: listMissingTiles(manifest),
       maxBytes: MAX_DOWNLOAD_BYTES - getUsedBytes(),

@@ -9,7 +9,11 @@ import {
   type ResolvedPlan,
   resolvePlan,
 } from '@roostline/core/routes/planner/resolvePlan';
-import {joinSegments, restorePlan} from '@roostline/core/routes/planner/savedPlan';
+import {
+  joinSegments,
+  restorePlan,
+  sampleBareSegment,
+} from '@roostline/core/routes/planner/savedPlan';
 import type {Waypoints} from '@roostline/core/routes/planner/waypoints';
 import type {AccountContext} from '../../account/accountContext';
 import type {Unsubscribe} from '../../device/subscription';
@@ -181,7 +185,10 @@ export async function openPlanner(
     redoEdit: () => moveInHistory(1),
     discardChanges: () => editWaypoints(() => savedPlan.waypoints),
     async savePlan(fields) {
-      const line = joinSegments(state.getSnapshot().segments);
+      const {segments, missingRequests} = state.getSnapshot();
+      const line = joinSegments(
+        missingRequests.size > 0 ? segments.map(sampleBareSegment) : segments,
+      );
       const savedRoute = await saveRoute(account, {id: routeId, ...fields, ...line});
       // A late reply would write the draft again.
       abortRequests();

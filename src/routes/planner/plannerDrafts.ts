@@ -20,10 +20,25 @@ export function openPlannerDrafts({
   store,
 }: AccountContext): PlannerDrafts {
   const queue = createTaskQueue();
+  const unwrittenPlans = new Map<string | undefined, Plan | undefined>();
   const root = `${directory}/planner`;
   // A directory each, so that one removal also covers the files of an interrupted write.
   const getDirectory = (routeId = NEW_ROUTE_NAME): string => `${root}/${routeId}`;
   const getPath = (routeId: string | undefined): string => `${getDirectory(routeId)}/draft.json`;
+
+  /** Edits that arrive during a write share the next one. */
+  async function writeLatestPlan(routeId: string | undefined): Promise<void> {
+    const plan = unwrittenPlans.get(routeId);
+    if (!unwrittenPlans.has(routeId)) {
+      return;
+    }
+    await (plan
+      ? writeAtomicFile(files, getPath(routeId), JSON.stringify(plan))
+      : files.removePath(getDirectory(routeId)));
+    if (unwrittenPlans.get(routeId) === plan) {
+      unwrittenPlans.delete(routeId);
+    }
+  }
 
   async function removeOrphanedDrafts(): Promise<void> {
     for (const {name} of await files.listDirectory(root)) {
@@ -41,12 +56,10 @@ export function openPlannerDrafts({
           JSON.parse((await readAtomicFile(files, getPath(routeId))) ?? ''),
         )
         .catch(() => undefined),
-    writeDraft: (routeId, plan) =>
-      queue.enqueue(() =>
-        plan
-          ? writeAtomicFile(files, getPath(routeId), JSON.stringify(plan))
-          : files.removePath(getDirectory(routeId)),
-      ),
+    writeDraft(routeId, plan) {
+      unwrittenPlans.set(routeId, plan);
+      return queue.enqueue(() => writeLatestPlan(routeId));
+    },
     stop: queue.close,
   };
 }

@@ -21,6 +21,7 @@ import {useObservable} from '../../store/useObservable';
 import {spacing} from '../../theme';
 import {LocationNotice} from '../recording/LocationNotice';
 import {RecordButton} from '../recording/RecordButton';
+import {PositionHint} from './PositionHint';
 import {createHomeCamera, createRouteOverlay, sortByProximity} from './savedRouteOverlay';
 import {SavedRoutes} from './SavedRoutes';
 import {LocateButton} from './shared/LocateButton';
@@ -63,6 +64,7 @@ export function MapScreen(): ReactElement {
             <MapPill isHeading icon={MapIcon} label="Map" />
             {!isOnline && <MapPill icon={CloudOff} iconColor="warning" label="Offline" />}
           </Row>
+          {!position && <PositionHint />}
           <View style={styles.notice}>
             <AccountNotice />
           </View>

@@ -43,7 +43,7 @@ export function OfflineMapCard({route, header}: OfflineMapCardProps): ReactEleme
 
   return (
     <View>
-      <Card style={styles.card}>
+      <Card style={!header && styles.compact}>
         {header}
         <Row>
           <Icon size={24} color={colors[color]} />
@@ -82,4 +82,4 @@ export function OfflineMapCard({route, header}: OfflineMapCardProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({card: {padding: spacing.md}});
+const styles = StyleSheet.create({compact: {padding: spacing.md}});

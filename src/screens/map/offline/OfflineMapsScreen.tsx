@@ -13,6 +13,7 @@ import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {Text} from '../../../components/Text';
 import {selectRoutes} from '../../../routes/selectors';
 import {useAppSelector} from '../../../store/hooks';
+import {RouteThumbnail} from '../shared/RouteThumbnail';
 import {OfflineMapCard} from './OfflineMapCard';
 import {TileUsageCards} from './TileUsageCards';
 
@@ -24,7 +25,8 @@ export function OfflineMapsScreen(): ReactElement {
 
   function renderMap({item: route}: {item: Route}): ReactElement {
     const header = (
-      <Row>
+      <Row gap="md">
+        <RouteThumbnail route={route} size={56} />
         <Text variant="subheading" numberOfLines={2} style={styles.name}>
           {route.name}
         </Text>

@@ -3,7 +3,7 @@ import {BYTES_PER_MEGABYTE, MAX_DOWNLOAD_BYTES} from '../../../routes/offline/li
 
 export function formatSize(sizeBytes: number): string {
   const megabytes = sizeBytes / BYTES_PER_MEGABYTE;
-  return `${megabytes < 10 ? Math.ceil(megabytes * 10) / 10 : Math.round(megabytes)} MB`;
+  return `${megabytes < 10 ? Math.ceil(megabytes * 10) / 10 : Math.round(megabytes)}\u00A0MB`;
 }
 
 export const OFFLINE_STATUS_LABELS = {

@@ -1,4 +1,3 @@
-import type {GeoPoint} from '@roostline/core/geo/point';
 import {joinSegments} from '@roostline/core/routes/planner/savedPlan';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Minus from 'lucide-react-native/icons/minus';
@@ -13,7 +12,10 @@ import {MapLayout} from '../../../components/map/MapLayout';
 import type {MapCamera} from '../../../device/mapView';
 import {usePosition} from '../../../recording/usePosition';
 import type {Planner, PlannerState} from '../../../routes/planner/openPlanner';
+import {selectRoutes} from '../../../routes/selectors';
+import {useAppSelector} from '../../../store/hooks';
 import {useObservable} from '../../../store/useObservable';
+import {createHomeCamera} from '../savedRouteOverlay';
 import {LocateButton} from '../shared/LocateButton';
 import {LOCAL_ZOOM, type Viewport, useFirstPosition, useMapCamera} from '../shared/useMapCamera';
 import {PlannerFooter} from './PlannerFooter';
@@ -41,11 +43,7 @@ function createOpeningCamera(
   if (!anchors[0] && viewport && viewport.zoom >= MIN_PLANNING_ZOOM) {
     return {kind: 'center', point: viewport.center, zoom: viewport.zoom};
   }
-  return createLocalCamera(anchors[0]);
-}
-
-function createLocalCamera(point: GeoPoint | undefined): MapCamera | undefined {
-  return point && {kind: 'center', point, zoom: LOCAL_ZOOM};
+  return anchors[0] && {kind: 'center', point: anchors[0], zoom: LOCAL_ZOOM};
 }
 
 export function PlannerEditor({
@@ -58,11 +56,12 @@ export function PlannerEditor({
   const position = usePosition();
   // A first fix that arrives after planning has begun must not move the map.
   const firstPosition = useFirstPosition(state.waypoints.length === 0 ? position : undefined);
+  const routes = useAppSelector(selectRoutes);
   const [openingCamera] = useState(() => createOpeningCamera(state, initialViewport));
   const control = useMapCamera(
     useMemo(
-      () => openingCamera ?? createLocalCamera(firstPosition),
-      [openingCamera, firstPosition],
+      () => openingCamera ?? createHomeCamera(routes, firstPosition),
+      [openingCamera, routes, firstPosition],
     ),
   );
   useEffect(() => planner.startRouting(), [planner]);

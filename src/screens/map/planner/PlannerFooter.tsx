@@ -1,6 +1,6 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {Route} from '@roostline/core/records/routes';
-import {isSamePoint} from '@roostline/core/routes/planner/waypoints';
+import {isSamePoint} from '@roostline/core/routes/isSamePoint';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import {type ReactElement, useState} from 'react';

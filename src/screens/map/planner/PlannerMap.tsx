@@ -81,13 +81,14 @@ function createWaypointMarkers({state, editor}: PlannerMapProps): MapMarker[] {
       onDragEnd: target => editor.moveTo(index, target),
     };
   });
-  const topMarkers = markers.splice(editor.selectedIndex ?? 0, 1);
-  return [...markers, ...topMarkers];
+  // The start covers the end of a closed loop, and the selected waypoint covers both.
+  const topMarkers = markers.filter((_, index) => index === 0 || index === editor.selectedIndex);
+  return [...markers.filter(marker => !topMarkers.includes(marker)), ...topMarkers];
 }
 
 export function PlannerMap(props: PlannerMapProps): ReactElement {
   const {routeId, state, editor, control, position} = props;
-  const deadEndMarkers = useDeadEndMarkers(control.viewport);
+  const deadEndMarkers = useDeadEndMarkers(control.viewport, editor.handleMapPress);
   const lines = useMemo(
     () =>
       mergeCasedLines(
@@ -101,7 +102,11 @@ export function PlannerMap(props: PlannerMapProps): ReactElement {
     [state.segments],
   );
   const markers = [
-    ...createPositionMarkers(position),
+    // A native marker takes the tap from the map, and many routes start where the rider stands.
+    ...createPositionMarkers(position).map(marker => ({
+      ...marker,
+      onPress: () => editor.handleMapPress(marker.point),
+    })),
     ...deadEndMarkers,
     ...createInsertMarkers(props),
     ...createWaypointMarkers(props),

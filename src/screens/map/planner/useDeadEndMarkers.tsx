@@ -1,5 +1,6 @@
 import {toCalendarDate} from '@roostline/core/calendar/calendarDate';
 import {getMetresPerPixel} from '@roostline/core/geo/mercator';
+import type {GeoPoint} from '@roostline/core/geo/point';
 import {selectSpacedPoints} from '@roostline/core/routes/selectSpacedPoints';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useMemo} from 'react';
@@ -17,7 +18,10 @@ const VISIBLE_RADIUS_PIXELS = 520;
 const deadEndPin = <MapPin icon={Undo2} backgroundColor="warning" />;
 
 /** The rider's past turnarounds in view, as warnings of possible dead ends. */
-export function useDeadEndMarkers(viewport: Viewport | undefined): MapMarker[] {
+export function useDeadEndMarkers(
+  viewport: Viewport | undefined,
+  onUsePoint: (point: GeoPoint) => void,
+): MapMarker[] {
   const formatter = useFormatter();
   const events = useRecords('rideEvents');
   const newestTurnarounds = useMemo(
@@ -28,7 +32,7 @@ export function useDeadEndMarkers(viewport: Viewport | undefined): MapMarker[] {
     [events],
   );
 
-  return useMemo(() => {
+  const visibleTurnarounds = useMemo(() => {
     if (!viewport) {
       return [];
     }
@@ -38,11 +42,14 @@ export function useDeadEndMarkers(viewport: Viewport | undefined): MapMarker[] {
       radiusM: VISIBLE_RADIUS_PIXELS * metresPerPixel,
       spacingM: sizes.target * metresPerPixel,
       maxCount: MAX_MARKER_COUNT,
-    }).map(event => {
-      const date = formatter.formatDate(toCalendarDate(Date.parse(event.at)));
-      const label = `Possible dead end: you turned around here on ${date}.`;
-      const onPress = (): void => showToast(label, {tone: 'warning'});
-      return {id: event.id, point: event, content: deadEndPin, size: sizes.target, label, onPress};
     });
-  }, [newestTurnarounds, viewport, formatter]);
+  }, [newestTurnarounds, viewport]);
+
+  return visibleTurnarounds.map(event => {
+    const date = formatter.formatDate(toCalendarDate(Date.parse(event.at)));
+    const label = `Possible dead end: you turned around here on ${date}.`;
+    const action = {label: 'Go here', onPress: () => onUsePoint(event)};
+    const onPress = (): void => showToast(label, {tone: 'warning', action});
+    return {id: event.id, point: event, content: deadEndPin, size: sizes.target, label, onPress};
+  });
 }

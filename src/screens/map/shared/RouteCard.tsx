@@ -1,20 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {getBikeName} from '@roostline/core/garage/bikeName';
-import {createOutline} from '@roostline/core/geo/outline';
 import type {Route} from '@roostline/core/records/routes';
-import {type ReactElement, memo, useMemo} from 'react';
+import {type ReactElement, memo} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
-import {TrackThumbnail} from '../../../components/charts/TrackThumbnail';
 import {SyncMarker} from '../../../components/feedback/SyncMarker';
 import {Fill} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
-import {getOverviewPoints} from '../../../routes/selectors';
 import {useRecord} from '../../../store/hooks';
 import {spacing} from '../../../theme';
 import {OfflineMarker} from '../offline/OfflineMarker';
-import {describeRoute} from './routeText';
+import {describeRoute, describeShape} from './routeText';
+import {RouteThumbnail} from './RouteThumbnail';
 
 export interface RouteCardProps {
   route: Route;
@@ -25,16 +23,12 @@ export const RouteCard = memo(function RouteCardView({route, style}: RouteCardPr
   const navigation = useNavigation();
   const formatter = useFormatter();
   const bike = useRecord('bikes', route.bikeId);
-  const outline = useMemo(
-    () => createOutline([getOverviewPoints(route.overview)]),
-    [route.overview],
-  );
-  const shape = route.isLoop ? 'Loop' : 'A to B';
+  const shape = describeShape(route.isLoop);
   return (
     <Card
       onPress={() => navigation.navigate('RouteDetail', {routeId: route.id})}
       style={[styles.card, style]}>
-      <TrackThumbnail outline={outline} />
+      <RouteThumbnail route={route} />
       <Fill>
         <Text variant="subheading" numberOfLines={1}>
           {route.name}

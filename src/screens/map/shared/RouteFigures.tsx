@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {Figure} from '../../../components/Figure';
 import {Row} from '../../../components/layout/Row';
+import {describeShape} from './routeText';
 
 export function RouteFigures({
   distanceM,
@@ -17,7 +18,7 @@ export function RouteFigures({
     <Row isWrapping style={styles.row}>
       <Figure label="Distance" {...formatter.formatQuantity('distanceM', distanceM)} />
       <Figure label="Ascent" {...ascent} />
-      <Figure label="Shape" value={isLoop ? 'Loop' : 'A to B'} color={isLoop ? 'accent' : 'text'} />
+      <Figure label="Shape" value={describeShape(isLoop)} color={isLoop ? 'accent' : 'text'} />
     </Row>
   );
 }

@@ -62,6 +62,7 @@ export function RouteFormSheet<Result>({
   return (
     <Sheet
       {...sheetProps}
+      onClose={() => !submit.isRunning && sheetProps.onClose()}
       onClosed={handleClosed}
       footer={<Button label="Save route" isBusy={submit.isRunning} onPress={submit.run} />}>
       <FormTextField

@@ -1,12 +1,7 @@
 import {measureBearingDeg} from '@roostline/core/geo/distance';
 import {isLoop} from '@roostline/core/geo/measureRoute';
 import type {GeoPoint} from '@roostline/core/geo/point';
-import {
-  type MeasuredLine,
-  findPointAt,
-  getLengthM,
-  listMidpointDistances,
-} from '@roostline/core/routes/measuredLine';
+import {type MeasuredLine, findPointAt, getLengthM} from '@roostline/core/routes/measuredLine';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
@@ -14,11 +9,10 @@ import {View} from 'react-native';
 import {MapPin, PIN_SIZE} from '../../../components/map/MapPin';
 import type {MapMarker} from '../../../device/mapView';
 
-const ARROW_COUNT = 7;
+// Asymmetric, so that the arrows on the two legs of an out-and-back do not coincide.
+const ARROW_FRACTIONS = [0.11, 0.26, 0.41, 0.55, 0.69, 0.83];
 // An arrow shows the bearing over this share of the route, not that of one bend.
 const ARROW_SPAN_FRACTION = 0.01;
-// Keeps the arrows of an out-and-back's two legs from coinciding.
-const ARROW_SHIFT_FRACTION = 0.25 / ARROW_COUNT;
 
 /** The start and, unless `points` is a loop, the finish. */
 export function createEndMarkers(points: readonly GeoPoint[]): MapMarker[] {
@@ -52,8 +46,8 @@ export function createEndMarkers(points: readonly GeoPoint[]): MapMarker[] {
 /** Arrows in the direction of `line`, for a north-up map that shows all of it. */
 export function createArrowMarkers(line: MeasuredLine): MapMarker[] {
   const lengthM = getLengthM(line);
-  return listMidpointDistances(line, ARROW_COUNT).map((midpointM, index) => {
-    const alongM = midpointM - lengthM * ARROW_SHIFT_FRACTION;
+  return ARROW_FRACTIONS.map((fraction, index) => {
+    const alongM = lengthM * fraction;
     const bearingDeg = measureBearingDeg(
       findPointAt(line, alongM - lengthM * ARROW_SPAN_FRACTION),
       findPointAt(line, alongM + lengthM * ARROW_SPAN_FRACTION),
@@ -63,7 +57,7 @@ export function createArrowMarkers(line: MeasuredLine): MapMarker[] {
       point: findPointAt(line, alongM),
       size: PIN_SIZE,
       content: (
-        <View style={{transform: [{rotate: `${bearingDeg}deg`}, {scale: 0.85}]}}>
+        <View style={{transform: [{rotate: `${bearingDeg}deg`}]}}>
           <MapPin icon={ArrowUp} />
         </View>
       ),

@@ -3,6 +3,10 @@ import type {Formatter} from '@roostline/core/units/createFormatter';
 
 export const DIRECTION_LABELS = {cw: 'Clockwise', ccw: 'Counter-clockwise'} as const;
 
+export function describeShape(isLoop: boolean): string {
+  return isLoop ? 'Loop' : 'A to B';
+}
+
 export function formatAscent(ascentM: number | undefined, formatter: Formatter): string {
   return ascentM === undefined ? 'Unknown' : formatter.formatQuantity('lengthM', ascentM).text;
 }
