@@ -14,6 +14,8 @@ import {startOrderJobs} from './orders/startOrderJobs';
 import {type Environment, readServerSettings} from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+// Longer than a proxy's usual 60 s, so the proxy never reuses a connection that the server is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface RunningServer {
   port: number;
@@ -46,9 +48,12 @@ export async function startServer(
 
   const app = createApp(context, {mapLayers, partnerName: retailer?.name});
   const httpServer = app.listen(settings.PORT, settings.HOST);
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(httpServer, 'listening');
 
   async function stop(): Promise<void> {
+    // A connection that is busy now then closes right after its response.
+    httpServer.keepAliveTimeout = 1;
     const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await once(httpServer.close(), 'close');
     clearTimeout(timeout);

@@ -16,8 +16,10 @@ export async function seedDemo(stack: Stack): Promise<void> {
   if ((await stack.context.database.users.count({where: {email: DEMO_EMAIL}})) > 0) {
     return;
   }
-  const rider = await signInRider(stack, DEMO_EMAIL);
+  const rider = await signInRider(stack);
   for (const seedArea of [seedGarage, seedPitCard, seedRoutes, seedRides, seedParts]) {
     await seedArea(stack, rider);
   }
+  // The address is assigned last, so an interrupted seed runs again at the next start.
+  await stack.context.database.users.update({email: DEMO_EMAIL}, {where: {id: rider.id}});
 }
