@@ -50,8 +50,8 @@ export function GpsSection({phone, player}: {phone: PhoneHandle; player: GpsPlay
   }
 
   function togglePlayback(): void {
-    if (positionMs === ride?.durationMs) {
-      chooseRide(ride);
+    if (!ride || positionMs === ride.durationMs) {
+      chooseRide(ride ?? createBuiltInRide());
     }
     player.updateSettings({isPlaying: !isPlaying});
   }
@@ -87,7 +87,6 @@ export function GpsSection({phone, player}: {phone: PhoneHandle; player: GpsPlay
         <PanelButton
           label={isPlaying ? 'Halt' : 'Play'}
           icon={isPlaying ? Pause : Play}
-          isDisabled={!ride}
           onClick={togglePlayback}
         />
         <FileButton

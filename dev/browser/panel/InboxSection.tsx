@@ -24,12 +24,7 @@ export function InboxSection(): ReactElement {
   const [messages = []] = usePolledJson<MailMessage[]>('/control/inbox');
   return (
     <Section title="Inbox" icon={Mail}>
-      {messages.length === 0 && (
-        <p className="hint">
-          Sign in with any e-mail address, and its code arrives here. A new address starts with an
-          empty garage.
-        </p>
-      )}
+      <p className="hint">Sign in with any address: its code arrives here.</p>
       <ul>
         {messages.map((message, index) => (
           <MailItem key={messages.length - index} {...message} />

@@ -1,5 +1,5 @@
 import {type ReactElement, useRef, useState} from 'react';
-import {BikeIllustration} from '../../../src/components/illustrations/BikeIllustration';
+import {Logo} from '../../../src/components/illustrations/Logo';
 import {createObservable} from '../../../src/store/createObservable';
 import {useObservable} from '../../../src/store/useObservable';
 import type {PhoneHandle} from '../phoneHandle';
@@ -48,7 +48,7 @@ export function Preview({player}: {player: GpsPlayer}): ReactElement {
       </PhoneFrame>
       <aside aria-label="Simulator" className="panel" inert={isRestarting}>
         <header>
-          <BikeIllustration width={84} />
+          <Logo size={56} />
           <div>
             <h1>Roostline</h1>
             <p className="hint">The real app and server, on a simulated phone</p>

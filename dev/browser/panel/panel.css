@@ -174,7 +174,7 @@ select,
 
 .button:hover,
 button.item:hover {
-  filter: brightness(1.15);
+  filter: brightness(1.08);
 }
 
 .button:disabled {
@@ -254,7 +254,27 @@ li:first-child .code {
 progress {
   display: block;
   width: 100%;
-  accent-color: var(--accent);
+  height: 6px;
+  margin: 5px 0;
+  overflow: hidden;
+  border: 0;
+  border-radius: 3px;
+}
+
+progress::-webkit-progress-bar {
+  background: var(--inset);
+}
+
+progress::-webkit-progress-value {
+  background: var(--accent);
+}
+
+@media (height < 720px) {
+  .button,
+  select,
+  .segments {
+    height: 30px;
+  }
 }
 
 @media (width < 1200px) {

@@ -46,6 +46,10 @@
   border: 0;
 }
 
+.display:has(.lock-screen) iframe {
+  visibility: hidden;
+}
+
 /* The camera cut-out and the home indicator. */
 .portrait::before,
 .portrait::after {

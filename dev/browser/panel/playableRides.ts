@@ -68,7 +68,7 @@ function simulateRoute(name: string, path: readonly RoutePoint[]): PlayableRide 
   return simulatePlan(name, {path, style: 'trail'});
 }
 
-export function createBuiltInRide(name: BuiltInRideName): PlayableRide {
+export function createBuiltInRide(name: BuiltInRideName = 'Quarry and back'): PlayableRide {
   return simulatePlan(name, BUILT_IN_PLANS[name]());
 }
 
@@ -85,9 +85,8 @@ export async function readGpxRide(file: File): Promise<PlayableRide> {
 export async function createAutomaticRide(account: Account): Promise<PlayableRide> {
   const draft = account.recorder.ride.getSnapshot();
   const route = selectRecord(account.store.getState(), 'routes', draft?.routeId);
-  if (!draft || !route) {
-    return createBuiltInRide('Quarry and back');
-  }
-  const points = await loadRoutePoints(account, route);
-  return simulateRoute(route.name, orderPoints(points, draft.direction));
+  const points = route && (await loadRoutePoints(account, route).catch(() => undefined));
+  return draft && route && points
+    ? simulateRoute(route.name, orderPoints(points, draft.direction))
+    : createBuiltInRide();
 }
