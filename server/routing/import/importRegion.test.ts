@@ -44,6 +44,7 @@ describe('refusals', () => {
     ['heights.hgt', 'must be named after its south-west corner', HGT],
     ['N47E011.tif', 'is not an SRTM tile', HGT],
     ['N47E011.hgt.zip', 'is truncated or not a ZIP archive', ZIP.subarray(0, 500)],
+    ['N47E011.hgt.zip', 'is damaged', zipSync({'N47E011.hgt': HGT}, {level: 0}).fill(1, 500, 502)],
     ['N47E011.hgt.zip', 'contains no .hgt file', zipSync({'notes.txt': Buffer.of(1)})],
   ])('%s that %s', async (name, message, bytes) => {
     await expect(importFiles(PBF, {[name]: bytes})).rejects.toThrow(`${name} ${message}`);

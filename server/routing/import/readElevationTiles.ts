@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
+import {crc32} from 'node:zlib';
 import {type Unzipped, type UnzipFileInfo, unzipSync} from 'fflate';
 import {
   BYTES_PER_SAMPLE,
@@ -63,6 +64,13 @@ function unzipTiles(file: string, bytes: Buffer): Unzipped {
   }
 }
 
+/** fflate neither verifies nor exposes the CRC-32 that an archive records for each entry. */
+function hasChecksumOf(archive: Buffer, entry: Uint8Array): boolean {
+  const checksum = Buffer.alloc(4);
+  checksum.writeUInt32LE(crc32(entry));
+  return archive.includes(checksum);
+}
+
 /** Reads an .hgt file, or every .hgt file in a .zip archive. */
 export async function readElevationTiles(file: string): Promise<ElevationTile[]> {
   const extension = path.extname(file).toLowerCase();
@@ -72,9 +80,13 @@ export async function readElevationTiles(file: string): Promise<ElevationTile[]>
   if (extension !== '.zip') {
     throw new Error(`${file} is not an SRTM tile: expected an .hgt or .hgt.zip file.`);
   }
-  const entries = Object.entries(unzipTiles(file, await readFile(file)));
+  const archive = await readFile(file);
+  const entries = Object.entries(unzipTiles(file, archive));
   if (entries.length === 0) {
     throw new Error(`${file} contains no .hgt file.`);
+  }
+  if (!entries.every(([, bytes]) => hasChecksumOf(archive, bytes))) {
+    throw new Error(`${file} is damaged (checksum mismatch). Download it again.`);
   }
   return entries.map(([name, bytes]) =>
     parseTile(`${file}/${name}`, Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)),
