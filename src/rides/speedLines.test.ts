@@ -1,12 +1,13 @@
 import {estimateDistanceM} from '@roostline/core/geo/projection';
+import {summariseLaps} from '@roostline/core/rides/lapSummary';
 import {analyseRide} from '@roostline/core/rides/rideAnalyser';
 import {runSteps} from '@roostline/core/steps/steps';
 import {buildInterruptedPoints, buildLapPoints} from '../../test/support/rideFixtures';
 import {speedColors} from '../theme/speed';
-import {buildSpeedLines} from './speedLines';
+import {buildSpeedLines, listColoredStretches} from './speedLines';
 
 function buildLines(points) {
-  return buildSpeedLines(runSteps(analyseRide(points)).samples).lines;
+  return buildSpeedLines([runSteps(analyseRide(points)).samples]).lines;
 }
 
 test('an accelerating ride passes through the colours from slowest to fastest', () => {
@@ -30,4 +31,13 @@ test('no line crosses a pause', () => {
 
 test('the number of lines is bounded on a long day of laps', () => {
   expect(buildLines(buildLapPoints(60)).length).toBeLessThanOrEqual(402);
+});
+
+test('of many laps, only the best is coloured', () => {
+  const analysis = runSteps(analyseRide(buildLapPoints(10)));
+  const coloredSamples = listColoredStretches(analysis).flat();
+  const coloredLaps = analysis.laps.filter(({startT, endT}) =>
+    coloredSamples.some(({t}) => t > startT + 5000 && t < endT - 5000),
+  );
+  expect(coloredLaps).toEqual([analysis.laps[summariseLaps(analysis.laps).bestIndex]]);
 });

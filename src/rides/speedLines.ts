@@ -1,7 +1,8 @@
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {simplifyLine} from '@roostline/core/geo/simplifyLine';
-import type {RideSample} from '@roostline/core/rides/analysis';
-import {splitIntoLines} from '@roostline/core/rides/samples';
+import type {RideAnalysis, RideSample} from '@roostline/core/rides/analysis';
+import {summariseLaps} from '@roostline/core/rides/lapSummary';
+import {findSampleIndex, splitIntoLines} from '@roostline/core/rides/samples';
 import {KPH_PER_MPS} from '@roostline/core/rides/thresholds';
 import {scaleQuantize} from 'd3-scale';
 import type {MapLine} from '../device/mapView';
@@ -10,6 +11,7 @@ import {speedColors} from '../theme/speed';
 
 // A native polyline has one colour and is a view of its own, so their number is bounded.
 const MAX_SECTION_COUNT = 400;
+const MAX_COLORED_LAP_COUNT = 6;
 const MIN_SECTION_LENGTH_M = 25;
 const TOLERANCE_M = 1.5;
 // The slowest and fastest sections would otherwise squeeze the rest into one colour.
@@ -74,11 +76,30 @@ function mergeByColor(
   return merged;
 }
 
-/** Returns the solid lines of `samples`, coloured by speed over a dark casing. Pauses and gaps break them. */
-export function buildSpeedLines(samples: readonly RideSample[]): SpeedLines {
-  const distanceM = (samples[samples.length - 1]?.distanceM ?? 0) - (samples[0]?.distanceM ?? 0);
+/** Returns the whole ride, or with many laps all but the slower ones, which would only cover each other in coarse sections. */
+export function listColoredStretches({samples, laps}: RideAnalysis): (readonly RideSample[])[] {
+  if (laps.length <= MAX_COLORED_LAP_COUNT) {
+    return [samples];
+  }
+  const bestIndex = summariseLaps(laps)?.bestIndex;
+  const stretches: RideSample[][] = [];
+  let startIndex = 0;
+  for (const lap of laps.filter((_, index) => index !== bestIndex)) {
+    stretches.push(samples.slice(startIndex, findSampleIndex(samples, 't', lap.startT) + 1));
+    startIndex = findSampleIndex(samples, 't', lap.endT);
+  }
+  return [...stretches, samples.slice(startIndex)];
+}
+
+/** Returns the solid lines of `stretches`, coloured by speed over a dark casing. Pauses and gaps break them. */
+export function buildSpeedLines(stretches: readonly (readonly RideSample[])[]): SpeedLines {
+  const solidLines = stretches.flatMap(splitIntoLines);
+  const distanceM = solidLines.reduce(
+    (sum, line) => sum + line.at(-1)!.distanceM - line[0]!.distanceM,
+    0,
+  );
   const sectionLengthM = Math.max(MIN_SECTION_LENGTH_M, distanceM / MAX_SECTION_COUNT);
-  const sectionsByLine = splitIntoLines(samples)
+  const sectionsByLine = solidLines
     .map(line => splitIntoSections(line, sectionLengthM))
     .filter(sections => sections.length > 0);
   const [minKph, maxKph] = findSpeedRange(sectionsByLine.flat());

@@ -2,8 +2,10 @@ import {getTrailPoints} from '../../dev/practiceArea/trails';
 import {seedGarage} from '../../dev/seed/seedGarage';
 import {seedPitCard} from '../../dev/seed/seedPitCard';
 import {seedRides} from '../../dev/seed/seedRides';
+import {seedRoutes} from '../../dev/seed/seedRoutes';
 import {expect, test} from '../support/browserTest';
 import {captureScreen} from '../support/captureScreen';
+import {recordPoints} from '../support/recordPoints';
 import {
   buildGpx,
   buildInterruptedPoints,
@@ -18,7 +20,7 @@ function scrollToTop(locator) {
 }
 
 test('a season of rides', async ({phone, page, rider, stack}) => {
-  for (const seedArea of [seedGarage, seedPitCard, seedRides]) {
+  for (const seedArea of [seedGarage, seedPitCard, seedRoutes, seedRides]) {
     await seedArea(stack, rider);
   }
   await phone.signIn(rider);
@@ -73,6 +75,10 @@ test('a season of rides', async ({phone, page, rider, stack}) => {
   await phone.getButton(/^Lap 2:/).click();
   await scrollToTop(page.getByRole('tablist'));
   await captureScreen(page, 'ride-laps');
+  await phone.pressButton('Back');
+
+  await recordPoints(phone, buildTrailPoints());
+  await captureScreen(page, 'ride-summary');
 });
 
 test('empty, offline and import states', async ({phone, page, rider}) => {

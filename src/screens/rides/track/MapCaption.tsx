@@ -18,7 +18,7 @@ export function MapCaption({view, drawing}: {view: RideView; drawing: TrackDrawi
         variant="captionStrong"
         color={view.focus ? 'accent' : 'text'}
         style={styles.title}>
-        {view.focus?.title ?? formatDate(getRideDate(view.ride), 'weekday')}
+        {view.focus?.title ?? formatDate(getRideDate(view.ride))}
       </Text>
       <SpeedLegend minKph={drawing.minKph} maxKph={drawing.maxKph} />
     </Row>

@@ -4,7 +4,7 @@ import {useMemo, useState} from 'react';
 import {lineStyles} from '../../../components/map/mapLines';
 import type {MapCamera} from '../../../device/mapView';
 import type {RideFocus} from '../../../rides/rideFocus';
-import {type SpeedLines, buildSpeedLines} from '../../../rides/speedLines';
+import {type SpeedLines, buildSpeedLines, listColoredStretches} from '../../../rides/speedLines';
 import {createGapLines, createTrackLines, simplifyTrack} from './trackLines';
 
 const STOP_ZOOM = 16;
@@ -21,34 +21,40 @@ function createCamera(center: GeoPoint | undefined, fitPoints: GeoPoint[]): MapC
     : {kind: 'fit', points: fitPoints};
 }
 
-/** Colours the focused stretch and greys the rest; with a stop or nothing in focus, it colours the whole ride. */
+/** Colours the focused stretch and greys the rest; with a stop or nothing in focus, it colours the ride. */
 export function useTrackDrawing(
-  {samples, gaps}: RideAnalysis,
+  analysis: RideAnalysis,
   focus: RideFocus | undefined,
 ): TrackDrawing {
   const center = focus?.center;
   const stretch = center ? undefined : focus;
 
-  const {fitPoints, ...drawing} = useMemo(() => {
-    const coloredSamples = stretch
-      ? samples.slice(stretch.startIndex, stretch.endIndex + 1)
-      : samples;
-    const speedLines = buildSpeedLines(coloredSamples);
-    const greyLines = stretch
-      ? createTrackLines('unfocused', simplifyTrack(samples), lineStyles.inactiveRoute)
-      : [];
-    const points = speedLines.lines
-      .flatMap(line => line.points)
-      .concat(
-        coloredSamples.slice(0, 1),
-        coloredSamples.filter(sample => sample.motion === 'gap'),
-      );
+  const {speedLines, fitPoints, hasGreyParts} = useMemo(() => {
+    const stretches = stretch
+      ? [analysis.samples.slice(stretch.startIndex, stretch.endIndex + 1)]
+      : listColoredStretches(analysis);
+    const colored = buildSpeedLines(stretches);
+    // The end of a gap, or a ride that never moved, may be on no solid line.
+    const lineStarts = stretches.flatMap(samples =>
+      samples.filter(({motion}, index) => index === 0 || motion === 'gap'),
+    );
     return {
-      ...speedLines,
-      lines: [...createGapLines(gaps), ...greyLines, ...speedLines.lines],
-      fitPoints: points,
+      speedLines: colored,
+      fitPoints: colored.lines.flatMap(line => line.points).concat(lineStarts),
+      hasGreyParts: stretch !== undefined || stretches.length > 1,
     };
-  }, [samples, gaps, stretch]);
+  }, [analysis, stretch]);
+  const backgroundLines = useMemo(() => {
+    const greyLines = hasGreyParts ? simplifyTrack(analysis.samples) : [];
+    return [
+      ...createGapLines(analysis.gaps),
+      ...createTrackLines('unfocused', greyLines, lineStyles.inactiveRoute),
+    ];
+  }, [analysis, hasGreyParts]);
+  const lines = useMemo(
+    () => [...backgroundLines, ...speedLines.lines],
+    [backgroundLines, speedLines],
+  );
 
   // The map moves whenever the camera's identity changes.
   const [resetCount, setResetCount] = useState(0);
@@ -56,5 +62,5 @@ export function useTrackDrawing(
     () => ({camera: createCamera(center, fitPoints), resetCount}),
     [center, fitPoints, resetCount],
   );
-  return {...drawing, camera, resetCamera: () => setResetCount(resetCount + 1)};
+  return {...speedLines, lines, camera, resetCamera: () => setResetCount(resetCount + 1)};
 }
