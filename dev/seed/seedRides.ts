@@ -116,5 +116,7 @@ export async function seedRides(stack: Stack, rider: ApiRider): Promise<void> {
     }
   }
 
-  await Promise.all([...TRAIL_OUTINGS, ...CIRCUIT_OUTINGS].map(seedOuting));
+  for (const [seed, outing] of [...TRAIL_OUTINGS, ...CIRCUIT_OUTINGS].entries()) {
+    await seedOuting(outing, seed);
+  }
 }
