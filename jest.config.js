@@ -11,12 +11,25 @@ const ESM_PACKAGES = [
   'plist',
   'txml',
 ];
+// These resolve to untranspiled source under the `react-native` export condition.
+const NATIVE_ESM_PACKAGES = [
+  '[^/]*react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'nanoid',
+  'uuid',
+  'standard-navigation',
+];
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
       displayName: 'node',
+      // Jest otherwise resolves Math through a proxy on each use, which slows numeric code many times.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
       transform: {
@@ -26,6 +39,16 @@ module.exports = {
         ],
       },
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transform: {'\\.mjs$': 'babel-jest'},
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${[...ESM_PACKAGES, ...NATIVE_ESM_PACKAGES].join('|')})/)`,
+      ],
     },
   ],
 };
