@@ -74,6 +74,12 @@ describe('last done', () => {
     );
   });
 
+  test('stays on the old meter when the meter is replaced later that day', () => {
+    const plans = [{baselineHours: 80, updatedAt: '2026-01-01T10:00:00.000Z'}];
+    const readings = [readMeterOn('2026-01-01', 0, {correction: 'newMeter'})];
+    expect(getFirstPlan({bike: {startingHours: 90}, plans, readings}).tenthsLeft).toBe(50);
+  });
+
   test('is a service in preference to the baseline', () => {
     const records = {plans: [{baselineHours: 50}], services: [{date: '2026-02-01', hours: 61}]};
     expect(getFirstPlan(records).lastDone.hours).toBe(61);

@@ -1,5 +1,5 @@
 import type {CalendarDate} from '../calendar/calendarDate';
-import type {Bike, HourReading, ServiceRecord} from '../records/garage';
+import type {Bike, HourReading} from '../records/garage';
 import {getEndOfBikeDate} from './bikeCalendar';
 import {toHours, toTenths} from './tenths';
 
@@ -33,27 +33,27 @@ export interface HourLedger {
   lifetimeHours: number;
 }
 
-/** Hours as a record stores them. Without a valid `meterId`, the meter in use on `date` applies. */
+/** Hours as a record stores them. Without a valid `meterId`, the meter in use when they were read applies. */
 export interface RecordedHours {
   hours: number;
   date: CalendarDate;
   meterId?: string;
+  readAt?: string;
+  updatedAt?: string;
 }
 
 /** The part of a service record that the ledger reads. */
-export type ServiceReading = Pick<
-  ServiceRecord,
-  'id' | 'date' | 'hours' | 'meterId' | 'readAt' | 'updatedAt'
->;
+export type ServiceReading = RecordedHours & {id: string};
 
 type LedgerEvent = {id: string; timeMs: number} & (
   {reading: HourReading} | {service: ServiceReading}
 );
 
-function getServiceTimeMs(bike: Bike, service: ServiceReading): number {
-  return service.readAt
-    ? Date.parse(service.readAt)
-    : Math.min(Date.parse(service.updatedAt), getEndOfBikeDate(bike, service.date));
+/** Returns `readAt`, else the latest time at which the hours can have been read. */
+export function getRecordedTimeMs(bike: Bike, {readAt, date, updatedAt}: RecordedHours): number {
+  return readAt
+    ? Date.parse(readAt)
+    : Math.min(getEndOfBikeDate(bike, date), updatedAt ? Date.parse(updatedAt) : Infinity);
 }
 
 function listEvents(
@@ -67,7 +67,7 @@ function listEvents(
       .map(reading => ({id: reading.id, timeMs: Date.parse(reading.readAt), reading})),
     ...services.map(service => ({
       id: service.id,
-      timeMs: getServiceTimeMs(bike, service),
+      timeMs: getRecordedTimeMs(bike, service),
       service,
     })),
   ].sort((a, b) => a.timeMs - b.timeMs || (a.id < b.id ? -1 : 1));
@@ -136,10 +136,10 @@ export function findMeterAt({meters}: HourLedger, timeMs: number): Meter {
   return meters.filter(meter => meter.fittedAtMs <= timeMs).at(-1) ?? meters[0];
 }
 
-export function findMeterOf(ledger: HourLedger, {meterId, date}: RecordedHours): Meter {
+export function findMeterOf(ledger: HourLedger, recorded: RecordedHours): Meter {
   return (
-    ledger.meters.find(meter => meter.id === meterId) ??
-    findMeterAt(ledger, getEndOfBikeDate(ledger.bike, date))
+    ledger.meters.find(meter => meter.id === recorded.meterId) ??
+    findMeterAt(ledger, getRecordedTimeMs(ledger.bike, recorded))
   );
 }
 

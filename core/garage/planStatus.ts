@@ -11,7 +11,8 @@ export type MaintenanceStatus = 'ok' | 'dueSoon' | 'overdue';
 
 export const STATUS_SEVERITY: Record<MaintenanceStatus, number> = {ok: 0, dueSoon: 1, overdue: 2};
 
-export interface LastDone extends Required<RecordedHours> {
+export interface LastDone extends RecordedHours {
+  meterId: string;
   source: 'service' | 'baseline' | 'start';
   lifetimeTenths: number;
 }
@@ -77,7 +78,12 @@ export function findLastDone(
   const {bike} = ledger;
   const date = plan.baselineDate ?? getBikeDate(bike, Date.parse(bike.createdAt));
   if (plan.baselineHours !== undefined) {
-    const baseline = {hours: plan.baselineHours, meterId: plan.baselineMeterId, date};
+    const baseline = {
+      hours: plan.baselineHours,
+      meterId: plan.baselineMeterId,
+      date,
+      updatedAt: plan.updatedAt,
+    };
     return createLastDone(ledger, 'baseline', baseline);
   }
   const start = {hours: bike.startingHours, meterId: bike.id, date};

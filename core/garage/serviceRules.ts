@@ -12,6 +12,8 @@ import {
   type ServiceReading,
   buildHourLedger,
   findMeterAt,
+  findMeterOf,
+  getRecordedTimeMs,
   stampReading,
   toLifetimeTenths,
 } from './hourLedger';
@@ -26,12 +28,17 @@ export interface ServiceEffect {
   error?: string;
 }
 
-/** A service dated today follows the latest reading. An earlier one goes at the end of its day. */
+/** A service dated today follows the latest reading. An earlier one goes at the end of its day, and `storedService` keeps its position. */
 export function getServicePosition(
   ledger: HourLedger,
   date: CalendarDate,
   nowMs: number,
+  storedService?: ServiceRecord,
 ): ServicePosition {
+  if (storedService?.date === date) {
+    const readAt = new Date(getRecordedTimeMs(ledger.bike, storedService)).toISOString();
+    return {readAt, meterId: findMeterOf(ledger, storedService).id};
+  }
   if (date >= toCalendarDate(nowMs)) {
     return {readAt: stampReading(ledger, nowMs), meterId: ledger.meterId};
   }

@@ -1,12 +1,7 @@
 import sharp from 'sharp';
-import {expect} from './browserTest';
 
 export function getCard(phone, testId, text = '') {
   return phone.page.getByTestId(testId).filter({hasText: text, visible: true});
-}
-
-export async function waitForDialogToClose(phone) {
-  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
 }
 
 export async function openBike(phone, name = 'KTM 300 EXC') {

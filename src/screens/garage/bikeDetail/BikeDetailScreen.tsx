@@ -7,9 +7,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
 import {type ReactElement, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
-import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
@@ -18,7 +16,6 @@ import {useBikeSummary} from '../../../garage/hooks';
 import type {ScreenProps} from '../../../navigation/params';
 import {useAppDispatch} from '../../../store/hooks';
 import {saveRecord} from '../../../store/records/edits';
-import {sizes} from '../../../theme';
 import {TiresTab} from '../../parts/tires/TiresTab';
 import {useLogHoursSheet} from '../hours/useLogHoursSheet';
 import type {BikeTab} from '../params';
@@ -52,7 +49,6 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
   const {bikeId, tab = 'maintenance'} = route.params;
   const dispatch = useAppDispatch();
   const summary = useBikeSummary(bikeId);
-  const isLandscape = useIsLandscape();
   const logHours = useLogHoursSheet();
   const [query, setQuery] = useState('');
   if (!summary) {
@@ -67,28 +63,26 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
         onPress: () => dispatch(saveRecord('bikes', {...bike, archivedAt: undefined})),
       }
     : {icon: Timer, label: 'Log hours', onPress: () => logHours.open(bikeId)};
-  const headerActions = (
-    <>
-      {isLandscape && <Button {...mainAction} style={styles.headerButton} />}
-      <IconButton
-        icon={Pencil}
-        label="Edit bike"
-        onPress={() => navigation.navigate('BikeForm', {bikeId})}
-      />
-    </>
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label="Edit bike"
+      onPress={() => navigation.navigate('BikeForm', {bikeId})}
+    />
   );
 
   return (
     <Screen
-      header={<ScreenHeader title={getBikeName(bike)} actions={headerActions} />}
+      header={<ScreenHeader title={getBikeName(bike)} actions={editButton} />}
       isScrollable={false}>
       <OverviewList
         overview={
           <>
             <BikeOverview summary={summary} />
-            {!isLandscape && <Button {...mainAction} />}
+            <Button {...mainAction} />
           </>
         }
+        isSearching={tab === 'history' && query !== ''}
         listHeader={
           <>
             <SegmentedTabs
@@ -122,5 +116,3 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({headerButton: {minHeight: sizes.target}});

@@ -3,7 +3,7 @@ import type {HourLedger} from '@roostline/core/garage/hourLedger';
 import {hoursTextSchema} from '@roostline/core/garage/readingRules';
 import {METER_CORRECTIONS} from '@roostline/core/records/garage';
 import Eraser from 'lucide-react-native/icons/eraser';
-import Replace from 'lucide-react-native/icons/replace';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {type ReactElement, useState} from 'react';
 import {useController, useForm, useWatch} from 'react-hook-form';
 import {z} from 'zod';
@@ -94,7 +94,7 @@ function CorrectMeterForm({
             <Divider />
             <ToggleRow
               role="radio"
-              icon={Replace}
+              icon={RefreshCw}
               label="The meter was replaced"
               description={`The bike keeps its ${formatHours(ledger.lifetimeHours).text} in total, and every job keeps its hours left.`}
               value={correction.value === 'newMeter'}

@@ -7,7 +7,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Replace from 'lucide-react-native/icons/replace';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Timer from 'lucide-react-native/icons/timer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -28,7 +28,7 @@ const ENTRY_KINDS: Record<LedgerEntry['kind'], {label: string; icon: LucideIcon}
   ride: {label: 'Ride', icon: Activity},
   service: {label: 'Service', icon: Wrench},
   wrongReading: {label: 'Corrected', icon: Eraser},
-  newMeter: {label: 'New meter', icon: Replace},
+  newMeter: {label: 'New meter', icon: RefreshCw},
 };
 
 interface LedgerEntryRowProps {

@@ -1,6 +1,6 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {HourLedger} from '@roostline/core/garage/hourLedger';
-import type {PlanProgress} from '@roostline/core/garage/planStatus';
+import {type PlanProgress, findLastDone} from '@roostline/core/garage/planStatus';
 import type {ReactElement} from 'react';
 import {v4 as createId} from 'uuid';
 import {FormScreen} from '../../../components/forms/FormScreen';
@@ -25,8 +25,10 @@ function PlanEditor({
   const form = usePlanForm(plan ?? {}, ledger.currentHours);
 
   function savePlan(values: PlanValues): void {
-    const baselineMeterId =
-      values.baselineHours === plan?.baselineHours ? plan?.baselineMeterId : ledger.meterId;
+    const isBaselineUnchanged = plan !== undefined && values.baselineHours === plan.baselineHours;
+    const baselineMeterId = isBaselineUnchanged
+      ? findLastDone(ledger, plan, []).meterId
+      : ledger.meterId;
     dispatch(
       saveRecord('servicePlans', {
         id: createId(),

@@ -8,6 +8,7 @@ import {updateSettings} from '../../../account/settings';
 import {useAccount} from '../../../account/useAccount';
 import {useFormatter, useSettings} from '../../../account/useSettings';
 import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Notice} from '../../../components/feedback/Notice';
@@ -16,6 +17,7 @@ import {Fill, Row} from '../../../components/layout/Row';
 import {Screen, screenContentStyle} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {Text} from '../../../components/Text';
+import {useActiveBikes} from '../../../garage/hooks';
 import type {ScreenProps} from '../../../navigation/params';
 import {selectInbox} from '../../../reminders/selectors';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
@@ -59,6 +61,7 @@ export function RemindersScreen({navigation}: ScreenProps<'Reminders'>): ReactEl
   const account = useAccount();
   const dispatch = useAppDispatch();
   const inbox = useAppSelector(selectInbox);
+  const hasBikes = useActiveBikes().length > 0;
   const {notificationsEnabled} = useSettings();
 
   // Reminders keep their "New" badge for as long as the screen is open.
@@ -95,8 +98,11 @@ export function RemindersScreen({navigation}: ScreenProps<'Reminders'>): ReactEl
           <EmptyState
             icon={Bell}
             title="No reminders"
-            message="You get one when a job is due soon, and one more if it becomes overdue."
-          />
+            message="You get one when a job is due soon, and one more if it becomes overdue.">
+            {hasBikes && (
+              <Button label="See what is due" onPress={() => navigation.navigate('NextRide')} />
+            )}
+          </EmptyState>
         }
       />
     </Screen>

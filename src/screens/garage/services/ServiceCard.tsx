@@ -11,7 +11,7 @@ import {Card} from '../../../components/Card';
 import {SyncMarker} from '../../../components/feedback/SyncMarker';
 import {Fill, Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
-import {colors} from '../../../theme';
+import {colors, spacing} from '../../../theme';
 import {PhotoThumbnail} from '../photos/PhotoThumbnail';
 
 interface ServiceCardProps {
@@ -29,25 +29,26 @@ export const ServiceCard = memo(function ServiceCardView({
   return (
     <Card
       testID="service-card"
+      style={styles.card}
       onPress={() =>
         navigation.navigate('ServiceEntry', {bikeId: service.bikeId, serviceId: service.id})
       }>
-      <Row gap="md" style={styles.heading}>
+      <Row>
         <Fill>
-          <Text variant="subheading" numberOfLines={3}>
-            {getServiceTitle(service, summary)}
-          </Text>
           <Text variant="caption" color="muted">
             {formatDate(service.date)} · {formatHours(service.hours).text}
             {isOnOldMeter && ' (old meter)'}
           </Text>
         </Fill>
         {service.cost !== undefined && (
-          <Text variant="subheading" color="accent">
+          <Text variant="bodyStrong" color="accent">
             {formatMoney(service.cost, service.currency)}
           </Text>
         )}
       </Row>
+      <Text variant="subheading" numberOfLines={3}>
+        {getServiceTitle(service, summary)}
+      </Text>
       {service.parts.length > 0 && (
         <Row>
           <Package size={16} color={colors.muted} />
@@ -75,4 +76,4 @@ export const ServiceCard = memo(function ServiceCardView({
   );
 });
 
-const styles = StyleSheet.create({heading: {alignItems: 'flex-start'}});
+const styles = StyleSheet.create({card: {gap: spacing.xs}});

@@ -8,6 +8,7 @@ import type {ServiceRecord} from '@roostline/core/records/garage';
 import Gauge from 'lucide-react-native/icons/gauge';
 import {type ReactElement, useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {v4 as createId} from 'uuid';
 import {useFormatter} from '../../../account/useSettings';
 import {Notice} from '../../../components/feedback/Notice';
@@ -17,6 +18,7 @@ import {FieldRow} from '../../../components/forms/FieldRow';
 import {FormTextField} from '../../../components/forms/formFields';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {Columns} from '../../../components/layout/Columns';
+import {Row} from '../../../components/layout/Row';
 import {useDevices} from '../../../device/devices';
 import {useBikeSummary} from '../../../garage/hooks';
 import type {ScreenProps} from '../../../navigation/params';
@@ -51,9 +53,7 @@ function ServiceEditor({summary, service, planIds}: ServiceEditorProps): ReactEl
   const [prefilledHoursText, setPrefilledHoursText] = useState(service ? undefined : hoursText);
 
   function toServiceReading(hours: number): ServiceReading {
-    const {readAt, meterId} =
-      date === service?.date ? service : getServicePosition(ledger, date, clock.now());
-    return {id, date, hours, readAt, meterId, updatedAt: new Date(clock.now()).toISOString()};
+    return {id, date, hours, ...getServicePosition(ledger, date, clock.now(), service)};
   }
 
   /** Hours that the rider has not typed follow the date. */
@@ -109,17 +109,24 @@ function ServiceEditor({summary, service, planIds}: ServiceEditorProps): ReactEl
       <Columns>
         <>
           <BikeRow bike={bike} caption={`The meter reads ${currentHoursText}`} />
-          <FieldRow>
-            <DateField label="Date" value={date} maximum={summary.today} onChange={changeDate} />
+          <Row gap="md" style={styles.dateRow}>
+            <DateField
+              style={styles.date}
+              label="Date"
+              value={date}
+              maximum={summary.today}
+              onChange={changeDate}
+            />
             <FormTextField
               control={control}
               name="hours"
+              style={styles.hours}
               label="Hours"
               unit="h"
               inputMode="decimal"
               selectTextOnFocus
             />
-          </FieldRow>
+          </Row>
           {effect && !effect.error && effect.currentHours !== ledger.currentHours && (
             <Notice
               icon={Gauge}
@@ -158,3 +165,9 @@ export function ServiceEntryScreen({route}: ScreenProps<'ServiceEntry'>): ReactE
   }
   return <ServiceEditor summary={summary} service={service} planIds={planIds} />;
 }
+
+const styles = StyleSheet.create({
+  dateRow: {alignItems: 'flex-start'},
+  date: {flex: 4},
+  hours: {flex: 3},
+});

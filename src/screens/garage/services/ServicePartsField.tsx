@@ -9,6 +9,7 @@ import {FormTextField} from '../../../components/forms/formFields';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
+import {spacing} from '../../../theme';
 import {DeliveredPartsPicker} from '../../parts/orders/DeliveredPartsPicker';
 import type {ServiceForm} from './useServiceForm';
 
@@ -57,10 +58,10 @@ export function ServicePartsField({control}: Pick<ServiceForm, 'control'>): Reac
 }
 
 const styles = StyleSheet.create({
-  field: {gap: 8},
+  field: {gap: spacing.sm},
   row: {alignItems: 'flex-start'},
   name: {flex: 1},
-  quantity: {width: 68},
+  quantity: {width: 84},
   // Centres the button on the input boxes, below their labels.
   removeButton: {marginTop: 30},
 });

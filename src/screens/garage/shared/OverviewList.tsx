@@ -11,17 +11,20 @@ interface OverviewListProps<Item> extends Pick<
   /** Scrolls away above the list in portrait, and has its own pane in landscape. */
   overview: ReactNode;
   listHeader?: ReactNode;
+  /** Hides the overview in portrait, where it would push the results under the keyboard. */
+  isSearching?: boolean;
 }
 
 export function OverviewList<Item>({
   overview,
   listHeader,
+  isSearching,
   ...listProps
 }: OverviewListProps<Item>): ReactElement {
   const isLandscape = useIsLandscape();
   const header = (
     <View style={styles.header}>
-      {!isLandscape && overview}
+      {!isLandscape && !isSearching && overview}
       {listHeader}
     </View>
   );

@@ -10,6 +10,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Timer from 'lucide-react-native/icons/timer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {type ReactElement, useState} from 'react';
+import {useAccount} from '../../../account/useAccount';
 import {useFormatter} from '../../../account/useSettings';
 import {Button} from '../../../components/Button';
 import {ConfirmDialog} from '../../../components/feedback/ConfirmDialog';
@@ -20,12 +21,13 @@ import {Fill, Row} from '../../../components/layout/Row';
 import {useHourLedger} from '../../../garage/hooks';
 import {voidReading} from '../../../garage/readings';
 import {addRideHours, selectRideReading, setRideBike} from '../../../garage/rideReadings';
-import {selectLastUsedBike} from '../../../garage/selectors';
+import {selectHourLedger, selectLastUsedBike} from '../../../garage/selectors';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {BikeChooserSheet} from './BikeChooserSheet';
 
 /** One row for the foot of Ride detail: adds the ride's hours once, and changes its bike. Renders nothing without a bike. */
 export function RideHoursPanel({ride}: {ride: Ride}): ReactElement | null {
+  const {store} = useAccount();
   const dispatch = useAppDispatch();
   const {formatHours, formatDate} = useFormatter();
   const reading = useAppSelector(state => selectRideReading(state, ride.id));
@@ -52,6 +54,16 @@ export function RideHoursPanel({ride}: {ride: Ride}): ReactElement | null {
     showToast('Hour meter updated', {action: {label: 'Undo', onPress: undoHours}});
   }
 
+  function changeBike(newBikeId: string): void {
+    dispatch(setRideBike(ride.id, newBikeId));
+    const newLedger = selectHourLedger(store.getState(), newBikeId);
+    if (reading && newBikeId !== bikeId && newLedger && findReadingAfterRide(newLedger, ride)) {
+      showToast('That bike’s meter was read after this ride, so its hours stay the same.', {
+        tone: 'info',
+      });
+    }
+  }
+
   return (
     <Row>
       <Fill>
@@ -71,7 +83,7 @@ export function RideHoursPanel({ride}: {ride: Ride}): ReactElement | null {
       <BikeChooserSheet
         isVisible={overlay === 'chooser'}
         selectedBikeId={reading?.bikeId ?? ride.bikeId}
-        onSelect={selectedBikeId => dispatch(setRideBike(ride.id, selectedBikeId))}
+        onSelect={changeBike}
         onClose={() => setOverlay(undefined)}
         footer={
           reading && (
