@@ -1,10 +1,9 @@
-import {SEGMENT_PATH} from '@roostline/core/api/routing';
+import {HEIGHTS_PATH, SEGMENT_PATH} from '@roostline/core/api/routing';
 import {measureRoute} from '@roostline/core/geo/measureRoute';
 import {listRegions} from '../../server/routing/regions/createRegionCache';
 import {setUpStack} from '../../test/support/setUpStack';
 import {seedRegion} from '../seed/seedRegion';
 import {signInRider} from '../server/signInRider';
-import {getTerrainHeight} from './terrain';
 import {getCircuitLap, getJunction, getTrailPoints} from './trails';
 
 const stack = setUpStack();
@@ -33,8 +32,9 @@ test('a named trail lies on the imported ways', async () => {
 });
 
 test('the imported heights match the terrain', async () => {
-  const {points} = await requestSegment(getJunction('southEnd'), getJunction('northEnd'));
-  const errorsM = points.map(point => Math.abs(point.ele - getTerrainHeight(point)));
+  const points = getTrailPoints('grandLoop');
+  const {heights} = (await rider.http.post(HEIGHTS_PATH, {points})).data;
+  const errorsM = points.map((point, index) => Math.abs(point.ele - heights[index]));
   expect(Math.max(...errorsM)).toBeLessThan(8);
 });
 

@@ -8,10 +8,10 @@ import {
 import type {GeoPoint, RoutePoint} from '@roostline/core/geo/point';
 import {estimateDistanceM} from '@roostline/core/geo/projection';
 import {MAX_ROUTE_POINTS} from '@roostline/core/records/routes';
+import {sampleStraightLine} from '@roostline/core/routes/sampleStraightLine';
 import type {Database} from '../database/openDatabase';
-import {levelOffGroundHeights} from './levelOffGroundHeights';
+import {estimatePathHeights} from './estimatePathHeights';
 import {type Path, findPath} from './network/findPath';
-import {subdivideLine} from './network/subdivideLine';
 import {createRiderGraphCache} from './ownTracks/createRiderGraphCache';
 import type {Heights} from './regions/createHeightReader';
 import {type LoadedRegions, createRegionCache, listRegions} from './regions/createRegionCache';
@@ -19,8 +19,6 @@ import {type LoadedRegions, createRegionCache, listRegions} from './regions/crea
 // The cost limit keeps the search for an unreachable goal from scanning a whole country.
 const BASE_COST_LIMIT = 200_000;
 const COST_LIMIT_PER_METRE = 8;
-const STRAIGHT_SPACING_M = 30;
-const MAX_STRAIGHT_LEGS = 500;
 
 export interface RoutingService {
   planSegment(ownerId: string, request: SegmentRequest): Promise<SegmentResponse>;
@@ -70,16 +68,12 @@ export function createRoutingService(database: Database): RoutingService {
       const result =
         request.mode === 'tracks' ? await followTracks(regions, ownerId, request) : 'requested';
       if (typeof result !== 'string') {
-        const heights = levelOffGroundHeights(result, await regions.readHeights(result.points));
+        const heights = estimatePathHeights(result, await regions.readHeights(result.points));
         const points = toRoutePoints(result.points, heights);
         return {kind: 'tracks', points, usesOneWay: result.usesOneWay};
       }
       const {from, to} = request;
-      const spacingM = Math.max(
-        STRAIGHT_SPACING_M,
-        estimateDistanceM(from, to) / MAX_STRAIGHT_LEGS,
-      );
-      const points = await addHeights(regions, subdivideLine([from, to], spacingM));
+      const points = await addHeights(regions, sampleStraightLine(from, to));
       const hasHeights = points.some(point => point.ele !== undefined);
       return {kind: 'straight', points: hasHeights ? points : [from, to], reason: result};
     },
