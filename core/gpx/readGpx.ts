@@ -13,6 +13,9 @@ import {getLocalName, scanGpx} from './scanGpx';
 const MIN_RIDE_T = Date.UTC(1980, 0, 6);
 const MAX_RIDE_T = Date.UTC(2200, 0, 1);
 
+// A longer silence is a device that was switched off, which is a pause and not a stop.
+const MAX_STOP_MS = 6 * 3_600_000;
+
 /** A `trk` or `rte` element as read. */
 interface Line {
   isTrack: boolean;
@@ -90,12 +93,15 @@ function orderByTime(segments: TrackPoint[][]): TrackPoint[] {
   const points: TrackPoint[] = [];
   let previousT = -Infinity;
   for (const segmentPoints of [...segments].sort((a, b) => a[0]!.t - b[0]!.t)) {
-    const segment = (points.at(-1)?.segment ?? -1) + 1;
+    let segment = (points.at(-1)?.segment ?? -1) + 1;
     segmentPoints.forEach((point, index) => {
       const nextT = segmentPoints[index + 1]?.t ?? Infinity;
       // Keeping one time from the future would discard every point after it.
       const isAheadOfNext = nextT > previousT && nextT < point.t;
       if (point.t > previousT && !isAheadOfNext) {
+        if (point.t - previousT > MAX_STOP_MS && points.at(-1)?.segment === segment) {
+          segment += 1;
+        }
         point.segment = segment;
         points.push(point);
         previousT = point.t;

@@ -51,8 +51,9 @@ function readFields(element: TNode, point: TrackPoint): void {
 
 /** Returns undefined when the position is unreadable. `t` is NaN when the time is. */
 export function readPoint(element: TNode): TrackPoint | undefined {
-  const lat = parseNumber(element.attributes.lat);
-  const lon = parseNumber(element.attributes.lon);
+  const {attributes} = element;
+  const lat = parseNumber(attributes.lat ?? attributes.LAT);
+  const lon = parseNumber(attributes.lon ?? attributes.LON);
   // Some programs write longitudes from 0 to 360.
   if (lat === undefined || lon === undefined || Math.abs(lat) > 90 || Math.abs(lon) > 360) {
     return undefined;

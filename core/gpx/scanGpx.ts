@@ -4,7 +4,7 @@ import {GpxError} from './gpxError';
 
 const ELEMENTS_PER_STEP = 500;
 const ROOT_START = /<(?:[\w.-]+:)?gpx[\s/>]/i;
-const ROOT_END = /<\/(?:[\w.-]+:)?gpx\s*>|<gpx[^<>]*\/>/i;
+const ROOT_END = /<\/(?:[\w.-]+:)?gpx\s*>|<gpx(?:\s[^<>]*)?\/>/i;
 // txml restarts from the top of the text, without end, when either element is left unclosed.
 const RAW_TEXT_TERMINATORS = '</script></style>';
 const DAMAGED_MESSAGE = 'This GPX file is damaged. Export it again from where it was made.';

@@ -56,6 +56,7 @@ export interface Turnaround extends GeoPoint {
 export interface Lap {
   startT: number;
   endT: number;
+  /** Leaves out a stop or pause at the line. */
   durationSec: number;
   distanceM: number;
   maxKph: number;

@@ -1,5 +1,6 @@
 import {interpolatePoint} from '../geo/distance';
 import type {Gap, RideSample} from './analysis';
+import {findSortedIndex} from './findSortedIndex';
 
 /** The fields of a sample that never decrease along a ride. */
 export type SampleAxis = 't' | 'distanceM' | 'totalSec';
@@ -10,17 +11,7 @@ export function findSampleIndex(
   axis: SampleAxis,
   value: number,
 ): number {
-  let low = 0;
-  let high = samples.length - 1;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (samples[middle]![axis] < value) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
+  return findSortedIndex(samples, axis, value);
 }
 
 /** Position, time and running totals at `value`, clamped to the ride. `samples` must not be empty. */

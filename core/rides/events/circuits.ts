@@ -1,5 +1,12 @@
-import {computeDotProduct, measureChordM} from '../../geo/vector';
-import {NODE_SPACING_M, type Path, findNodeNear, measureDirection} from './path';
+import {computeDotProduct} from '../../geo/vector';
+import {
+  NODE_SPACING_M,
+  type Path,
+  type PathRange,
+  findClosestApproach,
+  findNodeNear,
+  measureDirection,
+} from './path';
 
 const MIN_LOOP_NODES = 150 / NODE_SPACING_M;
 const MAX_LOOP_NODES = 100_000 / NODE_SPACING_M;
@@ -7,17 +14,11 @@ const MAX_LOOP_NODES = 100_000 / NODE_SPACING_M;
 const PASS_RADIUS_M = 25;
 const MIN_SAME_DIRECTION_COSINE = Math.cos(Math.PI / 3);
 // Narrower than the spacing of a motocross track's lanes.
-const SAME_LINE_RADIUS_M = 12;
+export const SAME_LINE_RADIUS_M = 12;
 const SAME_PASS_NODES = 40 / NODE_SPACING_M;
 const PROBE_COUNT = 20;
-const MAX_MISSED_PROBES = 3;
+const MAX_MISSED_PROBES = 5;
 const MAX_REPEATED_PROBES = 13;
-
-/** The nodes from one pass of a point to the next, both included. */
-export interface Loop {
-  firstIndex: number;
-  lastIndex: number;
-}
 
 /** Index of the closest approach on the first pass of the node at `targetIndex` in its direction. */
 function findPass(
@@ -27,14 +28,8 @@ function findPass(
   lastIndex: number,
 ): number | undefined {
   const target = path[targetIndex]!;
-  let index = findNodeNear(path, target, PASS_RADIUS_M, firstIndex, lastIndex);
+  let index = findClosestApproach(path, target, PASS_RADIUS_M, firstIndex, lastIndex);
   while (index !== undefined) {
-    while (
-      index < lastIndex &&
-      measureChordM(path[index + 1]!, target) < measureChordM(path[index]!, target)
-    ) {
-      index += 1;
-    }
     const cosine = computeDotProduct(
       measureDirection(path, targetIndex - 1, targetIndex + 1),
       measureDirection(path, index - 1, index + 1),
@@ -42,7 +37,7 @@ function findPass(
     if (cosine >= MIN_SAME_DIRECTION_COSINE) {
       return index;
     }
-    index = findNodeNear(path, target, PASS_RADIUS_M, index + 1, lastIndex);
+    index = findClosestApproach(path, target, PASS_RADIUS_M, index + 1, lastIndex);
   }
   return undefined;
 }
@@ -53,7 +48,7 @@ export function findLoop(
   lineIndex: number,
   firstIndex: number,
   lastIndex: number,
-): Loop | undefined {
+): PathRange | undefined {
   const passIndex = findPass(
     path,
     lineIndex,
@@ -65,7 +60,7 @@ export function findLoop(
 
 /** Whether `predicate` holds at no more than `maxCount` of the evenly spaced probes of `loop`. */
 function holdsAtMost(
-  loop: Loop,
+  loop: PathRange,
   maxCount: number,
   predicate: (probeIndex: number) => boolean,
 ): boolean {
@@ -79,17 +74,17 @@ function holdsAtMost(
   return count <= maxCount;
 }
 
-/** Whether the nodes from `firstIndex` to `lastIndex` cover nearly all of `loop`, in its direction. */
-export function coversLoop(path: Path, loop: Loop, firstIndex: number, lastIndex: number): boolean {
+/** Whether `range` covers nearly all of `loop`, in its direction. */
+export function coversLoop(path: Path, loop: PathRange, range: PathRange): boolean {
   return holdsAtMost(
     loop,
     MAX_MISSED_PROBES,
-    probeIndex => findPass(path, probeIndex, firstIndex, lastIndex) === undefined,
+    probeIndex => findPass(path, probeIndex, range.firstIndex, range.lastIndex) === undefined,
   );
 }
 
 /** False for a line ridden out and back, and for several laps between two visits to the paddock. */
-function isSimpleLoop(path: Path, loop: Loop): boolean {
+function isSimpleLoop(path: Path, loop: PathRange): boolean {
   return holdsAtMost(loop, MAX_REPEATED_PROBES, probeIndex => {
     const probe = path[probeIndex]!;
     const otherPassIndex =
@@ -106,13 +101,18 @@ function isSimpleLoop(path: Path, loop: Loop): boolean {
 }
 
 /** The closed line that starts at `firstIndex`, if it is ridden again before `lastIndex`. */
-export function findCircuit(path: Path, firstIndex: number, lastIndex: number): Loop | undefined {
+export function findCircuit(
+  path: Path,
+  firstIndex: number,
+  lastIndex: number,
+): PathRange | undefined {
   const loop = findLoop(path, firstIndex, firstIndex, lastIndex);
   if (!loop) {
     return undefined;
   }
-  const searchEndIndex = Math.min(lastIndex, loop.lastIndex + MAX_LOOP_NODES);
-  return coversLoop(path, loop, loop.lastIndex, searchEndIndex) && isSimpleLoop(path, loop)
-    ? loop
-    : undefined;
+  const later = {
+    firstIndex: loop.lastIndex,
+    lastIndex: Math.min(lastIndex, loop.lastIndex + MAX_LOOP_NODES),
+  };
+  return coversLoop(path, loop, later) && isSimpleLoop(path, loop) ? loop : undefined;
 }

@@ -1,72 +1,43 @@
-import {computeDotProduct, divideDifference, measureChordM} from '../../geo/vector';
 import type {Steps} from '../../steps/steps';
-import type {Lap, RideSample} from '../analysis';
+import type {Lap, RideSample, Stop} from '../analysis';
 import {toRoundedKph} from '../rideLog';
 import {findSampleIndex, interpolateSample} from '../samples';
-import {type Loop, coversLoop, findCircuit, findLoop} from './circuits';
-import {NODE_SPACING_M, type Path, measureDirection} from './path';
+import {coversLoop, findCircuit} from './circuits';
+import {NODE_SPACING_M, type Path, type PathRange, countLegs} from './path';
+import {type TimingLine, chooseTimingLine, measurePastLineM} from './timingLine';
 
 const SEARCH_STRIDE_NODES = 50 / NODE_SPACING_M;
 const SEARCHES_PER_STEP = 50;
-const MAX_LENGTH_DIFFERENCE_RATIO = 0.15;
+// After a circuit with too few laps, the search moves on by this share of the circuit.
+const RETRY_SKIP_RATIO = 0.05;
 const MIN_LAP_COUNT = 2;
+// A stop this close to the line, as a share of the lap, is a rest between two laps.
+const REST_ZONE_RATIO = 0.03;
 
-function countNodes(loop: Loop): number {
-  return loop.lastIndex - loop.firstIndex;
-}
-
-/** The loops between passes of the node at `lineIndex` that are about as long as `circuit`. */
-function listLoops(path: Path, circuit: Loop, lineIndex: number, lastIndex: number): Loop[] {
-  const loops: Loop[] = [];
-  let loop = findLoop(path, lineIndex, lineIndex, lastIndex);
-  while (loop) {
-    if (Math.abs(countNodes(loop) / countNodes(circuit) - 1) <= MAX_LENGTH_DIFFERENCE_RATIO) {
-      loops.push(loop);
+/** The timing line and laps of the first circuit in `range`. */
+function* findFirstTimingLine(path: Path, range: PathRange): Steps<TimingLine | undefined> {
+  let searchCount = 0;
+  for (let index = range.firstIndex; index < range.lastIndex; index += SEARCH_STRIDE_NODES) {
+    searchCount += 1;
+    if (searchCount % SEARCHES_PER_STEP === 0) {
+      yield index / path.length;
     }
-    loop = findLoop(path, lineIndex, loop.lastIndex, lastIndex);
+    const circuit = findCircuit(path, index, range.lastIndex);
+    if (!circuit) {
+      continue;
+    }
+    const candidates = {
+      firstIndex: Math.max(range.firstIndex, index - SEARCH_STRIDE_NODES),
+      lastIndex: index + SEARCH_STRIDE_NODES,
+    };
+    const {lineIndex, loops} = yield* chooseTimingLine(path, circuit, candidates, range.lastIndex);
+    const lapLoops = loops.filter(loop => coversLoop(path, circuit, loop));
+    if (lapLoops.length >= MIN_LAP_COUNT) {
+      return {lineIndex, loops: lapLoops};
+    }
+    index += Math.floor(countLegs(circuit) * RETRY_SKIP_RATIO);
   }
-  return loops;
-}
-
-interface TimingLine {
-  lineIndex: number;
-  loops: Loop[];
-}
-
-/** Signed distance by which the node at `index` is past the line through the node at `lineIndex`. */
-function measurePastLineM(path: Path, lineIndex: number, index: number): number {
-  return computeDotProduct(
-    divideDifference(path[lineIndex]!, path[index]!, 1),
-    measureDirection(path, index - 1, index + 1),
-  );
-}
-
-/** How far to the side of the line the first and last laps end. */
-function measureLineOffsetM(path: Path, {lineIndex, loops}: TimingLine): number {
-  const offsets = [loops[0]!, loops.at(-1)!].map(({lastIndex}) => {
-    const distanceM = measureChordM(path[lineIndex]!, path[lastIndex]!);
-    return Math.sqrt(
-      Math.max(0, distanceM ** 2 - measurePastLineM(path, lineIndex, lastIndex) ** 2),
-    );
-  });
-  return Math.max(...offsets);
-}
-
-/** Puts the line near where the rider joined `circuit`, at the node that completes the most laps. */
-function chooseTimingLine(path: Path, circuit: Loop, range: Loop): TimingLine {
-  const firstIndex = Math.max(range.firstIndex, circuit.firstIndex - SEARCH_STRIDE_NODES);
-  const lines: TimingLine[] = [];
-  for (
-    let lineIndex = firstIndex;
-    lineIndex <= circuit.firstIndex + SEARCH_STRIDE_NODES;
-    lineIndex += 1
-  ) {
-    lines.push({lineIndex, loops: listLoops(path, circuit, lineIndex, range.lastIndex)});
-  }
-  const maxLoopCount = Math.max(...lines.map(({loops}) => loops.length));
-  return lines
-    .filter(({loops}) => loops.length === maxLoopCount)
-    .sort((a, b) => measureLineOffsetM(path, a) - measureLineOffsetM(path, b))[0]!;
+  return undefined;
 }
 
 /** Interpolates when the pass whose closest node is at `index` crossed the line. */
@@ -77,81 +48,66 @@ function interpolateCrossing(
   index: number,
 ): RideSample {
   const atNode = interpolateSample(samples, 't', path[index]!.t);
-  const crossing = interpolateSample(
-    samples,
-    'distanceM',
-    atNode.distanceM - measurePastLineM(path, lineIndex, index),
-  );
+  const crossingM = atNode.distanceM - measurePastLineM(path, lineIndex, index);
+  const crossing = interpolateSample(samples, 'distanceM', crossingM);
   return index === lineIndex || crossing.segment !== atNode.segment ? atNode : crossing;
 }
 
-/** Returns undefined if the rider paused or stood for longer than they rode: that is a break. */
+/** Returns undefined if the rider paused, or stood for longer than they rode, away from the line. */
 function measureLap(
   samples: readonly RideSample[],
+  stops: readonly Stop[],
   start: RideSample,
   end: RideSample,
 ): Lap | undefined {
-  const durationSec = (end.t - start.t) / 1000;
-  if (start.segment !== end.segment || end.movingSec - start.movingSec < durationSec / 2) {
+  const distanceM = end.distanceM - start.distanceM;
+  const isAtLine = (position: {distanceM: number}): boolean =>
+    Math.min(position.distanceM - start.distanceM, end.distanceM - position.distanceM) <=
+    distanceM * REST_ZONE_RATIO;
+  const restSec = stops
+    .filter(stop => stop.t >= start.t && stop.t < end.t && isAtLine(stop))
+    .reduce((sum, stop) => sum + stop.durationSec, 0);
+  const durationSec = end.totalSec - start.totalSec - restSec;
+  const lapSamples = samples.slice(
+    findSampleIndex(samples, 't', start.t),
+    findSampleIndex(samples, 't', end.t),
+  );
+  const wasPaused = lapSamples.some(sample => sample.motion === 'start' && !isAtLine(sample));
+  if (wasPaused || end.movingSec - start.movingSec < durationSec / 2) {
     return undefined;
   }
-  const maxSpeedMps = samples
-    .slice(findSampleIndex(samples, 't', start.t), findSampleIndex(samples, 't', end.t))
-    .reduce((max, sample) => Math.max(max, sample.speedMps), 0);
   return {
     startT: start.t,
     endT: end.t,
     durationSec: Math.round(durationSec * 100) / 100,
-    distanceM: Math.round(end.distanceM - start.distanceM),
-    maxKph: toRoundedKph(maxSpeedMps),
+    distanceM: Math.round(distanceM),
+    maxKph: toRoundedKph(lapSamples.reduce((max, sample) => Math.max(max, sample.speedMps), 0)),
   };
 }
 
-/** The parts of `range` before, between and after `loops`, without the part before the first. */
-function listRangesAfter(loops: Loop[], range: Loop): Loop[] {
-  return loops.map((loop, index) => ({
-    firstIndex: loop.lastIndex,
-    lastIndex: loops[index + 1]?.firstIndex ?? range.lastIndex,
-  }));
-}
-
 /** Finds the laps of every closed line that is ridden at least twice in the same direction. */
-export function* findLaps(path: Path, samples: readonly RideSample[]): Steps<Lap[]> {
+export function* findLaps(
+  path: Path,
+  samples: readonly RideSample[],
+  stops: readonly Stop[],
+): Steps<Lap[]> {
   const laps: Lap[] = [];
-  const ranges: Loop[] = [{firstIndex: 0, lastIndex: path.length - 1}];
-  let searchCount = 0;
-  for (let range = ranges.pop(); range; range = ranges.pop()) {
-    for (let index = range.firstIndex; index < range.lastIndex; index += SEARCH_STRIDE_NODES) {
-      searchCount += 1;
-      if (searchCount % SEARCHES_PER_STEP === 0) {
-        yield index / path.length;
+  const unsearchedRanges: PathRange[] = [{firstIndex: 0, lastIndex: path.length - 1}];
+  while (unsearchedRanges.length > 0) {
+    const range = unsearchedRanges.pop()!;
+    const line = yield* findFirstTimingLine(path, range);
+    let {lastIndex} = range;
+    // In reverse, so that the earliest stretch between laps is searched next.
+    line?.loops.reverse().forEach(loop => {
+      const start = interpolateCrossing(path, samples, line.lineIndex, loop.firstIndex);
+      const end = interpolateCrossing(path, samples, line.lineIndex, loop.lastIndex);
+      const lap = measureLap(samples, stops, start, end);
+      if (lap) {
+        laps.push(lap);
       }
-      const circuit = findCircuit(path, index, range.lastIndex);
-      if (!circuit) {
-        continue;
-      }
-      yield index / path.length;
-      const {lineIndex, loops} = chooseTimingLine(path, circuit, range);
-      const lapLoops = loops.filter(loop =>
-        coversLoop(path, circuit, loop.firstIndex, loop.lastIndex),
-      );
-      if (lapLoops.length < MIN_LAP_COUNT) {
-        index += Math.floor(countNodes(circuit) / 20);
-        continue;
-      }
-      for (const {firstIndex, lastIndex} of lapLoops) {
-        const lap = measureLap(
-          samples,
-          interpolateCrossing(path, samples, lineIndex, firstIndex),
-          interpolateCrossing(path, samples, lineIndex, lastIndex),
-        );
-        if (lap) {
-          laps.push(lap);
-        }
-      }
-      ranges.push(...listRangesAfter(lapLoops, range).reverse());
-      break;
-    }
+      unsearchedRanges.push({firstIndex: loop.lastIndex, lastIndex});
+      lastIndex = loop.firstIndex;
+    });
   }
   return laps.sort((a, b) => a.startT - b.startT);
 }

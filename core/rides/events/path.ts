@@ -15,6 +15,12 @@ export interface PathNode extends Vector {
 
 export type Path = readonly PathNode[];
 
+/** Consecutive nodes of a path, both ends included. */
+export interface PathRange {
+  firstIndex: number;
+  lastIndex: number;
+}
+
 export interface PathBuilder {
   readonly path: Path;
   addLeg(leg: Leg, heightM: number): void;
@@ -59,6 +65,10 @@ export function createPathBuilder(): PathBuilder {
   };
 }
 
+export function countLegs(range: PathRange): number {
+  return range.lastIndex - range.firstIndex;
+}
+
 /** Unit vector from the node at `fromIndex` to that at `toIndex`, both clamped to the path. */
 export function measureDirection(path: Path, fromIndex: number, toIndex: number): Vector {
   const from = path[Math.max(fromIndex, 0)]!;
@@ -85,4 +95,23 @@ export function findNodeNear(
     index = Math.min(index + Math.ceil(excessM / NODE_SPACING_M), node.section.lastIndex + 1);
   }
   return undefined;
+}
+
+/** Like `findNodeNear`, but follows the path on for as long as it gets closer to `target`. */
+export function findClosestApproach(
+  path: Path,
+  target: Vector,
+  radiusM: number,
+  firstIndex: number,
+  lastIndex: number,
+): number | undefined {
+  let index = findNodeNear(path, target, radiusM, firstIndex, lastIndex);
+  while (
+    index !== undefined &&
+    index < lastIndex &&
+    measureChordM(path[index + 1]!, target) < measureChordM(path[index]!, target)
+  ) {
+    index += 1;
+  }
+  return index;
 }

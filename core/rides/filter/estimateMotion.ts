@@ -1,3 +1,4 @@
+import {measureChordM} from '../../geo/vector';
 import {MAX_DRIFT_SPEED_MPS, MAX_FIX_INTERVAL_SEC, MIN_MOVING_SPEED_MPS} from '../thresholds';
 import type {Motion} from '../analysis';
 import {measureSpeedMps} from './legs';
@@ -7,10 +8,14 @@ import {type Stage, createWindowStage} from './stage';
 
 const WINDOW_RADIUS_MS = 6000;
 const WINDOW_RADIUS_M = 12;
+const MIN_SPARSE_INTERVAL_MS = 2000;
 // The receiver's speed is instantaneous, so it says little about a longer leg.
 const MAX_RECEIVER_INTERVAL_SEC = 2.5;
-// Above this speed a leg is long enough for its end positions to measure it.
-const MAX_RECEIVER_LEG_SPEED_MPS = 8;
+// A small bias is less than the noise of a derived speed, but would add up in the distance.
+const MAX_RECEIVER_SPEED_ERROR_RATIO = 0.2;
+const MAX_RECEIVER_DISTANCE_ERROR_RATIO = 0.02;
+// On a shorter leg, the change of heading is mostly noise.
+const MIN_CURVED_LEG_M = 10;
 
 /** A fix with the leg that leads to it. */
 export interface Leg {
@@ -54,8 +59,13 @@ function findWindowEdge(
 }
 
 function derivePositionSpeedMps(window: readonly SmoothedFix[], index: number): number {
+  const fix = window[index]!;
   const first = findWindowEdge(window, index, -1);
-  const last = findWindowEdge(window, index, 1);
+  // One sparse leg already spans a whole window; a second would only flatten the peaks.
+  const isSparse =
+    fix.t - first.t >= MIN_SPARSE_INTERVAL_MS &&
+    fix.lineLengthM - first.lineLengthM >= 2 * WINDOW_RADIUS_M;
+  const last = isSparse ? fix : findWindowEdge(window, index, 1);
   return first === last ? 0 : ((last.lineLengthM - first.lineLengthM) * 1000) / (last.t - first.t);
 }
 
@@ -69,6 +79,20 @@ function makesProgress(window: readonly SmoothedFix[], index: number): boolean {
     measureSpeedMps(window[index - 1]!, findWindowEdge(window, index - 1, 1)) >=
       MIN_MOVING_SPEED_MPS
   );
+}
+
+/**
+ * Restores what the straight leg cuts off a bend. Halving the fix rate quadruples that loss, so it
+ * is a third of the further loss from skipping the fix at the leg's start.
+ */
+function estimateArcM(window: readonly SmoothedFix[], index: number, chordM: number): number {
+  if (index < 2 || chordM < MIN_CURVED_LEG_M) {
+    return chordM;
+  }
+  const first = window[index - 2]!;
+  const last = window[index]!;
+  const lossRatio = 1 - measureChordM(first, last) / (last.lineLengthM - first.lineLengthM);
+  return chordM * (1 + Math.max(0, lossRatio) / 3);
 }
 
 /** Measures and classifies each leg, by the receiver's speed where plausible, else by positions. */
@@ -86,9 +110,10 @@ export function estimateMotion(next: Stage<Leg>): Stage<SmoothedFix> {
     const start = window[index - 1]!;
     const intervalSec = (end.t - start.t) / 1000;
     const startReadingMps = previousReadingMps;
+    const receiverErrorRatio = receiverCheck.checkLeg(start, end);
     const endReadingMps =
       end.receiverSpeedMps !== undefined &&
-      receiverCheck.checkLeg(start, end) &&
+      receiverErrorRatio <= MAX_RECEIVER_SPEED_ERROR_RATIO &&
       isPlausibleReading(end.receiverSpeedMps, positionSpeedMps)
         ? end.receiverSpeedMps
         : undefined;
@@ -98,13 +123,12 @@ export function estimateMotion(next: Stage<Leg>): Stage<SmoothedFix> {
     if (
       startReadingMps !== undefined &&
       endReadingMps !== undefined &&
-      intervalSec <= MAX_RECEIVER_INTERVAL_SEC
+      intervalSec <= MAX_RECEIVER_INTERVAL_SEC &&
+      receiverErrorRatio <= MAX_RECEIVER_DISTANCE_ERROR_RATIO
     ) {
       const meanReadingMps = (startReadingMps + endReadingMps) / 2;
-      if (meanReadingMps <= MAX_RECEIVER_LEG_SPEED_MPS) {
-        const motion = meanReadingMps >= MIN_MOVING_SPEED_MPS ? 'moving' : 'standing';
-        return {end, motion, lengthM: meanReadingMps * intervalSec, speedMps};
-      }
+      const motion = meanReadingMps >= MIN_MOVING_SPEED_MPS ? 'moving' : 'standing';
+      return {end, motion, lengthM: meanReadingMps * intervalSec, speedMps};
     }
 
     const lengthM = end.lineLengthM - start.lineLengthM;
@@ -114,7 +138,12 @@ export function estimateMotion(next: Stage<Leg>): Stage<SmoothedFix> {
       return {end, motion, lengthM, speedMps: legSpeedMps};
     }
     const isMoving = legSpeedMps > MAX_DRIFT_SPEED_MPS || makesProgress(window, index);
-    return {end, motion: isMoving ? 'moving' : 'standing', lengthM, speedMps};
+    return {
+      end,
+      motion: isMoving ? 'moving' : 'standing',
+      lengthM: estimateArcM(window, index, lengthM),
+      speedMps,
+    };
   }
 
   return createWindowStage({isWindowComplete: isOutsideWindow, transform: measureLeg}, next);

@@ -1,5 +1,5 @@
 import {type Vector, measureChordM} from '../../geo/vector';
-import {MAX_FIX_INTERVAL_SEC, MAX_DRIFT_SPEED_MPS} from '../thresholds';
+import {MAX_FIX_INTERVAL_SEC} from '../thresholds';
 import {measureSpeedMps, measureVelocity} from './legs';
 import type {ScreenedFix} from './screenFix';
 import type {Stage} from './stage';
@@ -8,16 +8,24 @@ const MAX_SPEED_MPS = 110;
 const MAX_ACCELERATION_MPS2 = 6;
 // A fix that changes the velocity by less than this is passed on without waiting for later fixes.
 const MAX_STEADY_VELOCITY_CHANGE_MPS = 4;
+// Hard braking or cornering puts a fix at most this far from where it was heading.
+const MAX_MANOEUVRE_M = 12;
 const MAX_SPIKE_FIX_COUNT = 4;
-// A spike, the fix that ends it, and one more to measure the speed afterwards.
-const LOOKAHEAD_FIX_COUNT = MAX_SPIKE_FIX_COUNT + 2;
+const MAX_SPIKE_MS = 4000;
+// The rest of a spike, the fix that ends it, and one more to measure the speed afterwards.
+const MAX_LOOKAHEAD_FIX_COUNT = MAX_SPIKE_FIX_COUNT + 1;
 const MIN_DETOUR_M = 20;
-const MIN_DETOUR_RATIO = 1.3;
+const SPEED_MARGIN_RATIO = 1.1;
+const SPEED_MARGIN_MPS = 4;
 
-/** Whether the leg is too fast to lie next to one ridden at `adjacentSpeedMps`. */
+/** Whether the leg is too long to lie next to one ridden at `adjacentSpeedMps`. */
 function isJump(from: ScreenedFix, to: ScreenedFix, adjacentSpeedMps: number): boolean {
-  const reachableSpeedMps = adjacentSpeedMps + (MAX_ACCELERATION_MPS2 * (to.t - from.t)) / 1000;
-  return measureSpeedMps(from, to) > Math.min(reachableSpeedMps, MAX_SPEED_MPS);
+  const intervalSec = (to.t - from.t) / 1000;
+  const marginM = Math.max(MIN_DETOUR_M, (MAX_ACCELERATION_MPS2 * intervalSec ** 2) / 2);
+  return (
+    measureChordM(from, to) >
+    Math.min(adjacentSpeedMps * intervalSec + marginM, MAX_SPEED_MPS * intervalSec)
+  );
 }
 
 /** Whether the first fixes of a segment are followed by a jump, as after a cold start. */
@@ -25,10 +33,7 @@ function startsBeforeJump(fixes: readonly ScreenedFix[]): boolean {
   let laterSpeedMps: number | undefined;
   for (let index = fixes.length - 1; index > 0; index -= 1) {
     const [from, to] = [fixes[index - 1]!, fixes[index]!];
-    if (
-      measureChordM(from, to) > MIN_DETOUR_M &&
-      isJump(from, to, laterSpeedMps ?? MAX_SPEED_MPS)
-    ) {
+    if (isJump(from, to, laterSpeedMps ?? MAX_SPEED_MPS)) {
       return true;
     }
     laterSpeedMps = Math.max(laterSpeedMps ?? 0, measureSpeedMps(from, to));
@@ -44,6 +49,9 @@ function countSpikeFixes(
 ): number {
   let detourM = measureChordM(last, fixes[0]!);
   for (let count = 1; count < fixes.length && count <= MAX_SPIKE_FIX_COUNT; count += 1) {
+    if (fixes[count - 1]!.t - fixes[0]!.t > MAX_SPIKE_MS) {
+      break;
+    }
     const end = fixes[count]!;
     const afterEnd = fixes[count + 1];
     detourM += measureChordM(fixes[count - 1]!, end);
@@ -52,23 +60,35 @@ function countSpikeFixes(
       measureSpeedMps(last, end),
       afterEnd ? measureSpeedMps(end, afterEnd) : 0,
     );
-    const expectedM = (speedMps * (end.t - last.t)) / 1000;
-    if (detourM > expectedM * MIN_DETOUR_RATIO + MIN_DETOUR_M) {
+    const reachableM =
+      ((speedMps * SPEED_MARGIN_RATIO + SPEED_MARGIN_MPS) * (end.t - last.t)) / 1000;
+    if (detourM > reachableM + MIN_DETOUR_M) {
       return count;
     }
   }
   return 0;
 }
 
-/** Counts the leading `fixes` that repeat the position of `last` before the position updates. */
-function countStaleFixes(last: ScreenedFix, fixes: readonly ScreenedFix[]): number {
+/** Counts the leading `fixes` that repeat a position while the rider is moving on. */
+function countRepeatedFixes(
+  last: ScreenedFix,
+  lastSpeedMps: number,
+  fixes: readonly ScreenedFix[],
+): number {
+  const [first, second] = [fixes[0]!, fixes[1]!];
+  if (measureChordM(last, first) > 0) {
+    // Some exporters fill missing seconds with the position that follows them.
+    return measureChordM(first, second) === 0 && measureSpeedMps(last, first) > lastSpeedMps
+      ? 1
+      : 0;
+  }
   return Math.max(
     0,
     fixes.findIndex(fix => measureChordM(last, fix) > 0),
   );
 }
 
-/** Drops spikes, stale positions and bad first or last fixes, and bridges a lasting position jump. */
+/** Drops spikes, repeated positions and bad first or last fixes, and bridges a lasting position jump. */
 export function rejectOutliers(next: Stage<ScreenedFix>): Stage<ScreenedFix> {
   const pending: ScreenedFix[] = [];
   let last: ScreenedFix | undefined;
@@ -84,11 +104,18 @@ export function rejectOutliers(next: Stage<ScreenedFix>): Stage<ScreenedFix> {
     next.push(fix);
   }
 
-  function isSteady(fix: ScreenedFix): boolean {
-    return (
-      last !== undefined &&
-      measureChordM(lastVelocity, measureVelocity(last, fix)) < MAX_STEADY_VELOCITY_CHANGE_MPS
-    );
+  /** How many later fixes it takes to judge `fix`. */
+  function countLookaheadFixes(fix: ScreenedFix): number {
+    if (!last) {
+      return MAX_LOOKAHEAD_FIX_COUNT;
+    }
+    const velocityChangeMps = measureChordM(lastVelocity, measureVelocity(last, fix));
+    if (velocityChangeMps < MAX_STEADY_VELOCITY_CHANGE_MPS) {
+      return 0;
+    }
+    const isRepeat = measureChordM(last, fix) === 0;
+    const deviationM = (velocityChangeMps * (fix.t - last.t)) / 1000;
+    return deviationM < MAX_MANOEUVRE_M && !isRepeat ? 1 : MAX_LOOKAHEAD_FIX_COUNT;
   }
 
   function countOutliers(): number {
@@ -96,12 +123,12 @@ export function rejectOutliers(next: Stage<ScreenedFix>): Stage<ScreenedFix> {
       return startsBeforeJump(pending) ? 1 : 0;
     }
     if (pending.length === 1) {
-      const fix = pending[0]!;
-      return measureChordM(last, fix) > MIN_DETOUR_M && isJump(last, fix, lastSpeedMps) ? 1 : 0;
+      return isJump(last, pending[0]!, lastSpeedMps) ? 1 : 0;
     }
-    const wasMoving = lastSpeedMps > MAX_DRIFT_SPEED_MPS || last.bridgedLegM !== undefined;
-    const staleCount = wasMoving ? countStaleFixes(last, pending) : 0;
-    return staleCount || countSpikeFixes(last, lastSpeedMps, pending);
+    return (
+      countRepeatedFixes(last, lastSpeedMps, pending) ||
+      countSpikeFixes(last, lastSpeedMps, pending)
+    );
   }
 
   function resolveFirstPending(): void {
@@ -123,11 +150,12 @@ export function rejectOutliers(next: Stage<ScreenedFix>): Stage<ScreenedFix> {
     acceptFix(fix);
   }
 
-  function drainPending(minLookaheadCount: number): void {
+  function drainPending(isSegmentOver: boolean): void {
     while (pending.length > 0) {
-      if (isSteady(pending[0]!)) {
+      const lookaheadCount = countLookaheadFixes(pending[0]!);
+      if (lookaheadCount === 0) {
         acceptFix(pending.shift()!);
-      } else if (pending.length >= minLookaheadCount) {
+      } else if (pending.length > lookaheadCount || isSegmentOver) {
         resolveFirstPending();
       } else {
         return;
@@ -138,10 +166,10 @@ export function rejectOutliers(next: Stage<ScreenedFix>): Stage<ScreenedFix> {
   return {
     push(fix) {
       pending.push(fix);
-      drainPending(LOOKAHEAD_FIX_COUNT);
+      drainPending(false);
     },
     flush() {
-      drainPending(1);
+      drainPending(true);
       next.flush();
     },
   };

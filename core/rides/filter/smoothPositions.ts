@@ -5,7 +5,7 @@ import type {ScreenedFix} from './screenFix';
 import {type Stage, createWindowStage} from './stage';
 
 const MAX_RADIUS_MS = 7000;
-const MIN_RADIUS_M = 7;
+const MIN_RADIUS_M = 5;
 const RADIUS_PER_JITTER = 15;
 const JITTER_FIX_COUNT = 30;
 // Over longer intervals, real corners alternate as jitter does.
