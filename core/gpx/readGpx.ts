@@ -1,13 +1,11 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
-import type {TNode} from 'txml/txml';
 import type {TrackPoint} from '../geo/point';
 import {isPlausibleElevation} from '../geo/elevation';
 import type {Steps} from '../steps/steps';
 import {GpxError, checkGpxSize} from './gpxError';
 import type {GpxItem, GpxRide, GpxRoute} from './gpxItem';
 import {normaliseName, parseUtcOffsetMin} from './parseValues';
-import {findDescendants, getText, readPoint} from './readPoint';
-import {getLocalName, scanGpx} from './scanGpx';
+import {type GpxContents, type GpxLine, scanGpx} from './scanGpx';
 
 // GPS time begins in 1980. Planners stamp their tracks from 1970 or earlier.
 const MIN_RIDE_T = Date.UTC(1980, 0, 6);
@@ -15,74 +13,6 @@ const MAX_RIDE_T = Date.UTC(2200, 0, 1);
 
 // A longer silence is a device that was switched off, which is a pause and not a stop.
 const MAX_STOP_MS = 6 * 3_600_000;
-
-/** A `trk` or `rte` element as read. */
-interface Line {
-  isTrack: boolean;
-  name: string;
-  segments: TrackPoint[][];
-  /** Text of the first point's `time` element. */
-  firstTime?: string;
-}
-
-interface Contents {
-  name: string;
-  lines: Line[];
-  hasWaypoints: boolean;
-  hasUnreadablePoints: boolean;
-}
-
-function addPoint(contents: Contents, line: Line, element: TNode): void {
-  const point = readPoint(element);
-  if (point) {
-    line.firstTime ??= findDescendants(element, 'time').map(getText)[0] ?? '';
-    line.segments[line.segments.length - 1]!.push(point);
-  } else {
-    contents.hasUnreadablePoints = true;
-  }
-}
-
-function readMetadataName(metadata: TNode): string {
-  const elements = metadata.children.filter(child => typeof child !== 'string');
-  return elements.filter(child => getLocalName(child.tagName) === 'name').map(getText)[0] ?? '';
-}
-
-function* readContents(text: string): Steps<Contents> {
-  const contents: Contents = {name: '', lines: [], hasWaypoints: false, hasUnreadablePoints: false};
-  let line: Line | undefined;
-  yield* scanGpx(text, {
-    openContainer(name) {
-      if (name === 'trkseg') {
-        line?.segments.push([]);
-      } else if (name !== 'gpx') {
-        line = {isTrack: name === 'trk', name: '', segments: [[]]};
-        contents.lines.push(line);
-      }
-    },
-    closeContainer(name) {
-      if (name === 'trk' || name === 'rte') {
-        line = undefined;
-      }
-    },
-    visitElement(name, element) {
-      if (line && name === 'trkpt') {
-        addPoint(contents, line, element);
-      } else if (line && name === 'rtept') {
-        // Garmin stores the way to the next route point as `rpt` extensions.
-        for (const pointElement of [element, ...findDescendants(element, 'rpt')]) {
-          addPoint(contents, line, pointElement);
-        }
-      } else if (name === 'name') {
-        (line ?? contents).name = getText(element);
-      } else if (name === 'metadata') {
-        contents.name = readMetadataName(element);
-      } else if (name === 'wpt') {
-        contents.hasWaypoints = true;
-      }
-    },
-  });
-  return contents;
-}
 
 function hasRideTime({t}: TrackPoint): boolean {
   return t >= MIN_RIDE_T && t < MAX_RIDE_T;
@@ -115,7 +45,7 @@ function countPoints(segments: TrackPoint[][]): number {
   return segments.reduce((count, points) => count + points.length, 0);
 }
 
-function toRide({isTrack, segments, firstTime = ''}: Line, name: string): GpxRide | undefined {
+function toRide({isTrack, segments, firstTime = ''}: GpxLine, name: string): GpxRide | undefined {
   if (!isTrack) {
     return undefined;
   }
@@ -134,14 +64,14 @@ function toRide({isTrack, segments, firstTime = ''}: Line, name: string): GpxRid
   return {kind: 'ride', name, points, utcOffsetMin: parseUtcOffsetMin(firstTime)};
 }
 
-function toRoute({segments}: Line, name: string): GpxRoute | undefined {
+function toRoute({segments}: GpxLine, name: string): GpxRoute | undefined {
   const points = segments
     .flat()
     .map(({lat, lon, ele}) => (isPlausibleElevation(ele) ? {lat, lon, ele} : {lat, lon}));
   return points.length < 2 ? undefined : {kind: 'route', name, points};
 }
 
-function describeEmptyFile({lines, hasWaypoints, hasUnreadablePoints}: Contents): string {
+function describeEmptyFile({lines, hasWaypoints, hasUnreadablePoints}: GpxContents): string {
   if (hasUnreadablePoints) {
     return 'The points in this GPX file have no latitude and longitude that can be read.';
   }
@@ -156,7 +86,7 @@ function describeEmptyFile({lines, hasWaypoints, hasUnreadablePoints}: Contents)
 /** Returns the file's rides, then its routes. Throws a `GpxError` when there is none to return. */
 export function* readGpx(bytes: Uint8Array): Steps<GpxItem[]> {
   checkGpxSize(bytes.length);
-  const contents = yield* readContents(legacyHookDecode(bytes));
+  const contents = yield* scanGpx(legacyHookDecode(bytes));
   const items = contents.lines.flatMap<GpxItem>(line => {
     const name = normaliseName(line.name) || normaliseName(contents.name);
     return toRide(line, name) ?? toRoute(line, name) ?? [];

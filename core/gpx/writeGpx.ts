@@ -4,7 +4,7 @@ import type {Steps} from '../steps/steps';
 import type {GpxItem} from './gpxItem';
 import {normaliseName} from './parseValues';
 
-const POINTS_PER_STEP = 1000;
+const POINTS_PER_STEP = 500;
 const DOCUMENT_START = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Roostline" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2" xmlns:roostline="urn:roostline:gpx:1">`;
 

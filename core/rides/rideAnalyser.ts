@@ -14,7 +14,7 @@ import {suppressBlips} from './filter/suppressBlips';
 import {type RideLog, createRideLog, toRoundedKph} from './rideLog';
 import {findGaps} from './samples';
 
-const POINTS_PER_STEP = 500;
+const POINTS_PER_STEP = 250;
 const FILTER_PROGRESS_SHARE = 0.8;
 
 export interface RideAnalyser {

@@ -43,7 +43,7 @@ export function addGpsNoise(
   let dropoutEndT = -Infinity;
 
   return points.flatMap(point => {
-    const {t, ele, speedMps} = point;
+    const {t, ele, speedMps, segment} = point;
     error.x += (driftEast(intervalSec) - error.x) * response;
     error.y += (driftNorth(intervalSec) - error.y) * response;
     const verticalErrorM = driftUp(intervalSec);
@@ -62,9 +62,12 @@ export function addGpsNoise(
     if (t < dropoutEndT) {
       return [];
     }
+    const {lat, lon} = createProjection(point).unproject(t < spike.endT ? spike : error);
     return {
-      ...point,
-      ...createProjection(point).unproject(t < spike.endT ? spike : error),
+      t,
+      lat,
+      lon,
+      segment,
       ele: ele === undefined ? undefined : ele + verticalErrorM,
       speedMps:
         speedMps === undefined

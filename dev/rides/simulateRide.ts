@@ -68,8 +68,10 @@ function sampleMotion(
         ((to.speedMps - from.speedMps) * ridingSec) / (to.arrivalSec - departureSec || 1);
       const fraction = (((from.speedMps + speedMps) / 2) * ridingSec) / COURSE_SPACING_M;
       const {ele} = from.point;
+      const {lat, lon} = interpolatePoint(from.point, to.point, fraction);
       points.push({
-        ...interpolatePoint(from.point, to.point, fraction),
+        lat,
+        lon,
         t: startT + elapsedSec * 1000,
         ele: ele === undefined ? undefined : ele + ((to.point.ele ?? ele) - ele) * fraction,
         speedMps: hasSpeed ? speedMps : undefined,
@@ -103,7 +105,7 @@ function measureTruth(nodes: readonly RiddenNode[], startT: number, lapCount: nu
     lon: point.lon,
     t: Math.round(startT + arrivalSec * 1000),
   });
-  const elevations = nodes.flatMap(({point}) => point.ele ?? []);
+  const elevations = nodes.map(({point}) => point.ele).filter(ele => ele !== undefined);
   return {
     distanceM: (nodes.length - 1) * COURSE_SPACING_M,
     movingSec: nodes.reduce((sum, node) => sum - node.haltSec, totalSec),

@@ -100,19 +100,11 @@ function isSimpleLoop(path: Path, loop: PathRange): boolean {
   });
 }
 
-/** The closed line that starts at `firstIndex`, if it is ridden again before `lastIndex`. */
-export function findCircuit(
-  path: Path,
-  firstIndex: number,
-  lastIndex: number,
-): PathRange | undefined {
-  const loop = findLoop(path, firstIndex, firstIndex, lastIndex);
-  if (!loop) {
-    return undefined;
-  }
+/** Whether `loop` is a closed line that is ridden again before `lastIndex`. */
+export function isCircuit(path: Path, loop: PathRange, lastIndex: number): boolean {
   const later = {
     firstIndex: loop.lastIndex,
     lastIndex: Math.min(lastIndex, loop.lastIndex + MAX_LOOP_NODES),
   };
-  return coversLoop(path, loop, later) && isSimpleLoop(path, loop) ? loop : undefined;
+  return coversLoop(path, loop, later) && isSimpleLoop(path, loop);
 }

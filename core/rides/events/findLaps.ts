@@ -2,40 +2,53 @@ import type {Steps} from '../../steps/steps';
 import type {Lap, RideSample, Stop} from '../analysis';
 import {toRoundedKph} from '../rideLog';
 import {findSampleIndex, interpolateSample} from '../samples';
-import {coversLoop, findCircuit} from './circuits';
+import {coversLoop, findLoop, isCircuit} from './circuits';
 import {NODE_SPACING_M, type Path, type PathRange, countLegs} from './path';
 import {type TimingLine, chooseTimingLine, measurePastLineM} from './timingLine';
 
 const SEARCH_STRIDE_NODES = 50 / NODE_SPACING_M;
 const SEARCHES_PER_STEP = 50;
-// After a circuit with too few laps, the search moves on by this share of the circuit.
-const RETRY_SKIP_RATIO = 0.05;
+const SAME_LOOP_LENGTH_RATIO = 0.03;
+const SAME_LOOP_SHIFT_RATIO = 0.2;
 const MIN_LAP_COUNT = 2;
 // A stop this close to the line, as a share of the lap, is a rest between two laps.
 const REST_ZONE_RATIO = 0.03;
 
+/** Whether `loop` is `earlier` again, seen from a little further along. */
+function isSameLoop(earlier: PathRange, loop: PathRange): boolean {
+  const legCount = countLegs(earlier);
+  return (
+    Math.abs(countLegs(loop) - legCount) <= legCount * SAME_LOOP_LENGTH_RATIO &&
+    loop.firstIndex - earlier.firstIndex <= legCount * SAME_LOOP_SHIFT_RATIO
+  );
+}
+
 /** The timing line and laps of the first circuit in `range`. */
 function* findFirstTimingLine(path: Path, range: PathRange): Steps<TimingLine | undefined> {
   let searchCount = 0;
+  let testedLoop: PathRange | undefined;
   for (let index = range.firstIndex; index < range.lastIndex; index += SEARCH_STRIDE_NODES) {
     searchCount += 1;
     if (searchCount % SEARCHES_PER_STEP === 0) {
       yield index / path.length;
     }
-    const circuit = findCircuit(path, index, range.lastIndex);
-    if (!circuit) {
+    const loop = findLoop(path, index, index, range.lastIndex);
+    if (!loop || (testedLoop && isSameLoop(testedLoop, loop))) {
+      continue;
+    }
+    testedLoop = loop;
+    if (!isCircuit(path, loop, range.lastIndex)) {
       continue;
     }
     const candidates = {
       firstIndex: Math.max(range.firstIndex, index - SEARCH_STRIDE_NODES),
       lastIndex: index + SEARCH_STRIDE_NODES,
     };
-    const {lineIndex, loops} = yield* chooseTimingLine(path, circuit, candidates, range.lastIndex);
-    const lapLoops = loops.filter(loop => coversLoop(path, circuit, loop));
+    const {lineIndex, loops} = yield* chooseTimingLine(path, loop, candidates, range.lastIndex);
+    const lapLoops = loops.filter(lapLoop => coversLoop(path, loop, lapLoop));
     if (lapLoops.length >= MIN_LAP_COUNT) {
       return {lineIndex, loops: lapLoops};
     }
-    index += Math.floor(countLegs(circuit) * RETRY_SKIP_RATIO);
   }
   return undefined;
 }

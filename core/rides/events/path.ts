@@ -9,7 +9,7 @@ export interface PathNode extends Vector {
   t: number;
   /** Relative to the start of the ride; 0 throughout when elevation is unknown. */
   heightM: number;
-  /** Shared by the nodes between two pauses or gaps. */
+  /** Shared by the nodes between two pauses, gaps or position jumps. */
   section: {lastIndex: number};
 }
 
@@ -52,12 +52,13 @@ export function createPathBuilder(): PathBuilder {
 
   return {
     path,
-    addLeg({end, motion}, heightM) {
-      if (previous && motion === 'moving') {
-        addNodes(previous, end, heightM);
-      } else if (motion !== 'standing') {
+    addLeg({end, motion, lengthM}, heightM) {
+      const hasJumped = previous && measureChordM(previous, end) > lengthM + NODE_SPACING_M;
+      if (motion === 'start' || motion === 'gap' || hasJumped) {
         section = {lastIndex: path.length};
         nextNodeOffsetM = 0;
+      } else if (previous && motion === 'moving') {
+        addNodes(previous, end, heightM);
       }
       previous = end;
       previousHeightM = heightM;
