@@ -2,6 +2,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {CalendarDate} from '@roostline/core/calendar/calendarDate';
 import {type BikeSummary, summarizeBike} from '@roostline/core/garage/bikeSummary';
 import {type HourLedger, buildHourLedger} from '@roostline/core/garage/hourLedger';
+import {listRideJobs} from '@roostline/core/garage/nextRide';
 import type {Bike} from '@roostline/core/records/garage';
 import type {RecordKind} from '@roostline/core/records/kinds';
 import type {Ride} from '@roostline/core/records/rides';
@@ -14,6 +15,11 @@ const GARAGE_KINDS: RecordKind[] = ['bikes', 'hourReadings', 'servicePlans', 'se
 
 const getLedger = weakMapMemoize(buildHourLedger);
 const getSummary = weakMapMemoize(summarizeBike);
+
+/** Memoized, so that a change to one bike does not project the plans of the others again. */
+export const getRideJobs = weakMapMemoize(
+  (summary: BikeSummary, date: CalendarDate, hours: number) => listRideJobs(summary, {date, hours}),
+);
 
 const listBikes = weakMapMemoize((bikes: readonly Bike[], isArchived: boolean) =>
   bikes

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
-import {describeRideJobs, listRideJobs} from '@roostline/core/garage/nextRide';
+import {describeRideJobs} from '@roostline/core/garage/nextRide';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type {ReactElement} from 'react';
@@ -9,6 +9,7 @@ import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
 import {Fill, Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
+import {getRideJobs} from '../../../garage/selectors';
 import {colors} from '../../../theme';
 import {usePlannedRide} from './usePlannedRide';
 
@@ -16,7 +17,7 @@ export function NextRideBanner({summaries}: {summaries: BikeSummary[]}): ReactEl
   const navigation = useNavigation();
   const formatter = useFormatter();
   const ride = usePlannedRide();
-  const jobs = summaries.flatMap(summary => listRideJobs(summary, ride));
+  const jobs = summaries.flatMap(summary => getRideJobs(summary, ride.date, ride.hours));
   return (
     <Card onPress={() => navigation.navigate('NextRide')} style={styles.banner}>
       <Row gap="md">
