@@ -99,6 +99,31 @@ test('deleting the latest service makes the plan count from the one before', asy
   await expect(getCard(phone, 'bike-overview')).toContainText('Oil change1.0 h over');
 });
 
+test('the jobs for a longer ride open one service entry', async ({phone, rider}) => {
+  await putBikeWithPlans(rider, {
+    plans: [{}, {task: 'Air filter', intervalHours: 3}, {task: 'Chain', intervalHours: 4}],
+  });
+  await phone.signIn(rider);
+  await phone.getText('1 job due within 3 h').click();
+  await phone.pressButton('More hours');
+  await phone.pressButton('Mark 2 jobs done on KTM 300 EXC');
+  await expect(phone.getField('Jobs done').getByRole('checkbox', {checked: true})).toHaveText([
+    'Air filter',
+    'Chain',
+  ]);
+});
+
+test('typing in the history search narrows the list', async ({phone, rider}) => {
+  const {bikeId} = await putBikeWithPlans(rider);
+  await rider.putRecord('serviceRecords', buildService(bikeId, {notes: 'Seal was weeping'}));
+  await rider.putRecord('serviceRecords', buildService(bikeId, {notes: 'Seat cover'}));
+  await phone.signIn(rider);
+  await openBike(phone);
+  await phone.openTab('History');
+  await phone.getField('Search jobs, parts and notes').pressSequentially('seal');
+  await expect(getCard(phone, 'service-card')).toHaveText([/Seal was weeping/]);
+});
+
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
   test.describe(`in ${timezoneId}`, () => {
     test.use({timezoneId});

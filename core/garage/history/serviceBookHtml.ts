@@ -1,5 +1,6 @@
 import {escapeUTF8 as escapeHtml} from 'entities/lib/escape.js';
 import type {ServiceRecord} from '../../records/garage';
+import {joinDetails} from '../../text/joinDetails';
 import type {Formatter} from '../../units/createFormatter';
 import {getBikeDate} from '../bikeCalendar';
 import {BIKE_TYPE_LABELS, getModelName} from '../bikeName';
@@ -95,11 +96,11 @@ export function renderServiceBookHtml(summary: BikeSummary, options: ServiceBook
   const {bike, today} = summary;
   const {formatter} = options;
   const title = `${bike.year} ${getModelName(bike)}`;
-  const details = [
+  const details = joinDetails(
     bike.type !== 'other' && BIKE_TYPE_LABELS[bike.type],
     `${bike.engineCc} cc ${bike.stroke}`,
     bike.vin && `VIN ${bike.vin}`,
-  ];
+  );
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -112,7 +113,7 @@ ${renderText('title', `Service book: ${title}`)}
 <header>
 ${renderText('p', 'Service book', 'kicker')}
 ${renderText('h1', title)}
-${renderText('p', details.filter(Boolean).join(' · '), 'detail')}
+${renderText('p', details, 'detail')}
 </header>
 <main>
 ${renderFacts(summary, options)}

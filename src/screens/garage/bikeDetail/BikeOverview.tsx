@@ -41,7 +41,7 @@ function describeLastReading({ledger, today}: BikeSummary, formatter: Formatter)
 function OverviewPicture({bike}: {bike: Bike}): ReactElement {
   const [viewedIndex, setViewedIndex] = useState<number>();
   if (!bike.photoUrl) {
-    return <BikeIllustration width={148} color={getMakeColor(bike.make)} />;
+    return <BikeIllustration width={140} color={getMakeColor(bike.make)} />;
   }
   return (
     <View>
@@ -66,7 +66,10 @@ export function BikeOverview({summary}: {summary: BikeSummary}): ReactElement {
           accessibilityHint="Opens the hour log"
           onPress={() => navigation.navigate('HourLog', {bikeId: bike.id})}
           style={styles.fill}>
-          <Figure variant="figureLarge" {...formatter.formatHours(ledger.currentHours)} />
+          <Figure
+            variant={ledger.currentHours < 1000 ? 'figureLarge' : 'title'}
+            {...formatter.formatHours(ledger.currentHours)}
+          />
           {ledger.meters.length > 1 && (
             <Text variant="caption">
               Lifetime {formatter.formatHours(ledger.lifetimeHours).text}

@@ -137,13 +137,13 @@ export function BikeFields({form, isNew}: {form: BikeForm; isNew: boolean}): Rea
             {...tireSizeProps}
             name="frontTireSize"
             label="Front tire size"
-            placeholder="80/100-21"
+            hint="Such as 80/100-21"
           />
           <FormTextField
             {...tireSizeProps}
             name="rearTireSize"
             label="Rear tire size"
-            placeholder="110/100-18"
+            hint="Such as 110/100-18"
           />
         </FieldRow>
         <FormTextField control={control} name="nickname" label="Nickname (optional)" />

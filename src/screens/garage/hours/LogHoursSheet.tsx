@@ -15,6 +15,7 @@ import {Notice} from '../../../components/feedback/Notice';
 import {Sheet} from '../../../components/feedback/Sheet';
 import {showToast} from '../../../components/feedback/toast';
 import {FieldError} from '../../../components/forms/FieldFrame';
+import {useActionAfterClose} from '../../../components/hooks/useActionAfterClose';
 import {Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
 import {logReading, voidReading} from '../../../garage/readings';
@@ -54,7 +55,9 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
   const {bike, currentHours} = summary.ledger;
   const [text, setText] = useState(currentHours.toFixed(1));
   const [submittedText, setSubmittedText] = useState<string>();
-  const outcome = useRef<'saved' | 'correctMeter'>(undefined);
+  const {closeAndRun, runPendingAction} = useActionAfterClose(onClose);
+  // The sheet stays pressable while it closes.
+  const hasSaved = useRef(false);
 
   const {data: hours, error: parseError} = hoursTextSchema.safeParse(text);
   const rangeError =
@@ -69,10 +72,10 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
 
   function saveReading(): void {
     setSubmittedText(text);
-    if (validHours === undefined || outcome.current) {
+    if (validHours === undefined || hasSaved.current) {
       return;
     }
-    outcome.current = 'saved';
+    hasSaved.current = true;
     const readingId = dispatch(logReading({bikeId: bike.id, hours: validHours}));
     onClose();
     showToast(`Logged ${formatter.formatHours(validHours).text}`, {
@@ -80,15 +83,8 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
     });
   }
 
-  function requestCorrection(): void {
-    outcome.current = 'correctMeter';
-    onClose();
-  }
-
-  function openRequestedCorrection(): void {
-    if (outcome.current === 'correctMeter') {
-      navigation.navigate('CorrectMeter', {bikeId: bike.id, hoursText: text});
-    }
+  function openCorrection(): void {
+    closeAndRun(() => navigation.navigate('CorrectMeter', {bikeId: bike.id, hoursText: text}));
   }
 
   return (
@@ -96,7 +92,7 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
       title="Log hours"
       isVisible={isVisible}
       onClose={onClose}
-      onClosed={openRequestedCorrection}
+      onClosed={runPendingAction}
       footer={<Button label="Save reading" onPress={saveReading} />}>
       <Text color="muted" align="center">
         {getBikeName(bike)} · last reading {formatter.formatHours(currentHours).text}
@@ -110,7 +106,7 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
       />
       {error !== undefined && <FieldError message={error} />}
       {error !== undefined && rangeError !== undefined ? (
-        <Button variant="outline" icon={Gauge} label="Correct meter" onPress={requestCorrection} />
+        <Button variant="outline" icon={Gauge} label="Correct meter" onPress={openCorrection} />
       ) : (
         <>
           <Row isWrapping style={styles.additions}>

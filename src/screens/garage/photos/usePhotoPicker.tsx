@@ -6,6 +6,7 @@ import {useAccount} from '../../../account/useAccount';
 import {Card} from '../../../components/Card';
 import {Sheet} from '../../../components/feedback/Sheet';
 import {showToast} from '../../../components/feedback/toast';
+import {useActionAfterClose} from '../../../components/hooks/useActionAfterClose';
 import {Divider} from '../../../components/layout/Divider';
 import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
@@ -29,7 +30,8 @@ export function usePhotoPicker(onPicked: (photoUrl: string) => void): PhotoPicke
   const account = useAccount();
   const {pickers, handoffs} = account.devices;
   const [isVisible, setIsVisible] = useState(false);
-  const chosenOrigin = useRef<PhotoOrigin>(undefined);
+  const closeSheet = (): void => setIsVisible(false);
+  const {closeAndRun, runPendingAction} = useActionAfterClose(closeSheet);
   const importedUrls = useRef<string[]>([]);
 
   useEffect(() => {
@@ -54,21 +56,11 @@ export function usePhotoPicker(onPicked: (photoUrl: string) => void): PhotoPicke
     onPicked(result.photoUrl);
   }
 
-  function openChosenPicker(): void {
-    const origin = chosenOrigin.current;
-    if (origin) {
-      pickPhoto(origin).catch(() =>
-        showToast(FAILURE_MESSAGES[origin], {
-          tone: 'danger',
-          action: {label: 'Settings', onPress: () => handoffs.openSettings()},
-        }),
-      );
-    }
-  }
-
-  function closeSheet(origin?: PhotoOrigin): void {
-    chosenOrigin.current = origin;
-    setIsVisible(false);
+  function chooseOrigin(origin: PhotoOrigin): void {
+    const action = {label: 'Settings', onPress: () => handoffs.openSettings()};
+    closeAndRun(() =>
+      pickPhoto(origin).catch(() => showToast(FAILURE_MESSAGES[origin], {tone: 'danger', action})),
+    );
   }
 
   return {
@@ -80,15 +72,15 @@ export function usePhotoPicker(onPicked: (photoUrl: string) => void): PhotoPicke
       <Sheet
         title="Add a photo"
         isVisible={isVisible}
-        onClose={() => closeSheet()}
-        onClosed={openChosenPicker}>
+        onClose={closeSheet}
+        onClosed={runPendingAction}>
         <Card>
-          <ListRow icon={Camera} label="Take a photo" onPress={() => closeSheet('camera')} />
+          <ListRow icon={Camera} label="Take a photo" onPress={() => chooseOrigin('camera')} />
           <Divider />
           <ListRow
             icon={Images}
             label="Choose from library"
-            onPress={() => closeSheet('library')}
+            onPress={() => chooseOrigin('library')}
           />
         </Card>
         <Text variant="caption" color="muted" align="center">

@@ -7,6 +7,7 @@ import {
   describeLastDone,
   describeRemaining,
 } from '@roostline/core/garage/planText';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {type ReactElement, memo} from 'react';
 import {StyleSheet} from 'react-native';
@@ -33,10 +34,10 @@ export const PlanCard = memo(function PlanCardView({
   const navigation = useNavigation();
   const formatter = useFormatter();
   const {plan} = progress;
-  const outlook = [
+  const outlook = joinDetails(
     describeRemaining(progress, formatter),
     describeForecast(progress, summary, formatter),
-  ];
+  );
   return (
     <Card testID="plan-card" style={styles.card}>
       <Touchable
@@ -57,7 +58,7 @@ export const PlanCard = memo(function PlanCardView({
       <Row gap="md">
         <Fill style={styles.progress}>
           <PlanProgressBar progress={progress} />
-          <Text variant="caption">{outlook.filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption">{outlook}</Text>
         </Fill>
         <Button
           variant="pill"

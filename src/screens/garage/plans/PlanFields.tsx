@@ -18,7 +18,7 @@ export function PlanFields({form: {control}, hasService}: PlanFieldsProps): Reac
   return (
     <Columns>
       <>
-        <FormTextField control={control} name="task" label="Job" placeholder="Oil change" />
+        <FormTextField control={control} name="task" label="Job" />
         <FieldRow>
           <FormTextField
             control={control}

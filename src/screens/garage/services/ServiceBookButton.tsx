@@ -5,45 +5,39 @@ import {renderServiceBookHtml} from '@roostline/core/garage/history/serviceBookH
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share2 from 'lucide-react-native/icons/share-2';
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useAccount} from '../../../account/useAccount';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
 import {Sheet} from '../../../components/feedback/Sheet';
 import {showErrorToast} from '../../../components/feedback/toast';
 import {ToggleRow} from '../../../components/forms/ToggleRow';
+import {useActionAfterClose} from '../../../components/hooks/useActionAfterClose';
 import {IconButton} from '../../../components/IconButton';
 import {Divider} from '../../../components/layout/Divider';
 import {ListRow} from '../../../components/ListRow';
 import {shareTextFile} from '../../../gpx/shareTextFile';
 
 const FORMATS = {
-  html: {mimeType: 'text/html', render: renderServiceBookHtml},
-  csv: {mimeType: 'text/csv', render: renderServiceBookCsv},
+  html: {mimeType: 'text/html', renderBook: renderServiceBookHtml},
+  csv: {mimeType: 'text/csv', renderBook: renderServiceBookCsv},
 };
-
-type Extension = keyof typeof FORMATS;
 
 export function ServiceBookButton({summary}: {summary: BikeSummary}): ReactElement {
   const account = useAccount();
   const formatter = useFormatter();
   const [isVisible, setIsVisible] = useState(false);
   const [includesCosts, setIncludesCosts] = useState(true);
-  const chosenExtension = useRef<Extension>(undefined);
+  const closeSheet = (): void => setIsVisible(false);
+  const {closeAndRun, runPendingAction} = useActionAfterClose(closeSheet);
 
-  function closeSheet(extension?: Extension): void {
-    chosenExtension.current = extension;
-    setIsVisible(false);
-  }
-
-  function shareChosenFormat(): void {
-    const extension = chosenExtension.current;
-    if (extension) {
-      const {mimeType, render} = FORMATS[extension];
-      const title = `${getModelName(summary.bike)} service book`;
-      const text = render(summary, {formatter, includesCosts});
-      shareTextFile(account, {title, extension, mimeType, text}).catch(showErrorToast);
-    }
+  function shareBook(extension: keyof typeof FORMATS): void {
+    const {mimeType, renderBook} = FORMATS[extension];
+    const title = `${getModelName(summary.bike)} service book`;
+    const text = renderBook(summary, {formatter, includesCosts});
+    closeAndRun(() =>
+      shareTextFile(account, {title, extension, mimeType, text}).catch(showErrorToast),
+    );
   }
 
   return (
@@ -52,8 +46,8 @@ export function ServiceBookButton({summary}: {summary: BikeSummary}): ReactEleme
       <Sheet
         title="Share service book"
         isVisible={isVisible}
-        onClose={() => closeSheet()}
-        onClosed={shareChosenFormat}>
+        onClose={closeSheet}
+        onClosed={runPendingAction}>
         <ToggleRow
           role="switch"
           label="Include costs"
@@ -65,14 +59,14 @@ export function ServiceBookButton({summary}: {summary: BikeSummary}): ReactEleme
             icon={FileText}
             label="Printable document"
             description="For a buyer. Opens in any browser."
-            onPress={() => closeSheet('html')}
+            onPress={() => shareBook('html')}
           />
           <Divider />
           <ListRow
             icon={FileSpreadsheet}
             label="Spreadsheet (CSV)"
             description="One row for each service."
-            onPress={() => closeSheet('csv')}
+            onPress={() => shareBook('csv')}
           />
         </Card>
       </Sheet>

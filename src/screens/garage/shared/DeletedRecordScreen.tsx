@@ -7,7 +7,7 @@ import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 
 /** Replaces a screen whose record was deleted while it was open. */
-export function DeletedRecordScreen({noun}: {noun: 'bike' | 'plan' | 'service'}): ReactElement {
+export function DeletedRecordScreen({noun}: {noun: string}): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen header={<ScreenHeader title="Garage" />}>
