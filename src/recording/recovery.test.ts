@@ -131,6 +131,18 @@ describe('on a full disk', () => {
     expect(phone.recorder.isStorageFailing.getSnapshot()).toBe(false);
   });
 
+  test('the kept fixes of a paused ride are written with no further fix', async () => {
+    await phone.pauseRide();
+    phone.setDiskFull(false);
+    await new Promise(resolve => phone.recorder.isStorageFailing.subscribe(resolve));
+    expect(await phone.readTrack(rideId)).toHaveLength(699);
+  });
+
+  test('a paused ride keeps the GPS on, so that the app is not suspended', async () => {
+    await phone.pauseRide();
+    expect(phone.simulator.gps.countWatchers()).toBe(1);
+  });
+
   test('finishing is refused and leaves the ride paused', async () => {
     await expect(phone.recorder.finishRide()).rejects.toThrow('ENOSPC');
     expect(phone.getDraft()).toMatchObject({id: rideId, status: 'paused'});

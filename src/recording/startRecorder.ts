@@ -63,6 +63,7 @@ export async function startRecorder(account: AccountContext): Promise<Recorder> 
   /** When the open segment's last point arrived. Undefined makes the next point start a segment. */
   let segmentUpdatedAt: number | undefined;
   let unsubscribeFromFixes: Unsubscribe | undefined;
+  let releaseGps: Unsubscribe | undefined;
   let lastSave: Promise<unknown> = Promise.resolve();
 
   function setDraft(draft: RideDraft): void {
@@ -167,11 +168,20 @@ export async function startRecorder(account: AccountContext): Promise<Recorder> 
     }
   }
 
+  function handleStorageChange(): void {
+    // iOS suspends a background app that has no GPS watch, and may then kill it with its unwritten points.
+    releaseGps?.();
+    releaseGps = writer.isFailing.getSnapshot()
+      ? position.subscribeToFixes(() => undefined)
+      : undefined;
+    void serializeSave(saveUnsavedRides);
+  }
+
   const subscriptions = [
     ride.subscribe(updateFixSubscription),
     position.permission.subscribe(updateFixSubscription),
     devices.isForeground.subscribe(updateFixSubscription),
-    writer.isFailing.subscribe(() => serializeSave(saveUnsavedRides)),
+    writer.isFailing.subscribe(handleStorageChange),
   ];
   await saveUnsavedRides();
 

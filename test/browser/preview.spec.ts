@@ -27,7 +27,7 @@ test('the inbox shows a code that signs in', async ({page}) => {
   await app.getByLabel('E-mail', {exact: true}).fill(email);
   await pressAppButton('Send code');
   const code = panel
-    .getByRole('listitem')
+    .getByRole('article')
     .filter({hasText: email})
     .getByText(/^\d{6}$/);
   await app.getByLabel('Code', {exact: true}).fill(await code.innerText());

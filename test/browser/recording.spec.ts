@@ -117,6 +117,14 @@ test('the touch lock leaves only the Pit card, until it is held', async ({phone,
   await expect(phone.getButton('Stop')).toBeVisible();
 });
 
+test('every riding control is at least 64 points', async ({phone, page}) => {
+  await startRecording(phone);
+  const sizes = await page
+    .getByRole('button')
+    .evaluateAll(buttons => buttons.flatMap(button => [button.offsetWidth, button.offsetHeight]));
+  expect(Math.min(...sizes)).toBe(64);
+});
+
 test('the screen stays on until the ride is finished', async ({phone}) => {
   const isKeptAwake = () => phone.evaluate(({simulator}) => simulator.isKeptAwake.getSnapshot());
   await startRecording(phone);

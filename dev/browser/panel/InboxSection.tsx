@@ -8,28 +8,25 @@ import {usePolledJson} from './usePolledJson';
 function MailItem({to, subject, text}: MailMessage): ReactElement {
   const code = text.match(/\d{6}/)?.[0];
   return (
-    <li className="item">
+    <article className="item">
       <div>
         <strong className={code && 'code'}>{code ?? subject}</strong>
-        <p className="hint">To {to}</p>
+        <p className="hint">{to}</p>
       </div>
       {code && (
         <PanelButton label="Copy" icon={Copy} onClick={() => navigator.clipboard.writeText(code)} />
       )}
-    </li>
+    </article>
   );
 }
 
 export function InboxSection(): ReactElement {
-  const [messages = []] = usePolledJson<MailMessage[]>('/control/inbox');
+  const [messages] = usePolledJson<MailMessage[]>('/control/inbox');
+  const newest = messages?.[0];
   return (
     <Section title="Inbox" icon={Mail}>
       <p className="hint">Sign in with any address: its code arrives here.</p>
-      <ul>
-        {messages.map((message, index) => (
-          <MailItem key={messages.length - index} {...message} />
-        ))}
-      </ul>
+      {newest && <MailItem {...newest} />}
     </Section>
   );
 }

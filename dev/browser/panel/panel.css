@@ -245,7 +245,7 @@ button.item:hover {
   text-align: left;
 }
 
-li:first-child .code {
+.code {
   color: var(--accent);
   font: 24px/1.2 Poppins-Bold;
   letter-spacing: 4px;
