@@ -4,14 +4,14 @@ import type {Checklist} from '../records/pitCard';
 const DEFAULT_CHECKS = [
   'Fuel filled, cap tight',
   'Oil and coolant levels',
-  'Air filter clean and oiled',
+  'Air filter oiled',
   'Tire pressures',
   'Chain slack and lube',
-  'Spokes, axles and bolts',
-  'Brakes firm, pads not worn',
+  'Spokes and bolts',
+  'Brakes and pads',
   'Throttle snaps shut',
-  'Water, tools and first aid packed',
-  'Someone knows where you ride',
+  'Water, tools, first aid',
+  'Ride plan shared',
 ];
 
 /** The list until the rider edits it. Its ids are stable, so ticks survive a restart and the first edit. */

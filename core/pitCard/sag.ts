@@ -33,13 +33,13 @@ export const MIN_FULL_SIZE_CC = 120;
 
 export function computeSag({extendedMm, bikeAloneMm, withRiderMm}: SagMeasurements): SagResult {
   if (bikeAloneMm > extendedMm) {
-    return {field: 'bikeAloneMm', error: 'This cannot be longer than on the stand'};
+    return {field: 'bikeAloneMm', error: 'Longer than on the stand'};
   }
   if (withRiderMm >= bikeAloneMm) {
-    return {field: 'withRiderMm', error: 'This must be shorter than with the bike alone'};
+    return {field: 'withRiderMm', error: 'Must be less than bike alone'};
   }
   if (extendedMm - withRiderMm > MAX_SAG_MM) {
-    return {field: 'withRiderMm', error: 'That is more sag than the suspension has travel'};
+    return {field: 'withRiderMm', error: 'Too short. Measure again'};
   }
   return {sag: {staticSagMm: extendedMm - bikeAloneMm, riderSagMm: extendedMm - withRiderMm}};
 }

@@ -128,7 +128,8 @@ async function seedRiderDetails(stack: Stack, rider: ApiRider): Promise<void> {
     id: deriveId(rider.id, 'healthNotes'),
     bloodGroup: 'O+',
     allergies: 'Penicillin',
-    medication: 'Asthma inhaler',
+    medication: 'Inhaler',
+    conditions: 'Asthma',
     insurer: 'Vitacare 48213',
   });
   await rider.putRecord('racePapers', {

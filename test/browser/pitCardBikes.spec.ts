@@ -155,7 +155,7 @@ test('sag is worked out from three measurements and saved to the setup', async (
   await phone.pressButton('Sag');
   await fillFields(phone, {'On the stand': '610', 'Bike alone': '575', 'With rider': '590'});
   await phone.pressButton('Save to Sand');
-  await expect(phone.getText('This must be shorter than with the bike alone')).toBeVisible();
+  await expect(phone.getText('Must be less than bike alone')).toBeVisible();
   await phone.getField('With rider').fill('505');
   await expect(page.getByRole('group', {name: 'Rider sag 105 mm'})).toBeVisible();
   await phone.pressButton('Save to Sand');
@@ -175,7 +175,7 @@ test('checks are added, reordered and removed', async ({phone, page, rider}) => 
   await phone.pressButton('Save');
   const checks = page.getByRole('checkbox');
   await expect(checks).toHaveCount(10);
-  await expect(checks.first()).toHaveText('Air filter clean and oiled');
+  await expect(checks.first()).toHaveText('Air filter oiled');
   await expect(checks.last()).toHaveText('Transponder charged');
 });
 
@@ -208,7 +208,7 @@ test('a form says so when its bike is deleted on another phone', async ({phone, 
   await phone.pressButton('Add bike details');
   await rider.http.delete(`/bikes/${bike.id}`);
   await phone.syncNow();
-  await expect(phone.getText('This bike is gone')).toBeVisible();
-  await phone.pressButton('Go back');
+  await expect(phone.getText('This bike was deleted')).toBeVisible();
+  await phone.pressButton('Back');
   await expect(phone.getButton('Add a bike')).toBeVisible();
 });

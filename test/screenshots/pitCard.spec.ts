@@ -4,7 +4,13 @@ import {seedPitCard} from '../../dev/seed/seedPitCard';
 import {expect, test} from '../support/browserTest';
 import {buildBike} from '../support/builders';
 import {captureScreen} from '../support/captureScreen';
-import {fillFields, putRiderRecord, putSettings, putSetup} from '../support/pitCardDriver';
+import {
+  fillFields,
+  openCardOffline,
+  putRiderRecord,
+  putSettings,
+  putSetup,
+} from '../support/pitCardDriver';
 
 const FIX = {t: 0, lat: 45.50612, lon: 3.51873, accuracyM: 4};
 
@@ -55,6 +61,9 @@ test('filled Pit card', async ({phone, page, rider, stack}) => {
   await captureScreen(page, 'pit-card-sag');
   await fillFields(phone, {'On the stand': '610', 'Bike alone': '575', 'With rider': '494'});
   await captureScreen(page, 'pit-card-sag-result');
+  await phone.getField('With rider').fill('590');
+  await phone.pressButton(/^Save to/);
+  await captureScreen(page, 'pit-card-sag-error');
 });
 
 test('empty Pit card', async ({phone, page, rider}) => {
@@ -69,8 +78,14 @@ test('empty Pit card', async ({phone, page, rider}) => {
   await captureScreen(page, 'pit-card-setups-empty');
   await rider.http.delete(`/bikes/${bike.id}`);
   await phone.syncNow();
-  await expect(phone.getText('This bike is gone')).toBeVisible();
+  await expect(phone.getText('This bike was deleted')).toBeVisible();
   await captureScreen(page, 'pit-card-bike-deleted');
+});
+
+test('form before the first sync', async ({phone, page, rider}) => {
+  await page.route('**/api/changes*', route => route.abort());
+  await openCardOffline(phone, rider);
+  await captureAndReturn(phone, 'Add your details', 'pit-card-first-sync');
 });
 
 test('Pit card with long text', async ({phone, page, rider}) => {

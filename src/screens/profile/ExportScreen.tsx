@@ -60,14 +60,12 @@ export function ExportScreen({navigation}: ScreenProps<'Export'>): ReactElement 
             />
           )}
           <AccountTotals title="Everything in one zip file" />
-        </>
-        <>
-          <TopicList topics={CONTENT_TOPICS} />
           <Text variant="caption" color="muted">
             The file holds your health notes and everywhere you rode, so share it with care. Keep
             Roostline open until the share sheet appears.
           </Text>
         </>
+        <TopicList topics={CONTENT_TOPICS} />
       </Columns>
     </Screen>
   );

@@ -54,7 +54,7 @@ export function PreferencesCard(): ReactElement {
         role="switch"
         icon={Bell}
         label="Notifications"
-        description="When a job is due soon or overdue"
+        description="Service reminders"
         value={notificationsEnabled}
         onChange={isEnabled => updateSettings(account, {notificationsEnabled: isEnabled})}
       />

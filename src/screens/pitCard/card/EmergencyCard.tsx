@@ -26,7 +26,7 @@ export function EmergencyCard(): ReactElement {
   const raceNumber = useRiderRecord('racePapers').record?.raceNumber;
   const phoneNumber = usePhoneNumber(emergencyContact ?? '');
   const facts: Fact[] = [
-    {label: 'Rider', value: joinDetails(displayName, raceNumber?.replace(/^#?/, '#'))},
+    {label: joinDetails('Rider', raceNumber?.replace(/^#?/, '#')), value: displayName},
     {label: 'Blood group', value: healthNotes?.bloodGroup},
     {label: 'Allergies', value: healthNotes?.allergies},
     {label: 'Medication', value: healthNotes?.medication},

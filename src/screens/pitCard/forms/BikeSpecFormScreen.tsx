@@ -17,7 +17,7 @@ import {useInitialFormatter} from '../../../pitCard/hooks';
 import {selectBikeSpec} from '../../../pitCard/selectors';
 import {useRecord} from '../../../store/hooks';
 import {saveRecord} from '../../../store/records/edits';
-import {DeletedBikeScreen} from '../DeletedBikeScreen';
+import {DeletedRecordScreen} from '../../garage/shared/DeletedRecordScreen';
 import {ENGINE_OIL_LABELS} from '../engineOilLabels';
 import {IDENTIFIER_INPUT_PROPS} from './inputProps';
 import {TorqueFields} from './TorqueFields';
@@ -106,7 +106,7 @@ function BikeSpecForm({bike}: {bike: Bike}): ReactElement {
 export function BikeSpecFormScreen({route}: ScreenProps<'BikeSpecForm'>): ReactElement {
   const bike = useRecord('bikes', route.params.bikeId);
   if (!bike) {
-    return <DeletedBikeScreen />;
+    return <DeletedRecordScreen noun="bike" />;
   }
   return (
     <FirstSyncGate title={getBikeName(bike)}>

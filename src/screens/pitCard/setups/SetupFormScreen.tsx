@@ -16,7 +16,7 @@ import {selectCurrentSetup, selectSetupRideCount, selectSetups} from '../../../p
 import {saveSetup} from '../../../pitCard/setupEdits';
 import {useAppDispatch, useAppSelector, useRecord} from '../../../store/hooks';
 import {deleteRecord} from '../../../store/records/edits';
-import {DeletedBikeScreen} from '../DeletedBikeScreen';
+import {DeletedRecordScreen} from '../../garage/shared/DeletedRecordScreen';
 
 export function SetupFormScreen({navigation, route}: ScreenProps<'SetupForm'>): ReactElement {
   const {bikeId, setupId} = route.params;
@@ -38,7 +38,7 @@ export function SetupFormScreen({navigation, route}: ScreenProps<'SetupForm'>): 
   const form = useForm({resolver: zodResolver(schema), defaultValues});
   const {control} = form;
   if (!bike) {
-    return <DeletedBikeScreen />;
+    return <DeletedRecordScreen noun="bike" />;
   }
 
   function saveSettings(settings: SetupSettings): void {

@@ -12,7 +12,7 @@ import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import type {ScreenProps} from '../../../navigation/params';
 import {selectSetups} from '../../../pitCard/selectors';
 import {useAppSelector, useRecord} from '../../../store/hooks';
-import {DeletedBikeScreen} from '../DeletedBikeScreen';
+import {DeletedRecordScreen} from '../../garage/shared/DeletedRecordScreen';
 import {SetupCard} from './SetupCard';
 
 export function SetupsScreen({navigation, route}: ScreenProps<'Setups'>): ReactElement {
@@ -21,7 +21,7 @@ export function SetupsScreen({navigation, route}: ScreenProps<'Setups'>): ReactE
   const setups = useAppSelector(state => selectSetups(state, bikeId));
   const cardStyle = useIsLandscape() ? styles.halfCard : styles.fullCard;
   if (!bike) {
-    return <DeletedBikeScreen />;
+    return <DeletedRecordScreen noun="bike" />;
   }
   const footer = (
     <Row>

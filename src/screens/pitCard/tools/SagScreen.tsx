@@ -5,27 +5,29 @@ import {useForm, useWatch} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 import {showToast} from '../../../components/feedback/toast';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
+import {FieldRow} from '../../../components/forms/FieldRow';
 import {FormTextField} from '../../../components/forms/formFields';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {Columns} from '../../../components/layout/Columns';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
 import type {ScreenProps} from '../../../navigation/params';
 import {useInitialFormatter} from '../../../pitCard/hooks';
 import {selectCurrentSetup, selectSetups} from '../../../pitCard/selectors';
 import {saveSetup} from '../../../pitCard/setupEdits';
 import {useAppDispatch, useAppSelector, useRecord} from '../../../store/hooks';
-import {DeletedBikeScreen} from '../DeletedBikeScreen';
+import {DeletedRecordScreen} from '../../garage/shared/DeletedRecordScreen';
 import {SagInstructions} from './SagInstructions';
 import {SagResult} from './SagResult';
 
 const FIRST_SETUP_NAME = 'Base';
 const MEASUREMENT_FIELDS = [
-  {name: 'extendedMm', label: 'On the stand', hint: 'Rear wheel hanging free.'},
+  {name: 'extendedMm', label: 'On the stand', hint: 'Wheel hanging'},
   {
     name: 'bikeAloneMm',
     label: 'Bike alone',
-    hint: 'Upright on level ground, under its own weight.',
+    hint: 'On its wheels',
   },
-  {name: 'withRiderMm', label: 'With rider', hint: 'In full gear, feet on the pegs.'},
+  {name: 'withRiderMm', label: 'With rider', hint: 'In full gear'},
 ] as const;
 
 export function SagScreen({route}: ScreenProps<'Sag'>): ReactElement {
@@ -45,7 +47,7 @@ export function SagScreen({route}: ScreenProps<'Sag'>): ReactElement {
   });
   const sag = schema.safeParse(useWatch({control: form.control})).data;
   if (!bike) {
-    return <DeletedBikeScreen />;
+    return <DeletedRecordScreen noun="bike" />;
   }
 
   function saveSag(measuredSag: Sag): void {
@@ -67,15 +69,17 @@ export function SagScreen({route}: ScreenProps<'Sag'>): ReactElement {
           <SagInstructions />
         )}
         <>
-          {MEASUREMENT_FIELDS.map(field => (
-            <FormTextField
-              key={field.name}
-              control={form.control}
-              unit={formatter.getUnit('lengthMm')}
-              inputMode="decimal"
-              {...field}
-            />
-          ))}
+          <SectionHeader title={`Measurements (${formatter.getUnit('lengthMm')})`} />
+          <FieldRow>
+            {MEASUREMENT_FIELDS.map(field => (
+              <FormTextField
+                key={field.name}
+                control={form.control}
+                inputMode="decimal"
+                {...field}
+              />
+            ))}
+          </FieldRow>
           {setups.length > 1 && (
             <ChoiceField
               label="Setup"
