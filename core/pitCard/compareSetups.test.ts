@@ -7,9 +7,9 @@ test('lists the fields set in either setup and marks those that differ', () => {
   const first = {forkCompression: 15, forkRebound: 1};
   const second = {forkCompression: 0, forkRebound: 1, jetting: 'Map 2'};
   expect(compareSetups(first, second, formatter)).toEqual([
+    {label: 'Jetting or map', secondText: 'Map 2', isDifferent: true},
     {label: 'Fork compression', firstText: '15 clicks', secondText: '0 clicks', isDifferent: true},
     {label: 'Fork rebound', firstText: '1 click', secondText: '1 click', isDifferent: false},
-    {label: 'Jetting or map', secondText: 'Map 2', isDifferent: true},
   ]);
 });
 

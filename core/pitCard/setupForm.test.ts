@@ -19,3 +19,9 @@ test('a name that the bike already uses is refused in any letter case', () => {
   const {error} = schema.safeParse({...defaultValues, name: ' WET ROOTS '});
   expect(error.issues).toMatchObject([{path: ['name']}]);
 });
+
+test('a blanked field overrides the stored value when merged', () => {
+  const {schema, defaultValues} = createSetupForm('metric', setup, []);
+  const settings = schema.parse({...defaultValues, riderSagMm: '', jetting: ' '});
+  expect({...setup, ...settings}).toEqual({...setup, riderSagMm: undefined, jetting: undefined});
+});
