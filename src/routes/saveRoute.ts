@@ -14,11 +14,13 @@ export interface RouteInput extends Pick<Route, 'name' | 'bikeId'> {
   /** Two or more, in the order drawn or ridden. */
   points: readonly RoutePoint[];
   segments?: RoutePlan['segments'];
+  /** Replaces the measured ascent. A ride's own figure discounts the GPS noise in its heights. */
+  ascentM?: number;
 }
 
 async function storeRoute(
   account: AccountContext,
-  {id, name, bikeId}: RouteInput,
+  {id, name, bikeId, ascentM}: RouteInput,
   {points, fields}: PreparedRoute,
 ): Promise<Route> {
   const {store, devices} = account;
@@ -28,6 +30,7 @@ async function storeRoute(
     id: existing?.id ?? createId(),
     name,
     bikeId,
+    ascentM: ascentM ?? fields.ascentM,
     createdAt: existing?.createdAt ?? new Date(devices.clock.now()).toISOString(),
     pointsVersion: createId(),
   };

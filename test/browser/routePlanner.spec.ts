@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {measureDistanceM} from '@roostline/core/geo/distance';
 import {PADDOCK} from '../../dev/practiceArea/plane';
 import {expect, test} from '../support/browserTest';
-import {buildRide} from '../support/builders';
+import {buildRide, buildTrackPoints} from '../support/builders';
 import {buildLine, buildPoint, buildSquareLoop} from '../support/routeFixtures';
-import {openPlannerAt, openRoute, putRoute, savePlannedRoute} from '../support/routeScreens';
+import {openPlannerAt, putRoute, savePlannedRoute} from '../support/routeScreens';
 
 function expectDistance(page, text) {
   return expect(page.getByRole('group', {name: `Distance ${text}`})).toBeVisible();
@@ -100,7 +100,8 @@ test('the planner warns where the rider turned around before', async ({phone, pa
 test('a saved route is edited, exported and deleted', async ({phone, page, rider}) => {
   await putRoute(rider, 'Hut run', buildLine([0, 0], [0, 1000], [1000, 1000]));
   await phone.signIn(rider);
-  await openRoute(phone, 'Hut run');
+  await phone.openTab('Map');
+  await phone.pressButton('Open Hut run');
   await phone.pressButton('Edit');
   await phone.pressButton('Waypoint 3');
   await phone.pressButton('Remove');
@@ -130,4 +131,18 @@ test('a GPX route imported on the Map tab opens as a route', async ({phone, page
 
   await expect(page.getByRole('heading', {name: 'Club loop'})).toBeVisible();
   await expectDistance(page, '4.0 km');
+});
+
+test('a ride saved as a route keeps its ascent', async ({phone, page, rider}) => {
+  const points = buildTrackPoints(300);
+  const ride = await rider.putRecord('rides', buildRide({pointCount: points.length, ascentM: 44}));
+  await rider.uploadPoints(ride.id, points);
+  await phone.signIn(rider);
+  await phone.openTab('Rides');
+  await phone.getText(ride.name).click();
+  await phone.pressButton('Save as route');
+  await phone.pressDialogButton('Save route');
+
+  await expect(phone.getButton('Route options')).toBeVisible();
+  await expect(page.getByRole('group', {name: 'Ascent 44 m'})).toBeVisible();
 });

@@ -22,13 +22,10 @@ import {spacing} from '../../theme';
 import {LocationNotice} from '../recording/LocationNotice';
 import {RecordButton} from '../recording/RecordButton';
 import {PositionHint} from './PositionHint';
-import {createHomeCamera, createRouteOverlay, sortByProximity} from './savedRouteOverlay';
+import {createHomeCamera, createRouteOverlay} from './savedRouteOverlay';
 import {SavedRoutes} from './SavedRoutes';
 import {LocateButton} from './shared/LocateButton';
 import {useFirstPosition, useMapCamera} from './shared/useMapCamera';
-
-// Each line is a native view, so only the routes nearest to the middle of the map are drawn.
-const MAX_DRAWN_ROUTES = 30;
 
 export function MapScreen(): ReactElement {
   const navigation = useNavigation();
@@ -42,9 +39,8 @@ export function MapScreen(): ReactElement {
   const {viewport} = control;
   const {lines, markers} = useMemo(
     () =>
-      createRouteOverlay(
-        sortByProximity(routes, viewport?.center).slice(0, MAX_DRAWN_ROUTES),
-        routeId => navigation.navigate('RouteDetail', {routeId}),
+      createRouteOverlay(routes, viewport, routeId =>
+        navigation.navigate('RouteDetail', {routeId}),
       ),
     [routes, viewport, navigation],
   );

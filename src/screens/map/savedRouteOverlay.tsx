@@ -7,65 +7,71 @@ import {MapPin} from '../../components/map/MapPin';
 import type {MapCamera, MapLine, MapMarker} from '../../device/mapView';
 import {getOverviewPoints} from '../../routes/selectors';
 import {sizes} from '../../theme';
-import {LOCAL_ZOOM} from './shared/useMapCamera';
+import {selectVisiblePins} from './shared/selectVisiblePins';
+import {LOCAL_ZOOM, type Viewport} from './shared/useMapCamera';
 
-const NEARBY_DISTANCE_M = 15_000;
+const NEARBY_DISTANCE_M = 12_000;
+// Each line is a native view, so only the routes nearest to the middle of the map are drawn.
+const MAX_DRAWN_ROUTES = 30;
 const routePin = <MapPin icon={RouteIcon} />;
 
-function getStart(route: Route): GeoPoint | undefined {
-  return getOverviewPoints(route.overview)[0];
-}
-
-function measureToStartM(point: GeoPoint, route: Route): number {
-  const start = getStart(route);
-  return start ? estimateDistanceM(point, start) : Number.MAX_VALUE;
-}
-
-export function sortByProximity(
-  routes: readonly Route[],
-  point: GeoPoint | undefined,
-): readonly Route[] {
-  return point
-    ? [...routes].sort((a, b) => measureToStartM(point, a) - measureToStartM(point, b))
-    : routes;
-}
-
-/** Shows the rider with the routes that start nearby; with no position, the area of the first route. */
+/** Shows the rider with the routes nearby; with no position, the area where the first route starts. */
 export function createHomeCamera(
   routes: readonly Route[],
   position: GeoPoint | undefined,
 ): MapCamera | undefined {
-  const home = position ?? (routes[0] && getStart(routes[0]));
+  const allPoints = routes.flatMap(route => getOverviewPoints(route.overview));
+  const home = position ?? allPoints[0];
   if (!home) {
     return undefined;
   }
-  const points = routes
-    .filter(route => measureToStartM(home, route) <= NEARBY_DISTANCE_M)
-    .flatMap(route => getOverviewPoints(route.overview));
-  return points.length > 0
+  const points = allPoints.filter(point => estimateDistanceM(home, point) <= NEARBY_DISTANCE_M);
+  return points.length > 1
     ? {kind: 'fit', points: [home, ...points]}
     : {kind: 'center', point: home, zoom: LOCAL_ZOOM};
 }
 
-/** Each route's pin is halfway along it, because many routes share a start. */
+function selectNearestRoutes(routes: readonly Route[], center: GeoPoint): Route[] {
+  return routes
+    .filter(route => route.overview.length > 1)
+    .map(route => ({
+      route,
+      distanceM: Math.min(
+        ...getOverviewPoints(route.overview).map(point => estimateDistanceM(center, point)),
+      ),
+    }))
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .slice(0, MAX_DRAWN_ROUTES)
+    .map(({route}) => route);
+}
+
+/** A route's pin is halfway along it, because many routes share a start. */
+function getPinPoint(route: Route): GeoPoint & {route: Route} {
+  const points = getOverviewPoints(route.overview);
+  return {...points[Math.floor(points.length / 2)]!, route};
+}
+
 export function createRouteOverlay(
   routes: readonly Route[],
+  viewport: Viewport | undefined,
   onPress: (routeId: string) => void,
 ): {lines: MapLine[]; markers: MapMarker[]} {
-  const drawable = routes
-    .map(route => ({route, points: getOverviewPoints(route.overview)}))
-    .filter(({points}) => points.length > 1);
+  const nearestRoutes = viewport ? selectNearestRoutes(routes, viewport.center) : [];
   return {
     lines: mergeCasedLines(
-      drawable.map(({route, points}) => createCasedLine(route.id, points, lineStyles.savedRoute)),
+      nearestRoutes.map(route =>
+        createCasedLine(route.id, getOverviewPoints(route.overview), lineStyles.savedRoute),
+      ),
     ),
-    markers: drawable.map(({route, points}) => ({
-      id: route.id,
-      point: points[Math.floor(points.length / 2)]!,
-      content: routePin,
-      size: sizes.target,
-      label: `Open ${route.name}`,
-      onPress: () => onPress(route.id),
-    })),
+    markers: selectVisiblePins(nearestRoutes.map(getPinPoint), viewport).map(
+      ({route, ...point}) => ({
+        id: route.id,
+        point,
+        content: routePin,
+        size: sizes.target,
+        label: `Open ${route.name}`,
+        onPress: () => onPress(route.id),
+      }),
+    ),
   };
 }

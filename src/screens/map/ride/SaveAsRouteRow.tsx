@@ -32,7 +32,7 @@ export function SaveAsRouteRow({ride, points}: SaveAsRouteRowProps): ReactElemen
         title="Save as route"
         isVisible={isOpen}
         initialValues={ride}
-        onSave={values => saveRoute(account, {...values, points})}
+        onSave={values => saveRoute(account, {...values, points, ascentM: ride.ascentM})}
         onClose={() => setIsOpen(false)}
         onSaved={route => navigation.navigate('RouteDetail', {routeId: route.id})}
       />
