@@ -43,7 +43,10 @@ function renderToast({
     return null;
   }
   return (
-    <Row role="alert" aria-live="polite" style={[styles.toast, {borderLeftColor: colors[tone]}]}>
+    <Row
+      role="alert"
+      aria-live="polite"
+      style={[styles.toast, {borderLeftColor: colors[tone]}, !action && styles.passive]}>
       <Text variant="bodyMedium" style={styles.message}>
         {text1}
       </Text>
@@ -81,5 +84,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.inset,
   },
+  // Presses reach the control underneath.
+  passive: {pointerEvents: 'none'},
   message: {flex: 1, paddingVertical: spacing.sm},
 });

@@ -4,6 +4,7 @@ import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {type FieldValues, type UseFormReturn, useFormState} from 'react-hook-form';
 import {Button} from '../Button';
 import {ConfirmDialog} from '../feedback/ConfirmDialog';
+import {showToast} from '../feedback/toast';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {Screen} from '../layout/Screen';
 import {ScreenHeader} from '../layout/ScreenHeader';
@@ -20,6 +21,11 @@ export interface FormScreenProps<Values extends FieldValues, Output> {
   /** Adds a delete button with a confirmation. `onDelete` also navigates. */
   deletion?: {label: string; title: string; message: string; onDelete: () => void};
   children: ReactNode;
+}
+
+/** Only text fields scroll into view by taking focus, so other errors could go unnoticed. */
+function reportInvalidFields(): void {
+  showToast('Check the marked fields', {tone: 'danger'});
 }
 
 /** A form with its save button at the foot. It saves once, and asks before dropping changes. */
@@ -45,7 +51,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       (onSaved ?? navigation.goBack)();
     }
   }
-  const submit = useAsyncAction(() => form.handleSubmit(saveValues)());
+  const submit = useAsyncAction(() => form.handleSubmit(saveValues, reportInvalidFields)());
 
   return (
     <Screen
