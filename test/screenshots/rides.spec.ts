@@ -77,6 +77,12 @@ test('a season of rides', async ({phone, page, rider, stack}) => {
   await captureScreen(page, 'ride-laps');
   await phone.pressButton('Back');
 
+  await getRideCard(phone, 'Forest loop').click();
+  await waitForTrack(phone);
+  await scrollToTop(phone.getButton(/^Planned against ridden/));
+  await captureScreen(page, 'ride-planned');
+  await phone.pressButton('Back');
+
   await recordPoints(phone, buildTrailPoints());
   await captureScreen(page, 'ride-summary');
 });

@@ -37,7 +37,8 @@ export function BarChart({label, bars, unit, height = 92}: BarChartProps): React
   function renderBar(bar: Bar, index: number): ReactElement {
     const x = xScale(index) ?? 0;
     const barHeight = Math.max(MIN_BAR_HEIGHT, baselineY - yScale(bar.value));
-    const isLast = index === bars.length - 1;
+    // A word centred under the last bar would run past the edge.
+    const isEndAligned = index === bars.length - 1 && (bar.label ?? '').length > 1;
     return (
       <G key={index}>
         <Rect
@@ -51,9 +52,9 @@ export function BarChart({label, bars, unit, height = 92}: BarChartProps): React
         {bar.label !== undefined && (
           <SvgText
             {...axisTextProps}
-            x={isLast ? width : x + xScale.bandwidth() / 2}
+            x={isEndAligned ? width : x + xScale.bandwidth() / 2}
             y={height - 4}
-            textAnchor={isLast ? 'end' : 'middle'}>
+            textAnchor={isEndAligned ? 'end' : 'middle'}>
             {bar.label}
           </SvgText>
         )}

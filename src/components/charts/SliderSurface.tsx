@@ -39,7 +39,8 @@ export function SliderSurface({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS does not map `role="slider"` to the adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}

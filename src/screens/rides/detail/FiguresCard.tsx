@@ -1,44 +1,28 @@
-import {useNavigation} from '@react-navigation/native';
 import type {Ride} from '@roostline/core/records/rides';
-import Pencil from 'lucide-react-native/icons/pencil';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
 import {SyncMarker} from '../../../components/feedback/SyncMarker';
 import {Figure} from '../../../components/Figure';
-import {Divider} from '../../../components/layout/Divider';
 import {Row} from '../../../components/layout/Row';
-import {ListRow} from '../../../components/ListRow';
-import {getRideTitle} from '../../../rides/rideTime';
+import {spacing} from '../../../theme';
 import {TimeBar} from './TimeBar';
 
 interface FiguresCardProps {
   ride: Ride;
-  /** For a screen whose title is not the ride's name. */
-  hasNameRow?: boolean;
+  header?: ReactNode;
 }
 
-export function FiguresCard({ride, hasNameRow}: FiguresCardProps): ReactElement {
-  const navigation = useNavigation();
+export function FiguresCard({ride, header}: FiguresCardProps): ReactElement {
   const {formatQuantity, formatStopwatch} = useFormatter();
   const ascent =
     ride.ascentM === undefined
       ? {value: '–', unit: 'unknown'}
       : formatQuantity('lengthM', ride.ascentM);
   return (
-    <Card>
-      {hasNameRow && (
-        <>
-          <ListRow
-            icon={Pencil}
-            label={getRideTitle(ride)}
-            description="Name this ride or add notes"
-            onPress={() => navigation.navigate('RideForm', {rideId: ride.id})}
-          />
-          <Divider />
-        </>
-      )}
+    <Card style={styles.card}>
+      {header}
       <Row>
         <Figure
           label="Distance"
@@ -63,4 +47,7 @@ export function FiguresCard({ride, hasNameRow}: FiguresCardProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({figure: {flex: 1}});
+const styles = StyleSheet.create({
+  card: {gap: spacing.xs, paddingVertical: spacing.md},
+  figure: {flex: 1},
+});

@@ -28,8 +28,9 @@ import {Breakdown, type BreakdownTab} from './Breakdown';
 import {FiguresCard} from './FiguresCard';
 import {MapPreview} from './MapPreview';
 import {RideActions} from './RideActions';
+import {SummaryHeader} from './SummaryHeader';
 
-const CHART_HEIGHT = 132;
+const CHART_HEIGHT = 120;
 
 /** The map stays in view while the rest scrolls, because the chart and the lists move its markers. */
 function RideDetail({ride, isSummary}: {ride: Ride; isSummary?: boolean}): ReactElement {
@@ -79,7 +80,7 @@ function RideDetail({ride, isSummary}: {ride: Ride; isSummary?: boolean}): React
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={screenContentStyle}>
             <View onLayout={event => (figuresHeight.current = event.nativeEvent.layout.height)}>
-              <FiguresCard ride={ride} hasNameRow={isSummary} />
+              <FiguresCard ride={ride} header={isSummary && <SummaryHeader view={view} />} />
             </View>
             {view.status === 'partial' && (
               <Notice
@@ -126,7 +127,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  topMap: {height: '33%', marginRight: spacing.screen},
+  topMap: {height: '32%', marginRight: spacing.screen},
   sideMap: {width: '46%'},
   chart: {paddingVertical: spacing.md},
   footer: {paddingHorizontal: spacing.screen, paddingVertical: spacing.sm},

@@ -1,4 +1,5 @@
 import type {RideEventLabel} from '@roostline/core/records/rides';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import type {Formatter} from '@roostline/core/units/createFormatter';
 import type {LucideIcon} from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
@@ -45,8 +46,8 @@ export function formatRidePosition(
   utcOffsetMin: number,
   {formatQuantity, formatTimeOfDay}: Formatter,
 ): string {
-  const time = formatTimeOfDay(instant, utcOffsetMin);
-  return distanceM === undefined
-    ? time
-    : `${time} · at ${formatQuantity('distanceM', distanceM).text}`;
+  return joinDetails(
+    formatTimeOfDay(instant, utcOffsetMin),
+    distanceM !== undefined && `at ${formatQuantity('distanceM', distanceM).text}`,
+  );
 }

@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {formatCoordinates} from '@roostline/core/pitCard/position';
 import {STOP_LABELS, TURNAROUND_LABELS, rideEventSchema} from '@roostline/core/records/rides';
 import {type ReactElement, useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
@@ -75,7 +76,7 @@ export function useEventSheet(): EventSheet {
         onClose={submit.run}
         footer={<Button label="Done" onPress={submit.run} />}>
         <Text selectable color="muted" align="center">
-          {formatEventHeadline(event, formatter)} · {event.lat.toFixed(5)}, {event.lon.toFixed(5)}
+          {formatEventHeadline(event, formatter)} · {formatCoordinates(event)}
         </Text>
         <ChoiceField
           label={question}

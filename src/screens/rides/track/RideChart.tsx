@@ -106,4 +106,4 @@ export function RideChart({view, samples, height}: RideChartProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({container: {gap: spacing.sm}});
+const styles = StyleSheet.create({container: {gap: spacing.xs}});
