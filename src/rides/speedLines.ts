@@ -27,9 +27,8 @@ interface Section {
 
 export interface SpeedLines {
   lines: MapLine[];
-  /** The speeds at the ends of the colour scale. */
-  minKph: number;
-  maxKph: number;
+  /** The speeds at the ends of the colour scale. Undefined when there is no line. */
+  range?: {minKph: number; maxKph: number};
 }
 
 /** Cuts `line` into sections of about `lengthM` that share their end points. */
@@ -114,5 +113,8 @@ export function buildSpeedLines(stretches: readonly (readonly RideSample[])[]): 
   const coloredLines = sectionsByLine
     .flatMap(sections => mergeByColor(sections, getColor))
     .map((line, index) => ({...line, id: `speed-${index}`, width: LINE_WIDTH}));
-  return {lines: [...casings, ...coloredLines], minKph, maxKph};
+  return {
+    lines: [...casings, ...coloredLines],
+    range: casings.length > 0 ? {minKph, maxKph} : undefined,
+  };
 }

@@ -116,4 +116,11 @@ test('empty, offline and import states', async ({phone, page, rider}) => {
   await phone.setOnline(true);
   await waitForTrack(phone);
   await captureScreen(page, 'ride-gap');
+  await phone.pressButton('Back');
+
+  await phone.evaluate(({simulator}) => {
+    simulator.devices.files.readBytes = () => new Promise(() => undefined);
+  });
+  await pickGpxFile(phone, 'A read that never ends');
+  await captureScreen(page, 'import-progress');
 });

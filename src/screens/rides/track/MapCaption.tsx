@@ -20,7 +20,7 @@ export function MapCaption({view, drawing}: {view: RideView; drawing: TrackDrawi
         style={styles.title}>
         {view.focus?.title ?? formatDate(getRideDate(view.ride))}
       </Text>
-      <SpeedLegend minKph={drawing.minKph} maxKph={drawing.maxKph} />
+      {drawing.range && <SpeedLegend {...drawing.range} />}
     </Row>
   );
 }

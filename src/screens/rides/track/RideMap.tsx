@@ -42,11 +42,11 @@ export function RideMap({view, drawing, isInteractive, onEventPress}: RideMapPro
       markers={[
         ...createTrackMarkers('finish', samples[samples.length - 1]),
         ...createTrackMarkers('start', samples[0]),
+        ...createTrackMarkers('cursor', hasCursorMarker ? samples[cursorIndex] : undefined),
         ...eventMarkers.map(({nextEvent, ...marker}) => ({
           ...marker,
           onPress: () => onEventPress(nextEvent),
         })),
-        ...createTrackMarkers('cursor', hasCursorMarker ? samples[cursorIndex] : undefined),
       ]}
       onViewportChange={viewport => setZoom(Math.round(viewport.zoom / ZOOM_STEP) * ZOOM_STEP)}
     />
