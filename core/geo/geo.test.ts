@@ -65,6 +65,13 @@ describe('createOutline', () => {
     ).toBe('M0 75L0 25L100 25');
   });
 
+  test('draws two lapped circuits once each, with no line across the pause between them', () => {
+    const lines = [0, 600].map(
+      distanceM => buildTrack(moveNorth(distanceM)).ride(20_000, {turnDeg: 20 * 360}).points,
+    );
+    expect(createOutline(lines).match(/M/g)).toHaveLength(2);
+  });
+
   test('is empty without a line', () => {
     expect(createOutline([[TRACK_ORIGIN]])).toBe('');
   });

@@ -7,11 +7,16 @@ export const OUTLINE_SIZE = 100;
 export const MAX_OUTLINE_LENGTH = 600;
 
 const MIN_VERTEX_SPACING = 2;
+const MIN_TOLERANCE = 0.7;
+const MAX_TOLERANCE = 10;
 const CELL_SIZE = 3;
 // A cell that was first entered fewer vertices ago than this belongs to the current pass.
 const CURRENT_PASS_VERTEX_COUNT = 8;
-// GPS drift moves a repeated pass into unvisited cells for a few vertices at a time.
-const MIN_BRANCH_VERTEX_COUNT = 6;
+const NEIGHBOUR_CELL_OFFSETS = [-OUTLINE_SIZE, 0, OUTLINE_SIZE].flatMap(offset => [
+  offset - 1,
+  offset,
+  offset + 1,
+]);
 
 function fitToBox(lines: readonly (readonly GeoPoint[])[], origin: GeoPoint): PlanePoint[][] {
   const {project} = createProjection(origin);
@@ -45,22 +50,33 @@ function thinVertices(line: PlanePoint[]): PlanePoint[] {
   });
 }
 
-/** Splits `line` into the branches that cover new ground, so that 100 laps are drawn as one. */
-function removeRepeatedPasses(line: PlanePoint[]): PlanePoint[][] {
+/** Splits `lines` into the branches that cover new ground, so that 100 laps are drawn as one. */
+function removeRepeatedPasses(lines: PlanePoint[][]): PlanePoint[][] {
   const firstIndexByCell = new Map<number, number>();
-  const branches: PlanePoint[][] = [];
-  let branch: PlanePoint[] = [];
-  line.forEach((vertex, index) => {
-    const cell = Math.floor(vertex.x / CELL_SIZE) * OUTLINE_SIZE + Math.floor(vertex.y / CELL_SIZE);
-    const firstIndex = firstIndexByCell.get(cell) ?? index;
-    firstIndexByCell.set(cell, firstIndex);
-    branch.push(vertex);
-    if (index - firstIndex > CURRENT_PASS_VERTEX_COUNT) {
-      branches.push(branch);
-      branch = [vertex];
+  const branches = new Set<PlanePoint[]>();
+  let index = 0;
+  const wasVisitedEarlier = (cell: number): boolean =>
+    index - (firstIndexByCell.get(cell) ?? index) > CURRENT_PASS_VERTEX_COUNT;
+
+  for (const line of lines) {
+    let branch: PlanePoint[] = [];
+    for (const vertex of line) {
+      const cell =
+        Math.floor(vertex.x / CELL_SIZE) * OUTLINE_SIZE + Math.floor(vertex.y / CELL_SIZE);
+      index += 1;
+      branch.push(vertex);
+      if (wasVisitedEarlier(cell)) {
+        branch = [vertex];
+        continue;
+      }
+      firstIndexByCell.set(cell, firstIndexByCell.get(cell) ?? index);
+      // GPS drift moves a repeated pass into the cells beside the first one.
+      if (!NEIGHBOUR_CELL_OFFSETS.some(offset => wasVisitedEarlier(cell + offset))) {
+        branches.add(branch);
+      }
     }
-  });
-  return [...branches, branch].filter(({length}) => length >= MIN_BRANCH_VERTEX_COUNT);
+  }
+  return [...branches];
 }
 
 function formatPath(lines: PlanePoint[][], tolerance: number): string {
@@ -81,12 +97,16 @@ export function createOutline(lines: readonly (readonly GeoPoint[])[]): string {
     return '';
   }
   const fittedLines = fitToBox(drawableLines, origin).map(thinVertices);
-  let path = formatPath(fittedLines, 0.7);
+  let path = formatPath(fittedLines, MIN_TOLERANCE);
   if (path.length <= MAX_OUTLINE_LENGTH) {
     return path;
   }
-  const branches = removeRepeatedPasses(fittedLines.flat());
-  for (let tolerance = 0.7; path.length > MAX_OUTLINE_LENGTH && tolerance < 10; tolerance *= 1.5) {
+  const branches = removeRepeatedPasses(fittedLines);
+  for (
+    let tolerance = MIN_TOLERANCE;
+    path.length > MAX_OUTLINE_LENGTH && tolerance < MAX_TOLERANCE;
+    tolerance *= 1.5
+  ) {
     path = formatPath(branches, tolerance);
   }
   return path.length <= MAX_OUTLINE_LENGTH

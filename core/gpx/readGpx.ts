@@ -11,7 +11,7 @@ import {type GpxContents, type GpxLine, scanGpx} from './scanGpx';
 const MIN_RIDE_T = Date.UTC(1980, 0, 6);
 const MAX_RIDE_T = Date.UTC(2200, 0, 1);
 
-// A longer silence is a device that was switched off, which is a pause and not a stop.
+// A longer interval is a device that was switched off, which is a pause and not a stop.
 const MAX_STOP_MS = 6 * 3_600_000;
 
 function hasRideTime({t}: TrackPoint): boolean {

@@ -7,7 +7,7 @@ import type {Stage} from './stage';
 const WINDOW_MS = 2000;
 
 export interface Speedometer extends Stage<ScreenedFix> {
-  /** `isStanding` is the verdict of the later stages, which raises the threshold above drift. */
+  /** `isStanding` comes from the later stages, and raises the threshold above drift. */
   getSpeedMps(isStanding: boolean): number;
 }
 

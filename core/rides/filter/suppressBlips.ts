@@ -5,7 +5,7 @@ import type {Stage} from './stage';
 // Drift rarely carries a position this far without slowing below the moving threshold.
 const MIN_DEPARTURE_M = 15;
 
-/** Holds back movement after a standstill until it leads somewhere, and else counts it as standing. */
+/** Holds back movement after a standstill until it covers 15 m, and else counts it as standing. */
 export function suppressBlips(onLeg: (leg: Leg) => void): Stage<Leg> {
   const heldLegs: Leg[] = [];
   let standingPosition: Vector | undefined;
