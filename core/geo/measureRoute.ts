@@ -3,7 +3,7 @@ import {measureDistanceM} from './distance';
 import type {GeoPoint, RoutePoint} from './point';
 import {estimateDistanceM} from './projection';
 
-export const LOOP_RADIUS_M = 50;
+const LOOP_RADIUS_M = 50;
 const ASCENT_DEAD_BAND_M = 3;
 const MAX_PLANAR_LEG_M = 1000;
 

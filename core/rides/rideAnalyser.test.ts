@@ -97,6 +97,12 @@ describe('bad fixes at a steady 40 km/h', () => {
     expect(samples).toHaveLength(sampleCount);
   });
 
+  test('a lasting 20 m shift adds under 6 km/h to the top speed', () => {
+    expect(
+      analysePoints(displacePoints(points, 20, index => index >= 90)).totals.maxKph,
+    ).toBeLessThan(46);
+  });
+
   test('repeated and out-of-order fixes are dropped', () => {
     const shuffled = [...points.slice(0, 100), points[99], points[40], ...points.slice(100)];
     expect(analysePoints(shuffled)).toEqual(analysePoints(points));
@@ -162,6 +168,15 @@ describe('pauses and gaps', () => {
     expect(totals).toMatchObject({distanceM: 6000, movingSec: 1280});
   });
 
+  test('a position frozen through a tunnel is a gap and no stop', () => {
+    const {points} = buildTrack().ride(1000).halt(89).loseSignal(1, 900).ride(1000);
+    expect(analysePoints(points)).toMatchObject({
+      totals: {distanceM: 2900, maxKph: 36},
+      stops: [],
+      gaps: [{}],
+    });
+  });
+
   test('10 min without fixes that ends 40 m away is a stop at the last fix', () => {
     const {points} = buildTrack().ride(1000).loseSignal(600, 40).ride(1000);
 
@@ -201,6 +216,10 @@ describe('while recording', () => {
     expect(
       recordPoints(buildTrack().ride(500).ride(3, {kph: 10.8}).halt(3).points).getSpeedKph(),
     ).toBe(0);
+  });
+
+  test('the speed is 0 once the position has been frozen for 7 s', () => {
+    expect(recordPoints(buildTrack().ride(500).halt(7).points).getSpeedKph()).toBe(0);
   });
 
   test('the speed ignores a spike', () => {

@@ -74,7 +74,7 @@ export function createRideAnalyser(): RideAnalyser {
     },
     getSpeedKph() {
       const isStanding = samples.at(-1)?.motion !== 'moving';
-      return toRoundedKph(filter?.speedometer.getSpeedMps(isStanding) ?? 0);
+      return toRoundedKph(filter?.speedometer.getSpeedMps(previousT, isStanding) ?? 0);
     },
     *finish() {
       endSegment();
@@ -86,18 +86,11 @@ export function createRideAnalyser(): RideAnalyser {
   };
 }
 
-/** Adds `points` to `analyser` in steps, as when a ride is restored from its file. */
-export function* addPoints(analyser: RideAnalyser, points: readonly TrackPoint[]): Steps<void> {
-  for (let index = 0; index < points.length; index += 1) {
-    if (index % POINTS_PER_STEP === 0) {
-      yield index / points.length;
-    }
-    analyser.addPoint(points[index]!);
-  }
-}
-
 export function* analyseRide(points: readonly TrackPoint[]): Steps<RideAnalysis> {
   const analyser = createRideAnalyser();
-  yield* scaleProgress(addPoints(analyser, points), 0, FILTER_PROGRESS_SHARE);
+  for (let index = 0; index < points.length; index += POINTS_PER_STEP) {
+    yield (index / points.length) * FILTER_PROGRESS_SHARE;
+    points.slice(index, index + POINTS_PER_STEP).forEach(analyser.addPoint);
+  }
   return yield* scaleProgress(analyser.finish(), FILTER_PROGRESS_SHARE, 1);
 }

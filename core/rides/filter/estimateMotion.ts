@@ -9,6 +9,7 @@ import {type Stage, createWindowStage} from './stage';
 const WINDOW_RADIUS_MS = 6000;
 const WINDOW_RADIUS_M = 12;
 const MIN_SPARSE_INTERVAL_MS = 2000;
+const MAX_SIDE_DIFFERENCE_MPS = 1.5;
 // The receiver's speed is instantaneous, so it says little about a longer leg.
 const MAX_RECEIVER_INTERVAL_SEC = 2.5;
 // A small bias is less than the noise of a derived speed, but would add up in the distance.
@@ -58,15 +59,25 @@ function findWindowEdge(
   return edge;
 }
 
+function measureLineSpeedMps(from: SmoothedFix, to: SmoothedFix): number {
+  return ((to.lineLengthM - from.lineLengthM) * 1000) / (to.t - from.t);
+}
+
 function derivePositionSpeedMps(window: readonly SmoothedFix[], index: number): number {
   const fix = window[index]!;
   const first = findWindowEdge(window, index, -1);
   // One sparse leg already spans a whole window; a second would only flatten the peaks.
   const isSparse =
+    first === window[index - 1] &&
     fix.t - first.t >= MIN_SPARSE_INTERVAL_MS &&
     fix.lineLengthM - first.lineLengthM >= 2 * WINDOW_RADIUS_M;
   const last = isSparse ? fix : findWindowEdge(window, index, 1);
-  return first === last ? 0 : ((last.lineLengthM - first.lineLengthM) * 1000) / (last.t - first.t);
+  if (first === fix || last === fix) {
+    return first === last ? 0 : measureLineSpeedMps(first, last);
+  }
+  // A sideways step of the position speeds up one side only, by more than any bike accelerates.
+  const slowerSideMps = Math.min(measureLineSpeedMps(first, fix), measureLineSpeedMps(fix, last));
+  return Math.min(measureLineSpeedMps(first, last), slowerSideMps + MAX_SIDE_DIFFERENCE_MPS);
 }
 
 /**

@@ -10,6 +10,7 @@ const MAX_ACCELERATION_MPS2 = 6;
 const MAX_STEADY_VELOCITY_CHANGE_MPS = 4;
 // Hard braking or cornering puts a fix at most this far from where it was heading.
 const MAX_MANOEUVRE_M = 12;
+const MAX_INSTANT_HALT_SPEED_MPS = 6;
 const MAX_SPIKE_FIX_COUNT = 4;
 const MAX_SPIKE_MS = 4000;
 // The rest of a spike, the fix that ends it, and one more to measure the speed afterwards.
@@ -78,14 +79,19 @@ function countRepeatedFixes(
   const [first, second] = [fixes[0]!, fixes[1]!];
   if (measureChordM(last, first) > 0) {
     // Some exporters fill missing seconds with the position that follows them.
-    return measureChordM(first, second) === 0 && measureSpeedMps(last, first) > lastSpeedMps
-      ? 1
-      : 0;
+    const isEarly =
+      measureChordM(first, second) === 0 && measureSpeedMps(last, first) > lastSpeedMps;
+    return isEarly ? 1 : 0;
   }
-  return Math.max(
-    0,
-    fixes.findIndex(fix => measureChordM(last, fix) > 0),
-  );
+  const repeatCount = fixes.findIndex(fix => measureChordM(last, fix) > 0);
+  if (repeatCount < 0) {
+    return 0;
+  }
+  // A long run is a halt, unless a jump follows it, as at the end of a tunnel.
+  const isHalt =
+    repeatCount > MAX_LOOKAHEAD_FIX_COUNT &&
+    !isJump(fixes[repeatCount - 1]!, fixes[repeatCount]!, lastSpeedMps);
+  return isHalt ? 0 : repeatCount;
 }
 
 /** Drops spikes, repeated positions and bad first or last fixes, and bridges a lasting position jump. */
@@ -114,6 +120,14 @@ export function rejectOutliers(next: Stage<ScreenedFix>): Stage<ScreenedFix> {
       return 0;
     }
     const isRepeat = measureChordM(last, fix) === 0;
+    // No rider halts from this speed in one second, so only the next new position can explain it.
+    if (
+      isRepeat &&
+      lastSpeedMps > MAX_INSTANT_HALT_SPEED_MPS &&
+      measureChordM(last, pending.at(-1)!) === 0
+    ) {
+      return Infinity;
+    }
     const deviationM = (velocityChangeMps * (fix.t - last.t)) / 1000;
     return deviationM < MAX_MANOEUVRE_M && !isRepeat ? 1 : MAX_LOOKAHEAD_FIX_COUNT;
   }

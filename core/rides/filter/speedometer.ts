@@ -5,10 +5,11 @@ import type {ScreenedFix} from './screenFix';
 import type {Stage} from './stage';
 
 const WINDOW_MS = 2000;
+const MAX_FIX_AGE_MS = 6000;
 
 export interface Speedometer extends Stage<ScreenedFix> {
-  /** `isStanding` comes from the later stages, and raises the threshold above drift. */
-  getSpeedMps(isStanding: boolean): number;
+  /** Speed at time `t`. `isStanding` comes from the later stages, and raises the threshold above drift. */
+  getSpeedMps(t: number, isStanding: boolean): number;
 }
 
 /** Passes fixes through and gives the current speed, which cannot wait for the later stages. */
@@ -27,11 +28,11 @@ export function createSpeedometer(next: Stage<ScreenedFix>): Speedometer {
       next.push(fix);
     },
     flush: next.flush,
-    getSpeedMps(isStanding) {
-      if (recentFixes.length < 2) {
+    getSpeedMps(t, isStanding) {
+      const newest = recentFixes.at(-1);
+      if (!newest || recentFixes.length < 2 || t - newest.t > MAX_FIX_AGE_MS) {
         return 0;
       }
-      const newest = recentFixes.at(-1)!;
       const positionSpeedMps = measureSpeedMps(recentFixes[0]!, newest);
       const {receiverSpeedMps = positionSpeedMps} = newest;
       const speedMps = isPlausibleReading(receiverSpeedMps, positionSpeedMps)
