@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {bikeSetupSchema} from '../records/pitCard';
-import {computeSag, getSagAdvice} from './sag';
+import {createFormatter} from '../units/createFormatter';
+import {computeSag, createSagSchema, getSagAdvice} from './sag';
 
 test('both sags are measured from full extension', () => {
   expect(computeSag({extendedMm: 610, bikeAloneMm: 575, withRiderMm: 505})).toEqual({
@@ -36,4 +37,12 @@ test.each([
   [40, 110.2, 'both look right'],
 ])('static sag %d mm with rider sag %d mm advises "%s"', (staticSagMm, riderSagMm, expected) => {
   expect(getSagAdvice({staticSagMm, riderSagMm})).toContain(expected);
+});
+
+test('eighths of an inch are read with either decimal mark', () => {
+  const texts = {extendedMm: '23.875', bikeAloneMm: '22,625 ', withRiderMm: '19.875'};
+  expect(createSagSchema(createFormatter('imperial')).parse(texts)).toEqual({
+    staticSagMm: expect.closeTo(31.75),
+    riderSagMm: expect.closeTo(101.6),
+  });
 });

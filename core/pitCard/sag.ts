@@ -44,13 +44,21 @@ export function computeSag({extendedMm, bikeAloneMm, withRiderMm}: SagMeasuremen
   return {sag: {staticSagMm: extendedMm - bikeAloneMm, riderSagMm: extendedMm - withRiderMm}};
 }
 
+/** No measurement reaches the thousands, so `23.875` (23⅞ in) is a decimal. A fourth digit tells the parser so. */
+function padThreeDecimals(text: string): string {
+  return /^\d+[.,]\d{3}$/.test(text) ? `${text}0` : text;
+}
+
 /** Turns three measurements, typed in the rider's unit, into the sag. */
 export function createSagSchema(
   formatter: Formatter,
 ): z.ZodType<Sag, Record<keyof SagMeasurements, string>> {
-  const lengthMm = acceptDecimalText(z.number()).transform(length =>
-    formatter.toStoredValue('lengthMm', length),
-  );
+  const lengthMm = z
+    .string()
+    .trim()
+    .transform(padThreeDecimals)
+    .pipe(acceptDecimalText(z.number()))
+    .transform(length => formatter.toStoredValue('lengthMm', length));
   return z
     .object({extendedMm: lengthMm, bikeAloneMm: lengthMm, withRiderMm: lengthMm})
     .transform((measurements, context) => {
