@@ -5,7 +5,7 @@ import type {GeoPoint} from '../geo/point';
 /** `z/x/y`, which is also the tile's path in its layer's directory. */
 export type TileKey = string;
 
-export const MAX_CORRIDOR_TILES = 12_000;
+const MAX_CORRIDOR_TILES = 12_000;
 
 const MIN_ZOOM = 8;
 // Offline, the map enlarges these tiles for the zoom levels beyond.

@@ -6,13 +6,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {useAccount} from '../../account/useAccount';
 import {Card} from '../../components/Card';
 import {ConfirmDialog} from '../../components/feedback/ConfirmDialog';
 import {Sheet} from '../../components/feedback/Sheet';
 import {showToast} from '../../components/feedback/toast';
+import {useActionAfterClose} from '../../components/hooks/useActionAfterClose';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {ListRow} from '../../components/ListRow';
 import {MapButton} from '../../components/map/MapButton';
@@ -27,18 +28,8 @@ export function RouteMenu({route}: {route: Route}): ReactElement {
   const account = useAccount();
   const navigation = useNavigation();
   const [openOverlay, setOpenOverlay] = useState<'menu' | 'form' | 'deletion'>();
-  const pendingAction = useRef<() => void>(undefined);
-
-  /** iOS cannot present anything until the open overlay has closed. */
-  function closeOverlay(nextAction?: () => void): void {
-    pendingAction.current = nextAction;
-    setOpenOverlay(undefined);
-  }
-
-  function runPendingAction(): void {
-    pendingAction.current?.();
-    pendingAction.current = undefined;
-  }
+  const closeOverlay = (): void => setOpenOverlay(undefined);
+  const {closeAndRun, runPendingAction} = useActionAfterClose(closeOverlay);
 
   function deleteRoute(): void {
     navigation.goBack();
@@ -63,25 +54,25 @@ export function RouteMenu({route}: {route: Route}): ReactElement {
       <Sheet
         title={route.name}
         isVisible={openOverlay === 'menu'}
-        onClose={() => closeOverlay()}
+        onClose={closeOverlay}
         onClosed={runPendingAction}>
         <Card>
           <ListRow
             icon={Tag}
             label="Name and bike"
-            onPress={() => closeOverlay(() => setOpenOverlay('form'))}
+            onPress={() => closeAndRun(() => setOpenOverlay('form'))}
           />
-          <ListRow icon={Share2} label="Export GPX" onPress={() => closeOverlay(exportGpx.run)} />
+          <ListRow icon={Share2} label="Export GPX" onPress={() => closeAndRun(exportGpx.run)} />
           <ListRow
             icon={CloudDownload}
             label="Offline maps"
-            onPress={() => closeOverlay(() => navigation.navigate('OfflineMaps'))}
+            onPress={() => closeAndRun(() => navigation.navigate('OfflineMaps'))}
           />
           <ListRow
             icon={Trash}
             iconColor="danger"
             label="Delete route"
-            onPress={() => closeOverlay(() => setOpenOverlay('deletion'))}
+            onPress={() => closeAndRun(() => setOpenOverlay('deletion'))}
           />
         </Card>
       </Sheet>
@@ -92,7 +83,7 @@ export function RouteMenu({route}: {route: Route}): ReactElement {
         onSave={({name, bikeId}) =>
           account.store.dispatch(saveRecord('routes', {...route, name, bikeId}))
         }
-        onClose={() => closeOverlay()}
+        onClose={closeOverlay}
       />
       <ConfirmDialog
         isVisible={openOverlay === 'deletion'}
@@ -101,8 +92,8 @@ export function RouteMenu({route}: {route: Route}): ReactElement {
         message="Its offline map goes too. Rides that followed it stay."
         confirmLabel="Delete"
         isDestructive
-        onConfirm={() => closeOverlay(deleteRoute)}
-        onCancel={() => closeOverlay()}
+        onConfirm={() => closeAndRun(deleteRoute)}
+        onCancel={closeOverlay}
         onClosed={runPendingAction}
       />
     </View>
