@@ -1,3 +1,5 @@
+import {parseTireSize} from '../tires/tireSize';
+
 const US_SPELLINGS = new Map([
   ['tyre', 'tire'],
   ['tyres', 'tires'],
@@ -13,13 +15,19 @@ export function splitIntoWords(text: string): string[] {
   return words?.map(word => US_SPELLINGS.get(word) ?? word) ?? [];
 }
 
-/** The terms under which `text` is indexed. "10W-40" yields "10w", "40" and "10w40". */
-export function listIndexTerms(text: string): string[] {
+/** Returns the terms of `text`, each after a space. "10W-40" yields " 10w 40 10w40". */
+export function createSearchText(text: string): string {
   const joinedWords = splitIntoWords(text.replace(/[-./_]/g, ''));
-  return [...new Set([...splitIntoWords(text), ...joinedWords])];
+  return ['', ...new Set([...splitIntoWords(text), ...joinedWords])].join(' ');
 }
 
-/** The prefixes that a search for `text` requires. A plural loses its "s", so that it also finds the singular. */
-export function listQueryPrefixes(text: string): string[] {
-  return splitIntoWords(text).map(word => (word.length > 3 ? word.replace(/s$/, '') : word));
+/** Returns the substrings that a search text must all contain to match `query`. Each matches the start of a term. */
+export function listSearchSubstrings(query: string): string[] {
+  const tireSize = parseTireSize(query);
+  if (tireSize) {
+    // As separate terms, 100/90-19 would also match 90/100-19.
+    return [` ${tireSize.replace(/\D/g, '')}`];
+  }
+  // Without its "s", a plural also finds the singular.
+  return splitIntoWords(query).map(word => ` ${word.length > 3 ? word.replace(/s$/, '') : word}`);
 }

@@ -1,5 +1,6 @@
 import {type Part, formatPartName} from '../catalogue/part';
 import {type CartItem, MAX_CART_ITEMS, MAX_ITEM_QUANTITY} from '../records/parts';
+import type {OrderItem} from './order';
 
 type Quantity = Pick<CartItem, 'sku' | 'qty'>;
 
@@ -7,9 +8,9 @@ export function toMinorUnits(amount: number): number {
   return Math.round(amount * 100);
 }
 
-export function toCartItem(part: Part, qty: number): Required<CartItem> {
+export function toCartItem(part: Part, qty: number): OrderItem {
   const {sku, price, category} = part;
-  return {sku, qty, price, name: formatPartName(part), category};
+  return {sku, qty, price, name: formatPartName(part), category, terrain: part.tire?.terrain[0]};
 }
 
 export function calculateTotal(items: readonly Pick<CartItem, 'qty' | 'price'>[]): number {

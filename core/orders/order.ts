@@ -33,7 +33,7 @@ export const orderSchema = z.object({
   id: z.string(),
   userId: z.string(),
   /** Names and prices as they were when the order was placed. */
-  items: z.array(cartItemSchema.required()),
+  items: z.array(cartItemSchema.required({name: true, category: true})),
   currency: z.string(),
   total: z.number(),
   status: z.enum(ORDER_STATUSES),

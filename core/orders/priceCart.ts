@@ -1,11 +1,9 @@
 import type {Part} from '../catalogue/part';
 import type {Cart, CartItem} from '../records/parts';
-import type {Terrain} from '../tires/tireModel';
 import {calculateTotal, toCartItem} from './cartItems';
+import type {OrderItem} from './order';
 
-export interface PricedItem extends CartItem, Pick<Part, 'availability'> {
-  name: string;
-  terrain?: Terrain;
+export interface PricedItem extends OrderItem, Pick<Part, 'availability'> {
   hasPriceChanged: boolean;
 }
 
@@ -20,12 +18,12 @@ function priceItem(item: CartItem, parts: Part[] | undefined): PricedItem {
   const part = parts?.find(({sku}) => sku === item.sku);
   if (!part) {
     const availability = parts ? 'retired' : 'inStock';
-    return {...item, name: item.name ?? item.sku, availability, hasPriceChanged: false};
+    const {name = item.sku, category = 'workshop'} = item;
+    return {...item, name, category, availability, hasPriceChanged: false};
   }
   return {
     ...toCartItem(part, item.qty),
     availability: part.availability,
-    terrain: part.tire?.terrain[0],
     hasPriceChanged: part.price !== item.price,
   };
 }

@@ -43,6 +43,8 @@ export const cartItemSchema = z.object({
   price: moneyField,
   name: createTextField(200).optional(),
   category: z.enum(CATEGORIES).optional(),
+  /** Selects a tire's drawing. */
+  terrain: z.enum(TERRAINS).optional(),
 });
 
 export const cartSchema = recordSchema.extend({

@@ -18,7 +18,10 @@ export interface WheelHistory {
   averageLifeHours?: number;
 }
 
-export function getBikeTireSize(bike: Bike, position: TirePosition): string {
+export function getBikeTireSize(
+  bike: Pick<Bike, 'frontTireSize' | 'rearTireSize'>,
+  position: TirePosition,
+): string {
   return position === 'front' ? bike.frontTireSize : bike.rearTireSize;
 }
 

@@ -37,7 +37,7 @@ const controlSchema = z.object({
 });
 const orderRequestSchema = z.object({
   reference: idField,
-  items: z.array(cartItemSchema.omit({category: true}).required()).min(1),
+  items: z.array(cartItemSchema.required({name: true})).min(1),
   currency: currencyField,
   shipTo: addressSchema,
 });

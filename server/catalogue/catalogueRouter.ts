@@ -13,6 +13,7 @@ import {createNotFoundError} from '../http/HttpError';
 import {parseInput} from '../http/parseInput';
 import {findRecords} from '../records/findRecords';
 import {findCatalogueInfo, findPartDetail, findPartsBySku} from './findParts';
+import {createPartIndexCache} from './partIndex';
 import {searchParts} from './searchParts';
 import {searchTires} from './searchTires';
 
@@ -55,6 +56,7 @@ async function requireOwnBike(database: Database, ownerId: string, id: string): 
 }
 
 export function createCatalogueRouter({database}: ServerContext): Router {
+  const getPartIndex = createPartIndexCache(database);
   return Router()
     .get('/catalogue', async (_request, response) => {
       response.json({catalogue: (await findCatalogueInfo(database)) ?? null});
@@ -71,7 +73,7 @@ export function createCatalogueRouter({database}: ServerContext): Router {
       const bike = bikeId
         ? await requireOwnBike(database, response.locals.userId, bikeId)
         : undefined;
-      response.json(await searchParts(database, {...search, bike}));
+      response.json(await searchParts(database, await getPartIndex(), {...search, bike}));
     })
     .get('/parts/:sku', async (request, response) => {
       const {sku} = parseInput(z.object({sku: skuField}), request.params);

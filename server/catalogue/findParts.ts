@@ -19,10 +19,11 @@ export async function findCatalogueInfo(database: Database): Promise<CatalogueIn
   return row && {...row, importedAt: row.importedAt.toISOString()};
 }
 
-/** Includes retired items, and omits unknown SKUs. */
+/** Keeps the order of `skus`. Includes retired items, and omits unknown SKUs. */
 export async function findPartsBySku(database: Database, skus: string[]): Promise<Part[]> {
   const rows = await database.runQuery<PartRow>(
-    `SELECT ${PART_COLUMNS} FROM catalogue_items WHERE sku = ANY($skus) ORDER BY sku`,
+    `SELECT ${PART_COLUMNS} FROM catalogue_items
+     WHERE sku = ANY($skus) ORDER BY array_position($skus, sku)`,
     {skus},
   );
   return rows.map(toPart);
@@ -33,8 +34,7 @@ export async function findPartDetail(
   sku: string,
 ): Promise<PartDetail | undefined> {
   const [row] = await database.runQuery<PartRow & Pick<PartDetail, 'description' | 'fitments'>>(
-    `SELECT ${PART_COLUMNS}, description, fitments
-     FROM catalogue_items JOIN catalogue_details USING (sku) WHERE sku = $sku`,
+    `SELECT ${PART_COLUMNS}, description, fitments FROM catalogue_items WHERE sku = $sku`,
     {sku},
   );
   return row && toPart(row);

@@ -1,12 +1,15 @@
-import {createHash, hash} from 'node:crypto';
+import {hash} from 'node:crypto';
 import {createBikeKey} from '@roostline/core/catalogue/bikeKey';
 import {formatPartName} from '@roostline/core/catalogue/part';
-import {listIndexTerms} from '@roostline/core/catalogue/searchTerms';
+import {createSearchText} from '@roostline/core/catalogue/searchTerms';
 import type {Transaction} from 'sequelize';
 import type {Database} from '../database/openDatabase';
 import type {Feed, FeedItem} from './feed/parseFeed';
+import {type FitmentKey, createTireKey} from './partIndex';
 
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 2000;
+const MIN_YEAR = 0;
+const MAX_YEAR = 9999;
 
 export interface ImportSummary {
   tireCount: number;
@@ -16,22 +19,36 @@ export interface ImportSummary {
   retiredCount: number;
 }
 
-type HashedItem = FeedItem & {contentHash: string};
+interface HashedItem {
+  item: FeedItem;
+  contentHash: string;
+}
 
 const UPSERT_ITEMS = `
   INSERT INTO catalogue_items SELECT * FROM json_populate_recordset(NULL::catalogue_items, $rows)
   ON CONFLICT (sku) DO UPDATE SET
-    (sku, category, brand, name, price_minor, currency, availability, is_universal,
-     tire_model_id, tire, sort_key, search_terms) = ROW(excluded.*)`;
+    (sku, category, brand, name, price_minor, currency, availability, is_universal, tire_model_id,
+     tire, description, fitments, search_text, fitment_keys, content_hash) = ROW(excluded.*)`;
 
-const UPSERT_DETAILS = `
-  INSERT INTO catalogue_details SELECT * FROM json_populate_recordset(NULL::catalogue_details, $rows)
-  ON CONFLICT (sku) DO UPDATE SET (sku, description, fitments, content_hash) = ROW(excluded.*)`;
+const UPSERT_CATALOGUE = `
+  INSERT INTO catalogue (imported_at, currency) VALUES ($importedAt, $currency)
+  ON CONFLICT (is_only_row) DO UPDATE SET imported_at = $importedAt, currency = $currency,
+    version = CASE WHEN $hasChanged THEN excluded.version ELSE catalogue.version END`;
 
-const INSERT_FITMENTS = `
-  INSERT INTO catalogue_fitments SELECT * FROM json_populate_recordset(NULL::catalogue_fitments, $rows)`;
+/** `bikeKeys` memoises `createBikeKey`, since a feed repeats a few bikes on most of its rows. */
+function listFitmentKeys({tire, fitments}: FeedItem, bikeKeys: Map<string, string>): FitmentKey[] {
+  if (tire) {
+    return [[createTireKey(tire.position, tire.size), MIN_YEAR, MAX_YEAR]];
+  }
+  return fitments.map(({make, model, yearFrom = MIN_YEAR, yearTo = MAX_YEAR}) => {
+    const bikeName = `${make}\t${model}`;
+    const bikeKey = bikeKeys.get(bikeName) ?? createBikeKey(make, model);
+    bikeKeys.set(bikeName, bikeKey);
+    return [bikeKey, yearFrom, yearTo];
+  });
+}
 
-function toItemRow(item: HashedItem): object {
+function toItemRow({item, contentHash}: HashedItem, bikeKeys: Map<string, string>): object {
   const {sku, tire} = item;
   const tireWords = tire ? ['tires', tire.position, ...tire.terrain, ...tire.use] : [];
   return {
@@ -45,22 +62,12 @@ function toItemRow(item: HashedItem): object {
     is_universal: item.isUniversal,
     tire_model_id: item.tireModelId,
     tire,
-    sort_key: `${item.name.toLowerCase()}\t${sku}`,
-    search_terms: listIndexTerms([formatPartName(item), sku, ...tireWords].join(' ')).join(' '),
+    description: item.description,
+    fitments: item.fitments,
+    search_text: createSearchText([formatPartName(item), sku, ...tireWords].join(' ')),
+    fitment_keys: listFitmentKeys(item, bikeKeys),
+    content_hash: contentHash,
   };
-}
-
-function toDetailRow({sku, description, fitments, contentHash}: HashedItem): object {
-  return {sku, description, fitments, content_hash: contentHash};
-}
-
-function toFitmentRows({sku, fitments}: HashedItem): object[] {
-  return fitments.map(({make, model, yearFrom, yearTo}) => ({
-    sku,
-    bike_key: createBikeKey(make, model),
-    year_from: yearFrom,
-    year_to: yearTo,
-  }));
 }
 
 async function writeItems(
@@ -68,13 +75,10 @@ async function writeItems(
   items: HashedItem[],
   transaction: Transaction,
 ): Promise<void> {
-  const writeRows = (sql: string, rows: object[]): Promise<unknown> =>
-    database.runQuery(sql, {rows: JSON.stringify(rows)}, transaction);
+  const bikeKeys = new Map<string, string>();
   for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
-    const batch = items.slice(offset, offset + BATCH_SIZE);
-    await writeRows(UPSERT_ITEMS, batch.map(toItemRow));
-    await writeRows(UPSERT_DETAILS, batch.map(toDetailRow));
-    await writeRows(INSERT_FITMENTS, batch.flatMap(toFitmentRows));
+    const rows = items.slice(offset, offset + BATCH_SIZE).map(item => toItemRow(item, bikeKeys));
+    await database.runQuery(UPSERT_ITEMS, {rows: JSON.stringify(rows)}, transaction);
   }
 }
 
@@ -84,63 +88,39 @@ async function readContentHashes(
   transaction: Transaction,
 ): Promise<Map<string, string>> {
   const rows = await database.runQuery<{sku: string; content_hash: string}>(
-    `SELECT sku, content_hash FROM catalogue_details JOIN catalogue_items USING (sku)
-     WHERE availability <> 'retired'`,
+    `SELECT sku, content_hash FROM catalogue_items WHERE availability <> 'retired'`,
     {},
     transaction,
   );
   return new Map(rows.map(row => [row.sku, row.content_hash]));
 }
 
-function calculateVersion(items: HashedItem[]): string {
-  const versionHash = createHash('sha256');
-  items.forEach(item => versionHash.update(item.contentHash));
-  return versionHash.digest('base64url');
-}
-
-/** Replaces the catalogue with `feed` in one transaction. Only changed items are written, and missing ones are retired. */
+/** Replaces the catalogue with a feed in one transaction. Only changed items are written, and missing ones are retired. */
 export function importCatalogue(
   database: Database,
-  feed: Feed,
+  {items, currency}: Feed,
   importedAt: Date,
 ): Promise<ImportSummary> {
-  const items = feed.items.map(item => ({
-    ...item,
-    contentHash: hash('sha256', JSON.stringify(item), 'base64url'),
-  }));
   const feedSkus = new Set(items.map(item => item.sku));
+  const tireCount = items.filter(item => item.tire).length;
 
   return database.sequelize.transaction(async transaction => {
-    const runStatement = (sql: string, bind?: Record<string, unknown>): Promise<unknown> =>
-      database.runQuery(sql, bind, transaction);
     // Serialises imports without blocking readers.
-    await runStatement('LOCK TABLE catalogue IN EXCLUSIVE MODE');
-
+    await database.runQuery('LOCK TABLE catalogue IN EXCLUSIVE MODE', {}, transaction);
     const storedHashes = await readContentHashes(database, transaction);
-    const changedItems = items.filter(item => item.contentHash !== storedHashes.get(item.sku));
-    const replacedSkus = changedItems.map(item => item.sku).filter(sku => storedHashes.has(sku));
+    const changedItems = items
+      .map(item => ({item, contentHash: hash('sha256', JSON.stringify(item), 'base64url')}))
+      .filter(({item, contentHash}) => contentHash !== storedHashes.get(item.sku));
     const retiredSkus = [...storedHashes.keys()].filter(sku => !feedSkus.has(sku));
+    const hasChanged = changedItems.length > 0 || retiredSkus.length > 0;
 
-    await runStatement(
+    await writeItems(database, changedItems, transaction);
+    await database.runQuery(
       `UPDATE catalogue_items SET availability = 'retired' WHERE sku = ANY($retiredSkus)`,
       {retiredSkus},
+      transaction,
     );
-    await runStatement('DELETE FROM catalogue_fitments WHERE sku = ANY($skus)', {
-      skus: replacedSkus.concat(retiredSkus),
-    });
-    await writeItems(database, changedItems, transaction);
-    await runStatement('DELETE FROM catalogue');
-    await runStatement(
-      'INSERT INTO catalogue (version, imported_at, currency) VALUES ($version, $importedAt, $currency)',
-      {version: calculateVersion(items), importedAt, currency: feed.currency},
-    );
-    if (changedItems.length > 0) {
-      // Otherwise searches are slow until autovacuum has run.
-      await runStatement(`SELECT gin_clean_pending_list('catalogue_items_search')`);
-      await runStatement('ANALYZE catalogue_items, catalogue_fitments');
-    }
-
-    const tireCount = items.filter(item => item.tire).length;
+    await database.runQuery(UPSERT_CATALOGUE, {importedAt, currency, hasChanged}, transaction);
     return {
       tireCount,
       partCount: items.length - tireCount,

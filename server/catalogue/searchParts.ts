@@ -2,13 +2,16 @@ import type {Page} from '@roostline/core/api/catalogue';
 import {createBikeKey} from '@roostline/core/catalogue/bikeKey';
 import type {Category} from '@roostline/core/catalogue/categories';
 import type {Part} from '@roostline/core/catalogue/part';
+import {listSearchSubstrings} from '@roostline/core/catalogue/searchTerms';
 import {listTaskPhrases} from '@roostline/core/catalogue/taskPhrases';
 import type {Bike} from '@roostline/core/records/garage';
+import {getBikeTireSize} from '@roostline/core/tires/tireHistory';
+import {TIRE_POSITIONS} from '@roostline/core/tires/tireModel';
 import {parseTireSize} from '@roostline/core/tires/tireSize';
 import type {Database} from '../database/openDatabase';
 import {createPage} from './createPage';
-import {createTextQuery} from './createTextQuery';
-import {PART_COLUMNS, type PartRow, toPart} from './findParts';
+import {findPartsBySku} from './findParts';
+import {type IndexEntry, type PartIndex, createTireKey} from './partIndex';
 
 export interface PartSearch {
   bike?: Bike;
@@ -21,52 +24,48 @@ export interface PartSearch {
   limit: number;
 }
 
-/** The three ways in which an item can fit a bike. Each is its own subquery, so that each uses its own index. */
-const BIKE_SCOPES = [
-  `sku IN (SELECT sku FROM catalogue_fitments WHERE bike_key = $bikeKey
-     AND $year::integer BETWEEN coalesce(year_from, 0) AND coalesce(year_to, 9999))`,
-  `tire IS NOT NULL AND (tire ->> 'size' = $frontSize AND tire ->> 'position' = 'front'
-     OR tire ->> 'size' = $rearSize AND tire ->> 'position' = 'rear')`,
-  'is_universal',
-];
-
-function getBikeParameters(bike: Bike): Record<string, unknown> {
-  return {
-    bikeKey: createBikeKey(bike.make, bike.model),
-    year: bike.year,
-    frontSize: parseTireSize(bike.frontTireSize) ?? '',
-    rearSize: parseTireSize(bike.rearTireSize) ?? '',
-  };
+/** Returns the bike's own parts, its tires and the universal parts, in rank order. */
+function listBikeEntries(index: PartIndex, bike: Bike): IndexEntry[] {
+  const tireKeys = TIRE_POSITIONS.map(position =>
+    createTireKey(position, parseTireSize(getBikeTireSize(bike, position)) ?? ''),
+  );
+  const entries = new Set<IndexEntry>();
+  for (const key of [createBikeKey(bike.make, bike.model), ...tireKeys]) {
+    for (const {entry, yearFrom, yearTo} of index.fitmentsByKey.get(key) ?? []) {
+      if (bike.year >= yearFrom && bike.year <= yearTo) {
+        entries.add(entry);
+      }
+    }
+  }
+  return [...entries]
+    .sort((first, second) => first.rank - second.rank)
+    .concat(index.universalEntries);
 }
 
-/** Returns the matching items on sale, by name, with universal parts last. */
-export async function searchParts(database: Database, search: PartSearch): Promise<Page<Part>> {
-  const {bike, category, q = '', task, after, limit} = search;
-  const textQuery = createTextQuery([q]);
-  const taskQuery = task && createTextQuery(listTaskPhrases(task));
-  const conditions = [
-    `availability <> 'retired'`,
-    category && 'category = $category',
-    textQuery && 'search_terms @@ $textQuery::tsquery',
-    taskQuery && 'search_terms @@ $taskQuery::tsquery',
-    after &&
-      '(is_universal, sort_key) > (SELECT is_universal, sort_key FROM catalogue_items WHERE sku = $after)',
-  ].filter(Boolean);
-  const firstRows = 'ORDER BY is_universal, sort_key LIMIT $rowLimit';
-  const subqueries = (bike ? BIKE_SCOPES : ['true']).map(
-    scope =>
-      `(SELECT * FROM catalogue_items WHERE ${[scope, ...conditions].join(' AND ')} ${firstRows})`,
-  );
-  const rows = await database.runQuery<PartRow>(
-    `SELECT ${PART_COLUMNS} FROM (${subqueries.join(' UNION ALL ')}) AS matches ${firstRows}`,
-    {
-      ...(bike && getBikeParameters(bike)),
-      category,
-      textQuery,
-      taskQuery,
-      after,
-      rowLimit: limit + 1,
-    },
-  );
-  return createPage(rows.map(toPart), limit, part => part.sku);
+/** Returns a predicate that accepts an entry matching any one of `phrases`. */
+function createTextFilter(phrases: string[]): (entry: IndexEntry) => boolean {
+  const alternatives = phrases.map(listSearchSubstrings);
+  return ({searchText}) =>
+    alternatives.some(substrings => substrings.every(substring => searchText.includes(substring)));
+}
+
+export async function searchParts(
+  database: Database,
+  index: PartIndex,
+  {bike, category, q = '', task = '', after = '', limit}: PartSearch,
+): Promise<Page<Part>> {
+  const matchesText = createTextFilter([q]);
+  const matchesTask = createTextFilter(listTaskPhrases(task));
+  const afterRank = index.ranksBySku.get(after) ?? -1;
+  const skus: string[] = [];
+  for (const entry of bike ? listBikeEntries(index, bike) : index.allEntries) {
+    const matchesCategory = category === undefined || entry.category === category;
+    if (entry.rank > afterRank && matchesCategory && matchesText(entry) && matchesTask(entry)) {
+      skus.push(entry.sku);
+    }
+    if (skus.length > limit) {
+      break;
+    }
+  }
+  return createPage(await findPartsBySku(database, skus), limit, part => part.sku);
 }

@@ -1,8 +1,8 @@
 import type {Page} from '@roostline/core/api/catalogue';
+import {listSearchSubstrings} from '@roostline/core/catalogue/searchTerms';
 import type {Terrain, TireModel, TirePosition, TireUse} from '@roostline/core/tires/tireModel';
 import type {Database} from '../database/openDatabase';
 import {createPage} from './createPage';
-import {createTextQuery} from './createTextQuery';
 import {PART_COLUMNS, type PartRow} from './findParts';
 
 export interface TireSearch {
@@ -48,21 +48,17 @@ export async function searchTires(
   database: Database,
   {position, size, terrain, use, q = '', includeRetired, after = '', limit}: TireSearch,
 ): Promise<Page<TireModel>> {
-  const textQuery = createTextQuery([q]);
+  const patterns = listSearchSubstrings(q).map(substring => `%${substring}%`);
   const facts = JSON.stringify({position, size, terrain: terrain && [terrain], use: use && [use]});
-  const conditions = [
-    'tire_model_id > $after',
-    'tire @> $facts::jsonb',
-    !includeRetired && `availability <> 'retired'`,
-    textQuery && 'search_terms @@ $textQuery::tsquery',
-  ].filter(Boolean);
   const rows = await database.runQuery<TireRow>(
     `SELECT ${PART_COLUMNS}, tire_model_id AS "modelId" FROM catalogue_items
      WHERE tire_model_id = ANY(ARRAY(
-       SELECT DISTINCT tire_model_id FROM catalogue_items WHERE ${conditions.join(' AND ')}
+       SELECT DISTINCT tire_model_id FROM catalogue_items
+       WHERE tire_model_id > $after AND tire @> $facts::jsonb AND search_text LIKE ALL($patterns)
+         AND ($includeRetired OR availability <> 'retired')
        ORDER BY tire_model_id LIMIT $modelLimit))
      ORDER BY tire_model_id, availability = 'retired', sku`,
-    {after, facts, textQuery, modelLimit: limit + 1},
+    {after, facts, patterns, includeRetired, modelLimit: limit + 1},
   );
   return createPage(groupIntoModels(rows), limit, model => model.id);
 }

@@ -1,4 +1,5 @@
-import {addItem, setQuantity, subtractItems} from '@roostline/core/orders/cartItems';
+import {addItem, getQuantity, setQuantity, subtractItems} from '@roostline/core/orders/cartItems';
+import type {Order} from '@roostline/core/orders/order';
 import {deriveId} from '@roostline/core/records/deriveId';
 import type {Cart, CartItem} from '@roostline/core/records/parts';
 import {saveRecord} from '../store/records/edits';
@@ -36,4 +37,14 @@ export function setCartQuantity(sku: string, qty: number): AppThunk {
 
 export function removeOrderedItems(orderedItems: readonly CartItem[]): AppThunk {
   return updateCartItems(cart => subtractItems(cart.items, orderedItems));
+}
+
+/** An order can fail after it was accepted, when its items have already left the cart. */
+export function restoreMissingItems({items, currency}: Order): AppThunk {
+  return (dispatch, getState, {userId}) => {
+    const cartItems = selectRecord(getState(), 'carts', getCartId(userId))?.items ?? [];
+    for (const item of items.filter(({sku}) => getQuantity(cartItems, sku) === 0)) {
+      dispatch(addToCart(item, currency));
+    }
+  };
 }

@@ -21,7 +21,7 @@ export default `
 
   CREATE TABLE catalogue (
     is_only_row boolean PRIMARY KEY DEFAULT true CHECK (is_only_row),
-    version text NOT NULL,
+    version uuid NOT NULL DEFAULT gen_random_uuid(),
     imported_at timestamptz NOT NULL,
     currency text NOT NULL
   );
@@ -37,31 +37,13 @@ export default `
     is_universal boolean NOT NULL,
     tire_model_id text COLLATE "C",
     tire jsonb,
-    sort_key text COLLATE "C" NOT NULL,
-    search_terms tsvector NOT NULL
-  );
-  CREATE INDEX ON catalogue_items (is_universal, sort_key);
-  CREATE INDEX ON catalogue_items (category, is_universal, sort_key);
-  CREATE INDEX ON catalogue_items (tire_model_id) WHERE tire_model_id IS NOT NULL;
-  CREATE INDEX ON catalogue_items ((tire ->> 'size')) WHERE tire IS NOT NULL;
-  CREATE INDEX catalogue_items_search ON catalogue_items USING gin (search_terms);
-
-  -- Separate from catalogue_items, whose rows a search scans.
-  CREATE TABLE catalogue_details (
-    sku text COLLATE "C" PRIMARY KEY,
     description text NOT NULL,
     fitments json NOT NULL,
+    search_text text NOT NULL,
+    fitment_keys json NOT NULL,
     content_hash text NOT NULL
   );
-
-  -- An index of catalogue_details.fitments by bike, maintained by the import.
-  CREATE TABLE catalogue_fitments (
-    sku text COLLATE "C" NOT NULL,
-    bike_key text COLLATE "C" NOT NULL,
-    year_from smallint,
-    year_to smallint
-  );
-  CREATE INDEX ON catalogue_fitments (bike_key) INCLUDE (year_from, year_to, sku);
+  CREATE INDEX ON catalogue_items (tire_model_id) WHERE tire_model_id IS NOT NULL;
 
   CREATE TABLE orders (
     id uuid PRIMARY KEY,

@@ -18,6 +18,7 @@ import {OrderCard} from './orders/OrderCard';
 import {BikeSelector} from './shop/BikeSelector';
 import {CartButton} from './shop/CartButton';
 import {CategoryTiles} from './shop/CategoryTiles';
+import {ConnectionNotice} from './shop/ConnectionProblem';
 import {DueJobParts} from './shop/DueJobParts';
 import {PartResults} from './shop/PartResults';
 import {PartSearchBar} from './shop/PartSearchBar';
@@ -53,7 +54,7 @@ export function PartsScreen(): ReactElement {
   const bike = useSelectedBike();
   const problem = useShopProblem();
   const openOrder = useOrders()?.find(isOrderOpen);
-  useRefresh(catalogue);
+  const {error, refresh} = useRefresh(catalogue);
   useRefresh(orders);
 
   function clearBike(): void {
@@ -75,6 +76,7 @@ export function PartsScreen(): ReactElement {
         <PartResults bikeId={bike?.id} text={text} onClearBike={clearBike} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenContentStyle}>
+          {error !== undefined && <ConnectionNotice error={error} onRetry={refresh} />}
           <Columns>
             <BikeSelector
               caption="Parts for"

@@ -27,8 +27,3 @@ export const TERRAIN_LABELS: Record<Terrain, string> = {
 };
 
 export const USE_LABELS: Record<TireUse, string> = {motocross: 'Motocross', enduro: 'Enduro'};
-
-/** Joins the non-empty `texts` into one line. */
-export function joinDetails(...texts: (string | undefined)[]): string {
-  return texts.filter(Boolean).join(' · ');
-}

@@ -5,18 +5,21 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {colors, radii} from '../../../theme';
 import {CATEGORY_SHAPES} from './categoryShapes';
+import {findPartShapes} from './partShapes';
 import {TreadArt} from './TreadArt';
 
 interface PartPictureProps {
   category?: Category;
+  name?: string;
   /** Selects a tire's tread. */
   terrain?: Terrain;
   size: number;
 }
 
-/** The drawing of a category, in a square frame. */
+/** The drawing of a part or category, in a square frame. */
 export function PartPicture({
   category = 'workshop',
+  name = '',
   terrain = 'intermediate',
   size,
 }: PartPictureProps): ReactElement {
@@ -26,8 +29,8 @@ export function PartPicture({
         <TreadArt terrain={terrain} size={size * 0.88} />
       ) : (
         <Svg width={size * 0.78} height={size * 0.78} viewBox="0 0 64 64" aria-hidden>
-          {CATEGORY_SHAPES[category].map(shape => (
-            <Path key={shape.d} strokeLinejoin="round" {...shape} />
+          {(findPartShapes(name) ?? CATEGORY_SHAPES[category]).map((shape, index) => (
+            <Path key={index} strokeLinejoin="round" {...shape} />
           ))}
         </Svg>
       )}

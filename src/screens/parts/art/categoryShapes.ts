@@ -2,38 +2,12 @@ import type {Category} from '@roostline/core/catalogue/categories';
 import type {PathProps} from 'react-native-svg';
 import {colors} from '../../../theme';
 import {illustrationColors} from '../../../theme/illustration';
+import {buildCircle, buildRays, fillPath, strokePath} from './shapeBuilders';
 
 const {metal, tire, engine, engineShade, plate} = illustrationColors;
 const {accent, inset} = colors;
 
-function fillPath(d: string, color: string): PathProps {
-  return {d, fill: color, stroke: color, strokeWidth: 2};
-}
-
-function strokePath(d: string, color: string, strokeWidth: number): PathProps {
-  return {d, fill: 'none', stroke: color, strokeWidth, strokeLinecap: 'round'};
-}
-
-function buildCircle(radius: number, x = 32, y = 32): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
-}
-
-function getPolarPoint(radius: number, turns: number): string {
-  const angle = 2 * Math.PI * turns;
-  return `${(32 + radius * Math.cos(angle)).toFixed(1)} ${(32 + radius * Math.sin(angle)).toFixed(1)}`;
-}
-
-/** Lines around the centre. `twist` is the turn fraction between a line's two ends. */
-function buildRays(count: number, innerRadius: number, outerRadius: number, twist = 0): string {
-  return Array.from(
-    {length: count},
-    (_, index) =>
-      `M${getPolarPoint(innerRadius, index / count)}L${getPolarPoint(outerRadius, index / count + twist)}`,
-  ).join('');
-}
-
-/** Paths in a 64 × 64 box, back to front. */
+/** Paths from back to front. */
 export const CATEGORY_SHAPES: Record<Exclude<Category, 'tires'>, PathProps[]> = {
   oils: [
     fillPath('M19 6h10v6H19Z', accent),
@@ -43,11 +17,15 @@ export const CATEGORY_SHAPES: Record<Exclude<Category, 'tires'>, PathProps[]> = 
     fillPath('M32 37q4 5 4 7.5a4 4 0 0 1-8 0q0-2.5 4-7.5Z', inset),
   ],
   filters: [
-    strokePath('M32 14V8M27 8h10', metal, 3),
-    fillPath('M12 46q0-32 20-32t20 32Z', accent),
-    strokePath('M32 19v25M25 20q-5 9-5 24M39 20q5 9 5 24', engineShade, 1.5),
-    strokePath('M10 50h44', metal, 7),
-    strokePath('M18 56h28', engine, 4),
+    fillPath('M5 45a27 11 0 0 0 54 0a27 11 0 0 0-54 0Z', engine),
+    fillPath('M11 42l7-25q14-10 28 0l7 25q-4 8-21 8t-21-8Z', accent),
+    strokePath('M18 18q14 9 28 0', engineShade, 1.5),
+    strokePath('M30 16h4', engineShade, 4),
+    strokePath(
+      'M22 28h.1M29 30h.1M36 30h.1M43 28h.1M18 34h.1M25 36h.1M32 37h.1M39 36h.1M46 34h.1M16 41h.1M22 43h.1M29 44h.1M36 44h.1M43 43h.1M49 41h.1',
+      engineShade,
+      1.8,
+    ),
   ],
   engine: [
     fillPath('M29 28h6l2 18H27Z', tire),
@@ -102,10 +80,12 @@ export const CATEGORY_SHAPES: Record<Exclude<Category, 'tires'>, PathProps[]> = 
     fillPath('M30 25l6-4.4 9 13.6-6 3.8Z', accent),
   ],
   bodywork: [
-    fillPath('M17 8q15-3 30 0l-3 24q-12 4-24 0Z', plate),
-    strokePath('M27 13h10l-6 14', inset, 4),
-    fillPath('M22 38q10 3 20 0l7 16q-17 9-34 0Z', accent),
-    strokePath('M28 44l-2 9M36 44l2 9', engineShade, 1.5),
+    fillPath('M3 15l27 7-3 7Z', accent),
+    fillPath('M12 26l21 4-5 15-9-3Z', plate),
+    strokePath('M20 31l6 1-4 7', inset, 2.2),
+    fillPath('M29 27l19-9 13 6-6 14 2 10-9-9-7-6Z', accent),
+    strokePath('M16 18l18 4 12-6', tire, 5.5),
+    strokePath('M45 28l9-2M49 33l3-1', inset, 2.2),
   ],
   workshop: [
     strokePath('M12 12l26 26', tire, 3.5),

@@ -30,7 +30,7 @@ export function CartItemCard({item, currency}: {item: PricedItem; currency: stri
   return (
     <Card testID="cart-item" style={styles.card}>
       <Row gap="md">
-        <PartPicture category={item.category} terrain={item.terrain} size={52} />
+        <PartPicture {...item} size={52} />
         <Fill>
           <Text variant="bodyStrong">{item.name}</Text>
           <Text variant="caption" color={item.hasPriceChanged ? 'warning' : 'muted'}>

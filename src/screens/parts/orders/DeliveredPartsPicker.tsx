@@ -1,6 +1,7 @@
 import {toCalendarDate} from '@roostline/core/calendar/calendarDate';
 import type {OrderItem} from '@roostline/core/orders/order';
 import {type ServiceRecord, serviceRecordSchema} from '@roostline/core/records/garage';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Plus from 'lucide-react-native/icons/plus';
 import {Fragment, type ReactElement, useState} from 'react';
@@ -15,7 +16,6 @@ import {Text} from '../../../components/Text';
 import {useOrders, useRefresh} from '../../../parts/hooks';
 import {colors, spacing} from '../../../theme';
 import {PartPicture} from '../art/PartPicture';
-import {joinDetails} from '../labels';
 import {getOrderTitle} from './orderText';
 
 const MAX_ORDER_COUNT = 20;
@@ -59,7 +59,7 @@ export function DeliveredPartsPicker({onPick}: DeliveredPartsPickerProps): React
             </Text>
             {order.items.map(item => (
               <Card key={item.sku} onPress={() => pickItem(item)} style={styles.item}>
-                <PartPicture category={item.category} size={44} />
+                <PartPicture {...item} size={44} />
                 <Fill>
                   <Text variant="bodyStrong">
                     {item.qty} × {item.name}

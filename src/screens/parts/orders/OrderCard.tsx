@@ -3,6 +3,7 @@ import {toCalendarDate} from '@roostline/core/calendar/calendarDate';
 import {countUnits} from '@roostline/core/orders/cartItems';
 import type {Order} from '@roostline/core/orders/order';
 import {isAwaitingPayment} from '@roostline/core/orders/orderStatus';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {useFormatter} from '../../../account/useSettings';
@@ -12,7 +13,6 @@ import {Fill, Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
 import {colors} from '../../../theme';
 import {PartPicture} from '../art/PartPicture';
-import {joinDetails} from '../labels';
 import {STATUS_BADGES, describeOrderStatus, getOrderTitle} from './orderText';
 
 const MAX_PICTURE_COUNT = 3;
@@ -45,7 +45,7 @@ export function OrderCard({order}: {order: Order}): ReactElement {
       <OrderHeading order={order} />
       <Row>
         {order.items.slice(0, MAX_PICTURE_COUNT).map(item => (
-          <PartPicture key={item.sku} category={item.category} size={44} />
+          <PartPicture key={item.sku} {...item} size={44} />
         ))}
         <Fill>
           <Text variant="heading" align="right" numberOfLines={1} adjustsFontSizeToFit>
@@ -54,6 +54,9 @@ export function OrderCard({order}: {order: Order}): ReactElement {
         </Fill>
         <ChevronRight size={20} color={colors.muted} />
       </Row>
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {joinDetails(...order.items.map(item => item.name))}
+      </Text>
       {order.status === 'failed' && <Text color="danger">{describeOrderStatus(order)}</Text>}
       {isAwaitingPayment(order) && <Text color="warning">Waiting for your payment</Text>}
     </Card>

@@ -27,6 +27,7 @@ function OrderDetails({order}: {order: Order}): ReactElement {
         <Text color={order.status === 'failed' ? 'danger' : 'text'} aria-live="polite">
           {describeOrderStatus(order)}
         </Text>
+        {order.status === 'failed' && <Text color="muted">Nothing was ordered.</Text>}
         <Divider />
         <OrderTimeline order={order} />
       </Card>

@@ -1,5 +1,5 @@
 import {calculateTotal} from '@roostline/core/orders/cartItems';
-import type {Address, Order, OrderItem} from '@roostline/core/orders/order';
+import type {Address, Order} from '@roostline/core/orders/order';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
 import {useFormatter} from '../../../account/useSettings';
@@ -9,21 +9,26 @@ import {IconButton} from '../../../components/IconButton';
 import {Divider} from '../../../components/layout/Divider';
 import {Fill, Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
+import {PartPicture} from '../art/PartPicture';
 
-interface ItemSummaryCardProps extends Pick<Order, 'currency' | 'total'> {
-  items: Omit<OrderItem, 'category'>[];
-}
-
-export function ItemSummaryCard({items, currency, total}: ItemSummaryCardProps): ReactElement {
+export function ItemSummaryCard({
+  items,
+  currency,
+  total,
+}: Pick<Order, 'items' | 'currency' | 'total'>): ReactElement {
   const {formatMoney} = useFormatter();
   return (
     <Card>
       {items.map(item => (
-        <DetailRow
-          key={item.sku}
-          label={`${item.qty} × ${item.name}`}
-          value={formatMoney(calculateTotal([item]), currency)}
-        />
+        <Row key={item.sku} gap="md">
+          <PartPicture {...item} size={40} />
+          <Fill>
+            <Text>
+              {item.qty} × {item.name}
+            </Text>
+          </Fill>
+          <Text variant="bodyStrong">{formatMoney(calculateTotal([item]), currency)}</Text>
+        </Row>
       ))}
       <Divider />
       <DetailRow

@@ -6,10 +6,13 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type {ButtonProps} from '../../../components/Button';
 import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
 import {useDevices} from '../../../device/devices';
+import {restoreMissingItems} from '../../../parts/cart';
+import {useAppDispatch} from '../../../store/hooks';
 
 /** The rider's next step with `order`, if there is one. */
 export function useOrderAction(order: Order | undefined): ButtonProps | undefined {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const {handoffs} = useDevices();
   const {run: openUrl} = useAsyncAction((url: string) => handoffs.openUrl(url));
   if (!order) {
@@ -23,8 +26,16 @@ export function useOrderAction(order: Order | undefined): ButtonProps | undefine
     return {label: 'Track the parcel', icon: ExternalLink, onPress: () => openUrl(trackingUrl)};
   }
   if (status === 'failed') {
-    const onPress = (): void => navigation.navigate('Cart', undefined, {pop: true});
-    return {label: 'Back to cart', icon: ShoppingCart, onPress};
+    return {
+      label: 'Back to cart',
+      icon: ShoppingCart,
+      onPress() {
+        if (order.partnerOrderId) {
+          dispatch(restoreMissingItems(order));
+        }
+        navigation.navigate('Cart', undefined, {pop: true});
+      },
+    };
   }
   return undefined;
 }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {type Part, formatPartName} from '@roostline/core/catalogue/part';
 import {toCartItem} from '@roostline/core/orders/cartItems';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import Plus from 'lucide-react-native/icons/plus';
 import {type ReactElement, memo} from 'react';
 import {StyleSheet} from 'react-native';
@@ -12,7 +13,7 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {spacing} from '../../../theme';
 import {PartPicture} from '../art/PartPicture';
-import {joinDetails} from '../labels';
+import {POSITION_LABELS} from '../labels';
 import {AvailabilityBadge, FitBadge} from './PartBadges';
 import {useAddToCart} from './useAddToCart';
 
@@ -31,10 +32,18 @@ export const PartCard = memo(function PartCardView({
       <Touchable
         onPress={() => navigation.navigate('PartDetail', {sku: part.sku, bikeId})}
         style={styles.summary}>
-        <PartPicture category={part.category} terrain={part.tire?.terrain[0]} size={64} />
+        <PartPicture
+          category={part.category}
+          name={part.name}
+          terrain={part.tire?.terrain[0]}
+          size={64}
+        />
         <Fill>
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {joinDetails(part.brand, part.tire?.size)}
+            {joinDetails(
+              part.brand,
+              part.tire && `${POSITION_LABELS[part.tire.position]} ${part.tire.size}`,
+            )}
           </Text>
           <Text variant="bodyStrong" numberOfLines={2}>
             {part.name}

@@ -85,6 +85,7 @@ function PartDescription({part, isForBike}: {part: PartDetail; isForBike: boolea
         <View style={styles.picture}>
           <PartPicture
             category={part.category}
+            name={part.name}
             terrain={part.tire?.terrain[0]}
             size={pictureSize}
           />

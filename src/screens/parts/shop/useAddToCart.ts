@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import type {CartItem} from '@roostline/core/records/parts';
+import type {OrderItem} from '@roostline/core/orders/order';
 import {showToast} from '../../../components/feedback/toast';
 import {useDevices} from '../../../device/devices';
 import {addToCart} from '../../../parts/cart';
 import {useAppDispatch} from '../../../store/hooks';
 
-export function useAddToCart(): (item: Required<CartItem>, currency: string) => void {
+export function useAddToCart(): (item: OrderItem, currency: string) => void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {alerts} = useDevices();

@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {getBikeName} from '@roostline/core/garage/bikeName';
 import type {HourLedger} from '@roostline/core/garage/hourLedger';
 import {UNLISTED_TIRE_ID} from '@roostline/core/records/parts';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import {
   type FittingValues,
   type TireSetupDraft,
@@ -16,6 +17,7 @@ import {Controller, type UseFormReturn, useForm, useWatch} from 'react-hook-form
 import {useSettings} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
+import {FieldRow} from '../../../components/forms/FieldRow';
 import {FormDateField, FormTextField} from '../../../components/forms/formFields';
 import {FormScreen, type FormScreenProps} from '../../../components/forms/FormScreen';
 import {Columns} from '../../../components/layout/Columns';
@@ -25,7 +27,7 @@ import {Text} from '../../../components/Text';
 import {useAppDispatch} from '../../../store/hooks';
 import {saveRecord} from '../../../store/records/edits';
 import {PartPicture} from '../art/PartPicture';
-import {POSITION_LABELS, joinDetails} from '../labels';
+import {POSITION_LABELS} from '../labels';
 import {TerrainPicker} from './TerrainPicker';
 
 type FittingForm = UseFormReturn<FittingValues, unknown, TireSetupDraft>;
@@ -129,38 +131,36 @@ export function TireFittingForm({
       onSave={editedSetup => dispatch(saveRecord('tireSetups', editedSetup))}
       {...screenProps}>
       <Columns>
-        <>
-          {isCatalogueTire ? (
-            <Card>
-              <Row gap="md">
-                <PartPicture category="tires" terrain={setup.terrain} size={64} />
-                <Fill>
-                  <Text variant="caption" color="muted">
-                    {joinDetails(POSITION_LABELS[setup.position], setup.size)}
-                  </Text>
-                  <Text variant="subheading">{setup.tireName}</Text>
-                  <Text variant="caption" color="muted">
-                    {getBikeName(ledger.bike)}
-                  </Text>
-                </Fill>
-              </Row>
-            </Card>
-          ) : (
-            <UnlistedTireFields form={form} />
-          )}
-          <FormDateField control={form.control} name="fittedAt" label="Fitted on" maximum={today} />
-        </>
-        <>
-          <InflationFields form={form} setup={setup} />
-          <FormTextField
-            control={form.control}
-            name="fittedHours"
-            label="Hours when fitted"
-            unit="h"
-            inputMode="decimal"
-          />
-        </>
+        {isCatalogueTire ? (
+          <Card>
+            <Row gap="md">
+              <PartPicture category="tires" terrain={setup.terrain} size={64} />
+              <Fill>
+                <Text variant="caption" color="muted">
+                  {joinDetails(POSITION_LABELS[setup.position], setup.size)}
+                </Text>
+                <Text variant="subheading">{setup.tireName}</Text>
+                <Text variant="caption" color="muted">
+                  {getBikeName(ledger.bike)}
+                </Text>
+              </Fill>
+            </Row>
+          </Card>
+        ) : (
+          <UnlistedTireFields form={form} />
+        )}
+        <InflationFields form={form} setup={setup} />
       </Columns>
+      <FieldRow>
+        <FormDateField control={form.control} name="fittedAt" label="Fitted on" maximum={today} />
+        <FormTextField
+          control={form.control}
+          name="fittedHours"
+          label="Fitted at"
+          unit="h"
+          inputMode="decimal"
+        />
+      </FieldRow>
     </FormScreen>
   );
 }

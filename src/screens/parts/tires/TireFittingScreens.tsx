@@ -1,32 +1,17 @@
 import {getStartingPressureBar} from '@roostline/core/tires/terrain';
-import CircleOff from 'lucide-react-native/icons/circle-off';
 import {type ReactElement, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 import {useSettings} from '../../../account/useSettings';
-import {EmptyState} from '../../../components/feedback/EmptyState';
 import {showToast} from '../../../components/feedback/toast';
 import {useToday} from '../../../components/hooks/useClock';
-import {Screen} from '../../../components/layout/Screen';
-import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {useDevices} from '../../../device/devices';
 import {useHourLedger} from '../../../garage/hooks';
 import type {ScreenProps} from '../../../navigation/params';
 import {useAppDispatch, useRecord} from '../../../store/hooks';
 import {deleteRecord} from '../../../store/records/edits';
+import {DeletedRecordScreen} from '../../garage/shared/DeletedRecordScreen';
 import {POSITION_LABELS} from '../labels';
 import {TireFittingForm} from './TireFittingForm';
-
-function DeletedTireScreen(): ReactElement {
-  return (
-    <Screen header={<ScreenHeader title="Tire" />}>
-      <EmptyState
-        icon={CircleOff}
-        title="No longer in your garage"
-        message="This tire or its bike was deleted."
-      />
-    </Screen>
-  );
-}
 
 export function FitTireScreen({route, navigation}: ScreenProps<'FitTire'>): ReactElement {
   const {bikeId, position, terrain} = route.params;
@@ -39,7 +24,7 @@ export function FitTireScreen({route, navigation}: ScreenProps<'FitTire'>): Reac
     createdAt: new Date(clock.now()).toISOString(),
   }));
   if (!ledger) {
-    return <DeletedTireScreen />;
+    return <DeletedRecordScreen noun="bike" />;
   }
 
   function closeFormAndMatcher(): void {
@@ -70,7 +55,7 @@ export function EditTireScreen({route, navigation}: ScreenProps<'EditTire'>): Re
   const setup = useRecord('tireSetups', route.params.setupId);
   const ledger = useHourLedger(setup?.bikeId);
   if (!setup || !ledger) {
-    return <DeletedTireScreen />;
+    return <DeletedRecordScreen noun="tire" />;
   }
   return (
     <TireFittingForm

@@ -1,4 +1,5 @@
 import {formatPartName} from '@roostline/core/catalogue/part';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import type {TireMatch} from '@roostline/core/tires/matchTires';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Check from 'lucide-react-native/icons/check';
@@ -14,7 +15,7 @@ import {Text} from '../../../components/Text';
 import {usePartnerName} from '../../../parts/hooks';
 import {spacing} from '../../../theme';
 import {PartPicture} from '../art/PartPicture';
-import {USE_LABELS, joinDetails} from '../labels';
+import {USE_LABELS} from '../labels';
 import {AvailabilityBadge} from '../shop/PartBadges';
 import {useAddToCart} from '../shop/useAddToCart';
 
@@ -31,11 +32,12 @@ export function TireMatchCard({match, currency, onFit}: TireMatchCardProps): Rea
   const hasPartner = usePartnerName() !== undefined;
   const {model, offer} = match;
   const {sku, price} = offer;
+  const [terrain] = model.terrain;
   const name = formatPartName({...model, tire: offer});
   return (
     <Card testID="tire-match" style={styles.card}>
       <Row gap="md">
-        <PartPicture category="tires" terrain={model.terrain[0]} size={84} />
+        <PartPicture category="tires" terrain={terrain} size={84} />
         <Fill>
           <Text variant="subheading" numberOfLines={2}>
             {formatPartName(model)}
@@ -70,7 +72,9 @@ export function TireMatchCard({match, currency, onFit}: TireMatchCardProps): Rea
             icon={ShoppingCart}
             label="Order"
             accessibilityLabel={`Order ${name}`}
-            onPress={() => addToCart({sku, qty: 1, price, name, category: 'tires'}, currency)}
+            onPress={() =>
+              addToCart({sku, qty: 1, price, name, category: 'tires', terrain}, currency)
+            }
             style={styles.button}
           />
         )}

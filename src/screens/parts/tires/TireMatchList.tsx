@@ -3,7 +3,7 @@ import {toCalendarDate} from '@roostline/core/calendar/calendarDate';
 import {formatPartName} from '@roostline/core/catalogue/part';
 import {UNLISTED_TIRE_ID} from '@roostline/core/records/parts';
 import {type TireMatch, matchTires} from '@roostline/core/tires/matchTires';
-import {TIRE_SIZE_MESSAGE, parseTireSize} from '@roostline/core/tires/tireSize';
+import {parseTireSize} from '@roostline/core/tires/tireSize';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement, ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
@@ -65,7 +65,12 @@ export function TireMatchList({
       return <ShopProblem kind="noCatalogue" />;
     }
     if (!size) {
-      return <EmptyState title="Check the sidewall" message={`${TIRE_SIZE_MESSAGE}.`} />;
+      return (
+        <EmptyState
+          title="Check the sidewall"
+          message="The size is moulded into the side of your tire."
+        />
+      );
     }
     return (
       <EmptyState
@@ -96,7 +101,7 @@ export function TireMatchList({
           {info && error !== undefined && (
             <Notice
               icon={WifiOff}
-              message={`Offline. Showing the catalogue of ${formatDate(toCalendarDate(info.importedAt))}.`}
+              message={`Offline. Catalogue of ${formatDate(toCalendarDate(info.importedAt))}.`}
             />
           )}
           {matches.length > 0 && (

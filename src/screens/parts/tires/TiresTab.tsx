@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import {getStartingPressureBar} from '@roostline/core/tires/terrain';
 import {type TireFitting, buildWheelHistory} from '@roostline/core/tires/tireHistory';
 import {TERRAINS} from '@roostline/core/tires/tireModel';
@@ -8,12 +9,14 @@ import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
 import {DetailRow} from '../../../components/DetailRow';
 import {SyncMarker} from '../../../components/feedback/SyncMarker';
+import {Fill, Row} from '../../../components/layout/Row';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
-import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
 import {useHourLedger} from '../../../garage/hooks';
-import {spacing} from '../../../theme';
-import {POSITION_LABELS, TERRAIN_LABELS, joinDetails} from '../labels';
+import {sizes, spacing} from '../../../theme';
+import {PartPicture} from '../art/PartPicture';
+import {POSITION_LABELS, TERRAIN_LABELS} from '../labels';
 import {useTireSetups} from './useTireSummary';
 import {WheelCard} from './WheelCard';
 
@@ -21,18 +24,24 @@ function EarlierTireRow({setup, hours}: TireFitting): ReactElement {
   const navigation = useNavigation();
   const {formatDate, formatHours} = useFormatter();
   return (
-    <View>
-      <ListRow
-        label={setup.tireName ?? 'Tire'}
-        description={joinDetails(
-          POSITION_LABELS[setup.position],
-          `lasted ${formatHours(hours).text}`,
-          formatDate(setup.fittedAt),
-        )}
-        onPress={() => navigation.navigate('EditTire', {setupId: setup.id})}
-      />
-      <SyncMarker recordId={setup.id} />
-    </View>
+    <Touchable onPress={() => navigation.navigate('EditTire', {setupId: setup.id})}>
+      <Row gap="md">
+        <PartPicture category="tires" terrain={setup.terrain} size={sizes.target} />
+        <Fill>
+          <Text variant="bodyStrong">{setup.tireName ?? 'Tire'}</Text>
+          <Text variant="caption" color="muted">
+            {joinDetails(POSITION_LABELS[setup.position], formatDate(setup.fittedAt))}
+          </Text>
+          <SyncMarker recordId={setup.id} />
+        </Fill>
+        <View>
+          <Text variant="caption" color="muted" align="right">
+            Lasted
+          </Text>
+          <Text variant="bodyStrong">{formatHours(hours).text}</Text>
+        </View>
+      </Row>
+    </Touchable>
   );
 }
 

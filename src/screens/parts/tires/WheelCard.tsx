@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Bike} from '@roostline/core/records/garage';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import {TERRAIN_PHRASES, getStartingPressureBar} from '@roostline/core/tires/terrain';
 import {
   type TireFitting,
@@ -20,7 +21,8 @@ import {Fill, Row} from '../../../components/layout/Row';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import {PartPicture} from '../art/PartPicture';
-import {POSITION_LABELS, joinDetails} from '../labels';
+import {POSITION_LABELS} from '../labels';
+import {useTireSummary} from './useTireSummary';
 
 interface WheelCardProps {
   bike: Bike;
@@ -30,16 +32,17 @@ interface WheelCardProps {
 
 function FittingFigures({setup, hours}: TireFitting): ReactElement {
   const {formatHours, formatQuantity, units} = useFormatter();
-  const {hasMousse, pressureBar, terrain} = setup;
+  const {hasMousse, terrain} = setup;
+  const {pressureBar, pressureSetupName} = useTireSummary(setup.bikeId)[setup.position];
   return (
     <>
       <Row>
         <Figure {...formatHours(hours)} label="On this tire" style={styles.fill} />
         {hasMousse && <Figure value="Mousse" label="No air" style={styles.fill} />}
-        {!hasMousse && pressureBar !== undefined && (
+        {pressureBar !== undefined && (
           <Figure
             {...formatQuantity('pressureBar', pressureBar)}
-            label="Pressure"
+            label={pressureSetupName ? `Setup: ${pressureSetupName}` : 'Pressure'}
             style={styles.fill}
           />
         )}

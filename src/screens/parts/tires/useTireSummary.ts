@@ -1,30 +1,24 @@
 import type {TireSetup} from '@roostline/core/records/parts';
+import {joinDetails} from '@roostline/core/text/joinDetails';
 import {getBikeTireSize, listWheelSetups} from '@roostline/core/tires/tireHistory';
 import type {TireModel, TirePosition} from '@roostline/core/tires/tireModel';
 import {formatPartName} from '@roostline/core/catalogue/part';
-import type {Formatter} from '@roostline/core/units/createFormatter';
 import {useFormatter} from '../../../account/useSettings';
 import {useTireCatalogue} from '../../../parts/hooks';
-import {useBikeRecords, useRecord} from '../../../store/hooks';
-import {joinDetails} from '../labels';
+import {selectCurrentSetup} from '../../../pitCard/selectors';
+import {useAppSelector, useBikeRecords, useRecord} from '../../../store/hooks';
 
 export interface WheelSummary {
   /** The fitted tire's size, else the bike's. Empty if neither is known. */
   size: string;
-  name?: string;
+  /** Undefined for a mousse. */
+  pressureBar?: number;
+  /** The name of the bike's current setup, if the pressure comes from it. */
+  pressureSetupName?: string;
   /** `0.9 bar` or `mousse`. */
   inflation?: string;
   /** `90/90-21 · 0.9 bar`. */
   text: string;
-}
-
-export function formatInflation(setup: TireSetup, formatter: Formatter): string | undefined {
-  if (setup.hasMousse) {
-    return 'mousse';
-  }
-  return setup.pressureBar === undefined
-    ? undefined
-    : formatter.formatQuantity('pressureBar', setup.pressureBar).text;
 }
 
 /** A setup written through the API may have only a `tireModelId`. */
@@ -38,18 +32,27 @@ export function useTireSetups(bikeId: string): TireSetup[] {
   return useBikeRecords('tireSetups', bikeId).map(setup => addModelFacts(setup, models));
 }
 
+/** A pressure in the bike's current setup takes precedence over the one noted at fitting. */
 export function useTireSummary(bikeId: string): Record<TirePosition, WheelSummary> {
   const bike = useRecord('bikes', bikeId);
   const setups = useTireSetups(bikeId);
-  const formatter = useFormatter();
+  const bikeSetup = useAppSelector(state => selectCurrentSetup(state, bikeId));
+  const {formatQuantity} = useFormatter();
 
   function summarizeWheel(position: TirePosition): WheelSummary {
     const [setup] = listWheelSetups(setups, position);
     const size = setup?.size ?? (bike ? getBikeTireSize(bike, position) : '');
-    const inflation = setup && formatInflation(setup, formatter);
+    if (setup?.hasMousse) {
+      return {size, inflation: 'mousse', text: joinDetails(size, 'mousse')};
+    }
+    const setupPressureBar = bikeSetup?.[`${position}PressureBar`];
+    const pressureBar = setupPressureBar ?? setup?.pressureBar;
+    const inflation =
+      pressureBar === undefined ? undefined : formatQuantity('pressureBar', pressureBar).text;
     return {
       size,
-      name: setup?.tireName,
+      pressureBar,
+      pressureSetupName: setupPressureBar === undefined ? undefined : bikeSetup?.name,
       inflation,
       text: joinDetails(size, inflation) || 'not set',
     };
