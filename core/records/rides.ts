@@ -10,7 +10,8 @@ import {
   recordSchema,
 } from './fields';
 
-export const MAX_RIDE_NAME_LENGTH = 80;
+/** A recording or an imported track is split into rides no longer than this. */
+export const MAX_RIDE_MS = 12 * 3_600_000;
 export const STOP_LABELS = ['fuel', 'rest', 'repair', 'crash', 'photo'] as const;
 export const TURNAROUND_LABELS = ['deadEnd', 'blocked', 'tooHard', 'wrongTurn'] as const;
 
@@ -29,7 +30,7 @@ export const rideSchema = recordSchema.extend({
   avgKph: z.number().min(0).max(2000),
   ascentM: countField.optional(),
   state: z.enum(['recording', 'paused', 'finished', 'synced']),
-  name: createTextField(MAX_RIDE_NAME_LENGTH).default(''),
+  name: createTextField(80).default(''),
   notes: createTextField(2000).default(''),
   utcOffsetMin: z.int().min(-720).max(840).default(0),
   setupId: idField.optional(),

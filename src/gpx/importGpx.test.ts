@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
 import {MAX_GPX_BYTES} from '@roostline/core/gpx/gpxError';
 import {getTrailPoints} from '../../dev/practiceArea/trails';
 import {
@@ -102,6 +103,12 @@ test('a long track is stored whole', async () => {
   const longPoints = buildLapPoints(50);
   const [{id}] = await importText(buildGpx({points: longPoints}));
   expect(await readLocalTrack(phone.account, id)).toEqual(longPoints);
+});
+
+test('a track longer than 12 h becomes several rides', async () => {
+  const nextDayPoints = points.map(point => ({...point, t: point.t + MS_PER_DAY}));
+  await importText(buildGpx({points: [...points, ...nextDayPoints]}));
+  expect(listRides().map(ride => ride.pointCount)).toEqual([points.length, points.length]);
 });
 
 test('importing a route twice makes one route and no ride', async () => {

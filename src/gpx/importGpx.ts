@@ -2,7 +2,7 @@ import type {TrackPoint} from '@roostline/core/geo/point';
 import {GpxError, checkGpxSize} from '@roostline/core/gpx/gpxError';
 import type {GpxItem, GpxRide, GpxRoute} from '@roostline/core/gpx/gpxItem';
 import {readGpx} from '@roostline/core/gpx/readGpx';
-import type {Ride} from '@roostline/core/records/rides';
+import {MAX_RIDE_MS, type Ride} from '@roostline/core/records/rides';
 import {analyseRide} from '@roostline/core/rides/rideAnalyser';
 import {encodeTrackLines} from '@roostline/core/tracks/trackFile';
 import {v4 as createId} from 'uuid';
@@ -23,6 +23,21 @@ export type ImportResult =
   /** The track has no fix that the analysis can use. */
   | {kind: 'ride'; status: 'unusable'};
 
+/** Splits as the recorder does, so a logger's track of several days becomes several rides. A lone fix is no ride. */
+function splitLongRide(ride: GpxRide): GpxRide[] {
+  const parts: TrackPoint[][] = [];
+  for (const point of ride.points) {
+    const part = parts.at(-1);
+    if (part && point.t - part[0]!.t < MAX_RIDE_MS) {
+      part.push(point);
+    } else {
+      parts.push([point]);
+    }
+  }
+  const rides = parts.filter(points => points.length > 1).map(points => ({...ride, points}));
+  return rides.length > 0 ? rides : [ride];
+}
+
 /** Returns the file's rides, then its routes, and removes the temporary copy. Rejects with a `GpxError` for a bad file. */
 export async function readGpxFile(
   {devices}: AccountContext,
@@ -31,7 +46,8 @@ export async function readGpxFile(
 ): Promise<GpxItem[]> {
   try {
     checkGpxSize(file.sizeBytes);
-    return await runStepsAsync(readGpx(await devices.files.readBytes(file.path)), options);
+    const items = await runStepsAsync(readGpx(await devices.files.readBytes(file.path)), options);
+    return items.flatMap<GpxItem>(item => (item.kind === 'ride' ? splitLongRide(item) : item));
   } finally {
     await devices.files.removePath(file.path);
   }

@@ -72,6 +72,19 @@ test('repeated taps reach a stop and a turnaround at the same spot', async ({
   await expect(caption).toHaveText(firstTitle === 'Stop 1' ? 'Turnaround 1' : 'Stop 1');
 });
 
+test('the full-screen map steps through the markers in time order', async ({
+  phone,
+  page,
+  rider,
+}) => {
+  await openSeededRide(phone, rider);
+  await phone.pressButton('Full-screen map');
+  for (const expected of ['Stop 1', 'Turnaround 1', 'Stop 2']) {
+    await phone.pressButton('Next marker');
+    await expect(page.getByTestId('map-caption').filter({visible: true})).toHaveText(expected);
+  }
+});
+
 test('a stop’s label and note reach the server', async ({phone, page, rider}) => {
   await openSeededRide(phone, rider);
   await phone.pressButton('Label stop 2');
