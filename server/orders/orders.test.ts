@@ -8,6 +8,7 @@ import {
 import {startScriptedPartner} from '../../test/support/scriptedPartner';
 import {setUpStack} from '../../test/support/setUpStack';
 import {waitUntil} from '../../test/support/waitUntil';
+import {erasePendingAccounts} from '../account/deleteAccount';
 import {RESEND_DELAY_MS, RESEND_WINDOW_MS, advanceOrder} from './advanceOrder';
 import {createDraftOrder} from './createDraftOrder';
 import {listAllOrders} from './orderStore';
@@ -207,6 +208,7 @@ describe('reading orders', () => {
   test('deleting the account deletes its orders', async () => {
     await postOrder();
     await rider.http.delete('/me');
+    await erasePendingAccounts(stack.context);
     expect(await listOrders()).toEqual([]);
   });
 });
