@@ -50,9 +50,8 @@ export interface Recorder extends AccountService {
 
 export async function startRecorder(account: AccountContext): Promise<Recorder> {
   const {store, devices} = account;
-  const restored = await restoreRecordings(account);
-  const resumable = restored.at(-1)?.draft.status === 'finished' ? undefined : restored.pop();
-  const unsaved: Recording[] = restored;
+  const unsaved: Recording[] = await restoreRecordings(account);
+  const resumable = unsaved.at(-1)?.draft.status === 'finished' ? undefined : unsaved.pop();
   const ride = createObservable(resumable?.draft);
   const position = await startPositionFeed(devices);
   const background = startBackgroundMode(devices, position.permission, ride);

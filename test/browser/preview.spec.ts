@@ -105,7 +105,7 @@ test('a hand-off from the app is listed', async ({page, rider}) => {
   await expect(panel.getByText('Opened the phone’s settings')).toBeVisible();
 });
 
-test('moving the date on raises a notification that opens the bike', async ({page, rider}) => {
+test('moving the date on raises a notification that opens the job', async ({page, rider}) => {
   const bike = await rider.putRecord('bikes', buildBike());
   const plan = {id: randomUUID(), bikeId: bike.id, task: 'Brake fluid', intervalDays: 40};
   await rider.putRecord('servicePlans', plan);
@@ -113,7 +113,7 @@ test('moving the date on raises a notification that opens the bike', async ({pag
   await expect(app.getByText('KTM 300 EXC')).toBeVisible();
   await pressControl('+ Month');
   await panel.getByRole('button', {name: /Brake fluid/}).click();
-  await expect(app.getByRole('tab', {name: 'Maintenance'})).toBeVisible();
+  await expect(app.getByRole('button', {name: 'Mark done'})).toBeVisible();
 });
 
 test('"open with" imports a file', async ({page, rider}) => {

@@ -12,7 +12,7 @@ export function GpsPill(): ReactElement {
   const accuracy =
     accuracyM === undefined ? '' : ` ±${formatter.formatQuantity('lengthM', accuracyM).text}`;
   const pills: Record<GpsQuality, MapPillProps> = {
-    searching: {label: 'Finding GPS…', icon: SatelliteDish, iconColor: 'muted'},
+    searching: {label: 'Looking for GPS…', icon: SatelliteDish, iconColor: 'muted'},
     lost: {label: 'No GPS signal', icon: TriangleAlert, iconColor: 'danger'},
     poor: {label: `Weak GPS${accuracy}`, icon: TriangleAlert, iconColor: 'warning'},
     fair: {label: `GPS${accuracy}`, icon: SatelliteDish, iconColor: 'warning'},

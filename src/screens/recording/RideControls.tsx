@@ -8,6 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../account/useAccount';
 import {Button} from '../../components/Button';
 import {ConfirmDialog} from '../../components/feedback/ConfirmDialog';
+import {useActionAfterClose} from '../../components/hooks/useActionAfterClose';
 import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/layout/Row';
 import {ProgressBar} from '../../components/ProgressBar';
@@ -24,6 +25,7 @@ export function RideControls({isRecording, onLock}: RideControlsProps): ReactEle
   const {recorder, devices} = useAccount();
   const finishRide = useFinishRide();
   const [isConfirming, setIsConfirming] = useState(false);
+  const {closeAndRun, runPendingAction} = useActionAfterClose(() => setIsConfirming(false));
 
   function togglePause(): void {
     devices.alerts.playHaptic();
@@ -69,10 +71,8 @@ export function RideControls({isRecording, onLock}: RideControlsProps): ReactEle
         confirmLabel="Finish ride"
         cancelLabel="Keep riding"
         isLarge
-        onConfirm={() => {
-          setIsConfirming(false);
-          void finishRide.run();
-        }}
+        onConfirm={() => closeAndRun(finishRide.run)}
+        onClosed={runPendingAction}
         onCancel={() => setIsConfirming(false)}
       />
     </View>
