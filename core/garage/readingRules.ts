@@ -6,7 +6,7 @@ import type {MaintenanceStatus} from './planStatus';
 import {STATUS_LABELS, joinNames} from './planText';
 import {toHours, toTenths} from './tenths';
 
-export const MAX_HOURS_PER_READING = 100;
+const MAX_HOURS_PER_READING = 100;
 
 export const hoursTextSchema = acceptDecimalText(hoursField);
 
