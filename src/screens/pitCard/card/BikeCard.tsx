@@ -12,11 +12,11 @@ import {Divider} from '../../../components/layout/Divider';
 import {Fill, Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
 import {useBikeSummary} from '../../../garage/hooks';
-import {selectBikeSpec, selectCurrentSetup} from '../../../pitCard/selectors';
+import {selectBikeSpec} from '../../../pitCard/selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {BikePicture} from '../../garage/shared/BikePicture';
 import {STATUS_TONES, StatusBadge} from '../../garage/shared/StatusBadge';
-import {useTireSummary} from '../../parts/tires/useTireSummary';
+import {type WheelSummary, useTireSummary} from '../../parts/tires/useTireSummary';
 import {ENGINE_OIL_LABELS} from '../engineOilLabels';
 import {type Fact, FactGrid} from './FactGrid';
 
@@ -36,19 +36,8 @@ function listMaintenanceFacts({ledger, plans}: BikeSummary, formatter: Formatter
   ];
 }
 
-/** The current setup's pressure takes precedence over the one noted when the tire was fitted. */
-function createTireFact(
-  label: string,
-  tire: {size: string; inflation?: string},
-  setupPressureBar: number | undefined,
-  formatter: Formatter,
-): Fact {
-  const inflation = setupPressureBar
-    ? formatter.formatQuantity('pressureBar', setupPressureBar).text
-    : tire.inflation;
-  return inflation
-    ? {label: joinDetails(label, tire.size), value: inflation}
-    : {label, value: tire.size};
+function createTireFact(label: string, {size, inflation}: WheelSummary): Fact {
+  return inflation ? {label: joinDetails(label, size), value: inflation} : {label, value: size};
 }
 
 function listEngineFacts(spec: BikeSpec, bike: Bike, formatter: Formatter): Fact[] {
@@ -70,7 +59,6 @@ export function BikeCard({bike}: {bike: Bike}): ReactElement {
   const summary = useBikeSummary(bike.id);
   const tires = useTireSummary(bike.id);
   const spec = useAppSelector(state => selectBikeSpec(state, bike.id));
-  const setup = useAppSelector(state => selectCurrentSetup(state, bike.id));
   return (
     <Card>
       <Row gap="md">
@@ -88,10 +76,7 @@ export function BikeCard({bike}: {bike: Bike}): ReactElement {
       <Divider />
       {summary && <FactGrid facts={listMaintenanceFacts(summary, formatter)} />}
       <FactGrid
-        facts={[
-          createTireFact('Front tire', tires.front, setup?.frontPressureBar, formatter),
-          createTireFact('Rear tire', tires.rear, setup?.rearPressureBar, formatter),
-        ]}
+        facts={[createTireFact('Front tire', tires.front), createTireFact('Rear tire', tires.rear)]}
       />
       {spec && <FactGrid facts={listEngineFacts(spec, bike, formatter)} />}
     </Card>
