@@ -14,6 +14,8 @@ async function main(): Promise<void> {
     standInPort: PREVIEW_PORT + 2,
   });
   await seedDemo(stack);
+  // The seed's own sign-in code is of no use to anyone.
+  stack.inbox.messages.length = 0;
   const preview = await serveLivePreview(stack, PREVIEW_PORT);
 
   console.log(`Roostline is running.

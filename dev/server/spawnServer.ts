@@ -5,6 +5,7 @@ import type {Environment} from '../../server/settings';
 
 export interface ServerProcess {
   url: string;
+  firstLogEntry: Record<string, unknown>;
   /** Resolves to the exit code, which is null if the signal killed the process. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -26,8 +27,10 @@ export async function spawnServer(
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const [firstLine] = await once(createInterface(child.stdout), 'line');
+  const firstLogEntry = JSON.parse(firstLine);
   return {
-    url: `http://127.0.0.1:${JSON.parse(firstLine).port}`,
+    url: `http://127.0.0.1:${firstLogEntry.port}`,
+    firstLogEntry,
     stop: (signal = 'SIGTERM') => stopProcess(child, signal),
   };
 }

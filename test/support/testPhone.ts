@@ -3,13 +3,8 @@ import {createSimulator} from '../../dev/devices/createSimulator';
 import {createHttpClient} from '../../dev/server/signInRider';
 import {createSession} from '../../src/account/createSession';
 import {startFaultProxy} from './faultProxy';
+import {testLocale} from './testLocale';
 
-const locale = {
-  usesMetricSystem: () => true,
-  uses24HourClock: () => true,
-  getCurrency: () => 'EUR',
-  getCountry: () => 'IE',
-};
 const runningPhones = new Set();
 
 export async function stopTestPhones() {
@@ -22,7 +17,11 @@ afterEach(stopTestPhones);
 export async function startTestPhone(stack, email) {
   const stored = {files: new Map(), storage: new Map(), secrets: new Map()};
   const simulator = await createSimulator(name => createMemoryBackend(stored[name]));
-  const devices = {...simulator.devices, locale, clearImageCache: async () => undefined};
+  const devices = {
+    ...simulator.devices,
+    locale: testLocale,
+    clearImageCache: async () => undefined,
+  };
   const proxy = await startFaultProxy(stack.apiUrl, simulator.isOnline.getSnapshot);
 
   const phone = {

@@ -1,0 +1,6 @@
+export const testLocale = {
+  usesMetricSystem: () => true,
+  uses24HourClock: () => true,
+  getCurrency: () => 'EUR',
+  getCountry: () => 'IE',
+};
