@@ -9,6 +9,8 @@ export const MAX_OUTLINE_LENGTH = 600;
 const MIN_VERTEX_SPACING = 2;
 const MIN_TOLERANCE = 0.7;
 const MAX_TOLERANCE = 10;
+// A line with fewer vertices than this is short enough to draw with its repeats.
+const MAX_UNREDUCED_VERTEX_COUNT = 250;
 const CELL_SIZE = 3;
 // A cell that was first entered fewer vertices ago than this belongs to the current pass.
 const CURRENT_PASS_VERTEX_COUNT = 8;
@@ -18,31 +20,35 @@ const NEIGHBOUR_CELL_OFFSETS = [-OUTLINE_SIZE, 0, OUTLINE_SIZE].flatMap(offset =
   offset + 1,
 ]);
 
+/** Projects `lines` into the box, dropping each vertex that is too close to the last one kept. */
 function fitToBox(lines: readonly (readonly GeoPoint[])[], origin: GeoPoint): PlanePoint[][] {
   const {project} = createProjection(origin);
   const projectedLines = lines.map(line => line.map(project));
   let [minX, maxX, minY, maxY] = [0, 0, 0, 0];
-  for (const {x, y} of projectedLines.flat()) {
-    minX = Math.min(minX, x);
-    maxX = Math.max(maxX, x);
-    minY = Math.min(minY, y);
-    maxY = Math.max(maxY, y);
+  for (const line of projectedLines) {
+    line.forEach(({x, y}) => {
+      minX = Math.min(minX, x);
+      maxX = Math.max(maxX, x);
+      minY = Math.min(minY, y);
+      maxY = Math.max(maxY, y);
+    });
   }
   const scale = OUTLINE_SIZE / Math.max(maxX - minX, maxY - minY, 1);
   return projectedLines.map(line =>
-    line.map(({x, y}) => ({
+    thinVertices(line, MIN_VERTEX_SPACING / scale).map(({x, y}) => ({
       x: OUTLINE_SIZE / 2 + (x - (minX + maxX) / 2) * scale,
       y: OUTLINE_SIZE / 2 - (y - (minY + maxY) / 2) * scale,
     })),
   );
 }
 
-function thinVertices(line: PlanePoint[]): PlanePoint[] {
-  let last: PlanePoint | undefined;
+function thinVertices(line: PlanePoint[], minSpacing: number): PlanePoint[] {
+  const minSquaredSpacing = minSpacing * minSpacing;
+  let last = {x: Infinity, y: Infinity};
   return line.filter((vertex, index) => {
-    const isNearLast =
-      last && Math.hypot(vertex.x - last.x, vertex.y - last.y) < MIN_VERTEX_SPACING;
-    if (isNearLast && index < line.length - 1) {
+    const x = vertex.x - last.x;
+    const y = vertex.y - last.y;
+    if (x * x + y * y < minSquaredSpacing && index < line.length - 1) {
       return false;
     }
     last = vertex;
@@ -96,17 +102,14 @@ export function createOutline(lines: readonly (readonly GeoPoint[])[]): string {
   if (!origin) {
     return '';
   }
-  const fittedLines = fitToBox(drawableLines, origin).map(thinVertices);
-  let path = formatPath(fittedLines, MIN_TOLERANCE);
-  if (path.length <= MAX_OUTLINE_LENGTH) {
-    return path;
-  }
-  const branches = removeRepeatedPasses(fittedLines);
-  for (
-    let tolerance = MIN_TOLERANCE;
-    path.length > MAX_OUTLINE_LENGTH && tolerance < MAX_TOLERANCE;
-    tolerance *= 1.5
-  ) {
+  const fittedLines = fitToBox(drawableLines, origin);
+  const vertexCount = fittedLines.reduce((count, line) => count + line.length, 0);
+  const branches =
+    vertexCount > MAX_UNREDUCED_VERTEX_COUNT ? removeRepeatedPasses(fittedLines) : fittedLines;
+  let tolerance = MIN_TOLERANCE;
+  let path = formatPath(branches, tolerance);
+  while (path.length > MAX_OUTLINE_LENGTH && tolerance < MAX_TOLERANCE) {
+    tolerance *= 1.5;
     path = formatPath(branches, tolerance);
   }
   return path.length <= MAX_OUTLINE_LENGTH

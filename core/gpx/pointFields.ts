@@ -3,7 +3,7 @@ import type {TrackPoint} from '../geo/point';
 import {wrapDegrees} from '../geo/projection';
 import {quantizePoint} from '../tracks/fixedPoint';
 import {parseNumber, parseTime} from './parseValues';
-import {getLocalName, parseElement} from './xml';
+import {getLocalName} from './xml';
 
 // The layout that nearly every recorder writes. Matching it is several times faster than parsing it.
 const USUAL_TRACK_POINT = new RegExp(
@@ -12,12 +12,12 @@ const USUAL_TRACK_POINT = new RegExp(
     '(?:\\s*<ele>([^<]*)</ele>)?',
     '(?:\\s*<time>([^<\\s]*)</time>)?',
     '(?:\\s*<speed>([^<]*)</speed>)?',
-    '(\\s*<extensions>[^<]*(?:<(?!/trkpt|/extensions)[^<]*){0,40}</extensions>)?',
+    '(\\s*<extensions>[^<]*(?:<(?!!|/trkpt|/extensions)[^<]*){0,40}</extensions>)?',
     '\\s*</trkpt>',
   ].join(''),
   'y',
 );
-const SPEED_OR_ACCURACY = /speed|acc/i;
+const SPEED_OR_ACCURACY_ELEMENT = /[<:](speed|h?acc\w*)(?:\s[^<>]*)?>([^<]+)<\/[^>]*>/gi;
 
 /** The text of a point's values. */
 export interface PointFields {
@@ -29,6 +29,14 @@ export interface PointFields {
   accuracy?: string;
 }
 
+function setField(fields: PointFields, name: string, content: string): void {
+  if (name === 'ele' || name === 'time' || name === 'speed') {
+    fields[name] ??= content;
+  } else if (name === 'accuracy' || name === 'accuracy_horizontal' || name === 'hacc') {
+    fields.accuracy ??= content;
+  }
+}
+
 /** Descends into extensions, where each program nests speed and accuracy in its own way. */
 function collectFields(element: TNode, fields: PointFields): void {
   for (const child of element.children) {
@@ -36,15 +44,10 @@ function collectFields(element: TNode, fields: PointFields): void {
       continue;
     }
     const content = child.children[0];
-    if (typeof content !== 'string') {
+    if (typeof content === 'string') {
+      setField(fields, getLocalName(child), content);
+    } else {
       collectFields(child, fields);
-      continue;
-    }
-    const name = getLocalName(child);
-    if (name === 'ele' || name === 'time' || name === 'speed') {
-      fields[name] ??= content;
-    } else if (name === 'accuracy' || name === 'accuracy_horizontal' || name === 'hacc') {
-      fields.accuracy ??= content;
     }
   }
 }
@@ -68,8 +71,11 @@ export function matchUsualTrackPoint(
   }
   const fields = {lat: match[1], lon: match[2], ele: match[3], time: match[4], speed: match[5]};
   const extensions = match[6];
-  if (extensions && SPEED_OR_ACCURACY.test(extensions)) {
-    collectFields(parseElement(text, text.indexOf('<extensions>', index)), fields);
+  if (extensions) {
+    let element = SPEED_OR_ACCURACY_ELEMENT.exec(extensions);
+    for (; element; element = SPEED_OR_ACCURACY_ELEMENT.exec(extensions)) {
+      setField(fields, element[1]!.toLowerCase(), element[2]!);
+    }
   }
   return {fields, endIndex: USUAL_TRACK_POINT.lastIndex};
 }
