@@ -33,7 +33,7 @@ export function ShopProblem({kind}: {kind: ShopProblemKind}): ReactElement {
         <EmptyState
           icon={Store}
           title="No parts shop yet"
-          message="No partner shop is set up, so parts cannot be ordered. Your garage and rides work as usual."
+          message="No partner shop is set up, so parts cannot be ordered. You can still track your tires."
         />
       );
     case 'noCatalogue':

@@ -14,10 +14,10 @@ import {TERRAIN_PHRASES, getStartingPressureBar} from '@roostline/core/tires/ter
 import {createFormatter} from '@roostline/core/units/createFormatter';
 import {type ReactElement, useRef} from 'react';
 import {Controller, type UseFormReturn, useForm, useWatch} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {useSettings} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
-import {FieldRow} from '../../../components/forms/FieldRow';
 import {FormDateField, FormTextField} from '../../../components/forms/formFields';
 import {FormScreen, type FormScreenProps} from '../../../components/forms/FormScreen';
 import {Columns} from '../../../components/layout/Columns';
@@ -151,16 +151,29 @@ export function TireFittingForm({
         )}
         <InflationFields form={form} setup={setup} />
       </Columns>
-      <FieldRow>
-        <FormDateField control={form.control} name="fittedAt" label="Fitted on" maximum={today} />
+      <Row gap="md" style={styles.fittedRow}>
+        <FormDateField
+          control={form.control}
+          name="fittedAt"
+          label="Fitted on"
+          maximum={today}
+          style={styles.date}
+        />
         <FormTextField
           control={form.control}
           name="fittedHours"
-          label="Fitted at"
+          label="Bike hours"
+          style={styles.hours}
           unit="h"
           inputMode="decimal"
         />
-      </FieldRow>
+      </Row>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  fittedRow: {alignItems: 'flex-start'},
+  date: {flex: 4},
+  hours: {flex: 3},
+});
