@@ -1,4 +1,5 @@
 import type {Fix, TrackPoint} from '@roostline/core/geo/point';
+import {MAX_RIDE_MS} from '@roostline/core/records/rides';
 import {quantizePoint} from '@roostline/core/tracks/fixedPoint';
 import {v4 as createId} from 'uuid';
 import type {AccountContext, AccountService} from '../account/accountContext';
@@ -16,7 +17,6 @@ import {type Recording, saveRecording} from './saveRecording';
 import {startBackgroundMode} from './startBackgroundMode';
 import {type PositionFeed, startPositionFeed} from './startPositionFeed';
 
-const MAX_RIDE_MS = 12 * 3_600_000;
 // A larger step back means that the clock was set back, not that a fix arrived out of order.
 const MAX_OUT_OF_ORDER_MS = 30_000;
 
