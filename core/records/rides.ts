@@ -50,6 +50,7 @@ export const rideSchema = recordSchema.extend({
   trimEndAt: instantField.optional(),
 });
 
+/** An event of the whole recording. A trim changes none, so it cannot overwrite a label from another phone. */
 export const rideEventSchema = recordSchema.extend({
   rideId: idField,
   kind: z.enum(['stop', 'turnaround']),
@@ -63,8 +64,6 @@ export const rideEventSchema = recordSchema.extend({
   retracedM: countField.optional(),
   label: z.enum([...STOP_LABELS, ...TURNAROUND_LABELS]).optional(),
   note: createTextField(500).default(''),
-  /** True while the ride's analysis does not contain the event, as after a trim. The record keeps its label. */
-  isExcluded: z.boolean().default(false),
 });
 
 export type Ride = z.output<typeof rideSchema>;

@@ -1,9 +1,12 @@
 import {deriveId} from '@roostline/core/records/deriveId';
 import type {RideEvent} from '@roostline/core/records/rides';
 import type {RideAnalysis, Stop, Turnaround} from '@roostline/core/rides/analysis';
+import type {RideTrim} from '@roostline/core/tracks/applyTrim';
 
 /** How far in time a new analysis may move an event and still keep its label. */
 const MATCH_TOLERANCE_MS = 30_000;
+/** Covers the rounding of `durationSec`. */
+const TRIM_TOLERANCE_MS = 1000;
 
 export type RideEventDraft = Omit<RideEvent, 'updatedAt'>;
 
@@ -25,7 +28,6 @@ function createDraft(
     distanceM: Math.round(found.distanceM),
     retracedM: 'retracedM' in found ? Math.round(found.retracedM) : undefined,
     note: '',
-    isExcluded: false,
   };
 }
 
@@ -100,23 +102,21 @@ export function listRideEvents(
   });
 }
 
-function hasSameValues(event: RideEventDraft, record: RideEventDraft | undefined): boolean {
-  return Object.entries(event).every(
-    ([field, value]) => record?.[field as keyof RideEventDraft] === value,
+/** A stop that only touches an edge of `trim` is outside it. */
+export function isWithinTrim(event: RideEventDraft, {trimStartAt, trimEndAt}: RideTrim): boolean {
+  const {startT, endT} = getEventSpan(event);
+  return (
+    (!trimStartAt || endT > Date.parse(trimStartAt) + TRIM_TOLERANCE_MS) &&
+    (!trimEndAt || startT < Date.parse(trimEndAt) - TRIM_TOLERANCE_MS)
   );
 }
 
-/** Returns the writes that bring `records` in line with `events`. A surplus record is excluded, not deleted, so its label can return. */
-export function listEventChanges(
-  events: readonly RideEventDraft[],
+/** Returns the events within `trim` in time order, for a ride whose track is not available. */
+export function listStoredEvents(
   records: readonly RideEventDraft[],
+  trim: RideTrim,
 ): RideEventDraft[] {
-  const recordsById = new Map(records.map(record => [record.id, record]));
-  const eventIds = new Set(events.map(event => event.id));
-  return [
-    ...events.filter(event => !hasSameValues(event, recordsById.get(event.id))),
-    ...records
-      .filter(record => !record.isExcluded && !eventIds.has(record.id))
-      .map(record => ({...record, isExcluded: true})),
-  ];
+  const events = sortEventsByTime(records.filter(record => isWithinTrim(record, trim)));
+  // A stored distance counts from the untrimmed start.
+  return trim.trimStartAt ? events.map(event => ({...event, distanceM: undefined})) : events;
 }

@@ -12,6 +12,7 @@ import {
 } from '../store/records/selectors';
 import type {RootState} from '../store/rootReducer';
 import {EVENT_LABEL_NAMES} from './eventLabels';
+import {isWithinTrim} from './rideEvents';
 import {getRideDate, getRideTitle} from './rideTime';
 import type {DatedRide} from './rideTotals';
 
@@ -48,7 +49,7 @@ const getSearchText = weakMapMemoize(
         bike && getModelName(bike),
         bike?.nickname,
         ...events
-          .filter(event => !event.isExcluded)
+          .filter(event => isWithinTrim(event, ride))
           .flatMap(({label, note}) => [label && EVENT_LABEL_NAMES[label], note]),
       ].join(' '),
     ).join(' '),

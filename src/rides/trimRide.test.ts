@@ -10,8 +10,9 @@ import {addRideHours} from '../garage/rideReadings';
 import {selectHourLedger} from '../garage/selectors';
 import {deleteRecord} from '../store/records/edits';
 import {selectRecord, selectRideEvents} from '../store/records/selectors';
+import {annotateEvent} from './annotateEvent';
 import {loadRideTrack} from './loadRideTrack';
-import {sortEventsByTime} from './rideEvents';
+import {listStoredEvents} from './rideEvents';
 import {NO_TRIM, moveTrimEdge, toRideTrim, toTrimRange, trimRide} from './trimRide';
 
 const stack = setUpStack();
@@ -33,10 +34,13 @@ async function setUpRide() {
   return {rider, ride, phone: await startTestPhone(stack, rider.email)};
 }
 
+function listEvents(phone, {id}) {
+  const state = phone.getState();
+  return listStoredEvents(selectRideEvents(state, id), selectRecord(state, 'rides', id));
+}
+
 function listLabels(phone, ride) {
-  return sortEventsByTime(selectRideEvents(phone.getState(), ride.id))
-    .filter(event => !event.isExcluded)
-    .map(event => event.label);
+  return listEvents(phone, ride).map(event => event.label);
 }
 
 test('a trim shortens the ride and keeps its name and bike', async () => {
@@ -71,6 +75,23 @@ test('undoing a trim on a second phone restores the figures and labels on the fi
     outline,
   });
   expect(listLabels(phone, ride)).toEqual(['fuel', 'blocked', 'repair']);
+});
+
+test('an offline trim keeps the notes that another phone added meanwhile', async () => {
+  const {phone, ride, rider} = await setUpRide();
+  await loadRideTrack(phone.account, ride);
+  phone.simulator.isOnline.setValue(false);
+  const secondPhone = await startTestPhone(stack, rider.email);
+  for (const event of listEvents(secondPhone, ride)) {
+    secondPhone.dispatch(annotateEvent(event, {note: 'Deep ruts'}));
+  }
+  await secondPhone.syncNow();
+
+  await trimRide(phone.account, ride, {trimStartAt: FIRST_3_KM.trimEndAt});
+  phone.simulator.isOnline.setValue(true);
+  await phone.syncNow();
+  const notes = selectRideEvents(phone.getState(), ride.id).map(event => event.note);
+  expect(notes).toEqual(['Deep ruts', 'Deep ruts', 'Deep ruts']);
 });
 
 test('a second phone computes the stored figures for a trimmed ride', async () => {

@@ -38,8 +38,7 @@ const rideEvents = createRecordTable(
    distance_m integer,
    retraced_m integer,
    label text,
-   note text NOT NULL,
-   is_excluded boolean NOT NULL`,
+   note text NOT NULL`,
 );
 
 export default `

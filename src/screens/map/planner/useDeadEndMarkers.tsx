@@ -6,6 +6,8 @@ import {useFormatter} from '../../../account/useSettings';
 import {showToast} from '../../../components/feedback/toast';
 import {MapPin} from '../../../components/map/MapPin';
 import type {MapMarker} from '../../../device/mapView';
+import {EVENT_LABEL_NAMES} from '../../../rides/eventLabels';
+import {isWithinTrim} from '../../../rides/rideEvents';
 import {useRecords} from '../../../store/hooks';
 import {sizes} from '../../../theme';
 import {selectVisiblePins} from '../shared/selectVisiblePins';
@@ -20,13 +22,14 @@ export function useDeadEndMarkers(
 ): MapMarker[] {
   const formatter = useFormatter();
   const events = useRecords('rideEvents');
-  const newestTurnarounds = useMemo(
-    () =>
-      events
-        .filter(event => event.kind === 'turnaround' && !event.isExcluded)
-        .sort((a, b) => (a.at < b.at ? 1 : -1)),
-    [events],
-  );
+  const rides = useRecords('rides');
+  const newestTurnarounds = useMemo(() => {
+    const ridesById = new Map(rides.map(ride => [ride.id, ride]));
+    return events
+      .filter(event => event.kind === 'turnaround')
+      .filter(event => isWithinTrim(event, ridesById.get(event.rideId) ?? {}))
+      .sort((a, b) => (a.at < b.at ? 1 : -1));
+  }, [events, rides]);
 
   const visibleTurnarounds = useMemo(
     () => selectVisiblePins(newestTurnarounds, viewport),
@@ -35,7 +38,8 @@ export function useDeadEndMarkers(
 
   return visibleTurnarounds.map(event => {
     const date = formatter.formatDate(toCalendarDate(Date.parse(event.at)));
-    const label = `Possible dead end: you turned around here on ${date}.`;
+    const reason = event.label ? EVENT_LABEL_NAMES[event.label] : 'Possible dead end';
+    const label = `${reason}: you turned around here on ${date}.`;
     const action = {label: 'Go here', onPress: () => onUsePoint(event)};
     const onPress = (): void => showToast(label, {tone: 'warning', action});
     return {id: event.id, point: event, content: deadEndPin, size: sizes.target, label, onPress};

@@ -11,10 +11,10 @@ import {ChoiceField} from '../../../components/forms/ChoiceField';
 import {FormTextField} from '../../../components/forms/formFields';
 import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
 import {Text} from '../../../components/Text';
+import {annotateEvent} from '../../../rides/annotateEvent';
 import {EVENT_LABEL_NAMES} from '../../../rides/eventLabels';
 import type {NumberedEvent} from '../../../rides/rideFocus';
 import {useAppDispatch} from '../../../store/hooks';
-import {saveRecord} from '../../../store/records/edits';
 import {EVENT_LABEL_ICONS, formatEventHeadline} from './eventText';
 
 // react-hook-form reads undefined as "use the default value", so no label is null.
@@ -57,7 +57,7 @@ export function useEventSheet(): EventSheet {
   function saveValues(values: z.output<typeof formSchema>): void {
     const label = values.label ?? undefined;
     if (event && (label !== event.label || values.note !== event.note)) {
-      dispatch(saveRecord('rideEvents', {...event, label, note: values.note}));
+      dispatch(annotateEvent(event, {label, note: values.note}));
     }
     setIsVisible(false);
   }

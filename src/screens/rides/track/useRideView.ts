@@ -1,6 +1,6 @@
 import type {Ride} from '@roostline/core/records/rides';
 import {useMemo, useState} from 'react';
-import {listRideEvents, sortEventsByTime} from '../../../rides/rideEvents';
+import {listRideEvents, listStoredEvents} from '../../../rides/rideEvents';
 import {
   type NumberedEvent,
   type RideFocus,
@@ -41,9 +41,9 @@ export function useRideView(ride: Ride): RideView {
       numberEvents(
         track && status === 'complete'
           ? listRideEvents(ride.id, track.analysis, records)
-          : sortEventsByTime(records.filter(record => !record.isExcluded)),
+          : listStoredEvents(records, ride),
       ),
-    [ride.id, track, status, records],
+    [ride, track, status, records],
   );
 
   function setFocus(nextFocus: RideFocus | undefined): void {
