@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {parseDecimal} from './parseDecimal';
+import {parseDecimal, toDecimalText} from './parseDecimal';
 
 test.each([
   ['12,5', 12.5],
@@ -28,6 +28,19 @@ test('yields the same value for either decimal mark', () => {
     fc.property(fc.nat(9_999_999), cents => {
       const text = (cents / 100).toFixed(2);
       expect(parseDecimal(text.replace('.', ','))).toEqual({value: Number(text)});
+    }),
+  );
+});
+
+test('an ambiguous number is not offered as its own replacement', () => {
+  expect(parseDecimal('1.125').error).toMatch(/1125 or 1\.1250$/);
+});
+
+test('toDecimalText is read back as the same value', () => {
+  fc.assert(
+    fc.property(fc.nat(2_000_000), thousandths => {
+      const value = thousandths / 1000;
+      expect(parseDecimal(toDecimalText(value))).toEqual({value});
     }),
   );
 });

@@ -35,3 +35,7 @@ test('the limit of the field applies to the converted value', () => {
   expect(parsePsi('72').success).toBe(true);
   expect(parsePsi('73').error.issues[0].message).toBe('Too high');
 });
+
+test('the limit of the field resolves an ambiguous separator', () => {
+  expect(parsePsi('14.504').data).toBeCloseTo(1, 3);
+});

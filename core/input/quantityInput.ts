@@ -32,6 +32,6 @@ export function createQuantityInput<Output>(
   return {
     unit: symbol,
     initialText: initialValue?.toString() ?? '',
-    schema: acceptOptionalDecimalText(z.number().optional()).transform(toStoredValue).pipe(field),
+    schema: acceptOptionalDecimalText(z.number().optional().transform(toStoredValue).pipe(field)),
   };
 }

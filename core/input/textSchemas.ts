@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {parseDecimal} from './parseDecimal';
 
-function convertDecimal(text: string, context: z.RefinementCtx): number {
-  const result = parseDecimal(text);
+function convertDecimal(text: string, field: z.ZodType, context: z.RefinementCtx): number {
+  const result = parseDecimal(text, value => field.safeParse(value).success);
   if ('error' in result) {
     context.addIssue({code: 'custom', message: result.error});
     return z.NEVER;
@@ -14,7 +14,10 @@ function convertDecimal(text: string, context: z.RefinementCtx): number {
 export function acceptDecimalText<Output>(
   field: z.ZodType<Output, number>,
 ): z.ZodType<Output, string> {
-  return z.string().transform(convertDecimal).pipe(field);
+  return z
+    .string()
+    .transform((text, context) => convertDecimal(text, field, context))
+    .pipe(field);
 }
 
 /** As `acceptDecimalText`, for an optional field: blank text yields undefined. */
@@ -23,7 +26,9 @@ export function acceptOptionalDecimalText<Output>(
 ): z.ZodType<Output, string> {
   return z
     .string()
-    .transform((text, context) => (text.trim() === '' ? undefined : convertDecimal(text, context)))
+    .transform((text, context) =>
+      text.trim() === '' ? undefined : convertDecimal(text, field, context),
+    )
     .pipe(field);
 }
 

@@ -31,6 +31,9 @@ export const TYPICAL_SAG_RANGES: Record<keyof Sag, SagRange> = {
 /** Smaller engines come in small frames, which `TYPICAL_SAG_RANGES` does not describe. */
 export const MIN_FULL_SIZE_CC = 120;
 
+/** In either unit. It makes `23.875` (23⅞ in) a decimal. */
+const MAX_MEASUREMENT = 999;
+
 export function computeSag({extendedMm, bikeAloneMm, withRiderMm}: SagMeasurements): SagResult {
   if (bikeAloneMm > extendedMm) {
     return {field: 'bikeAloneMm', error: 'Longer than on the stand'};
@@ -44,21 +47,13 @@ export function computeSag({extendedMm, bikeAloneMm, withRiderMm}: SagMeasuremen
   return {sag: {staticSagMm: extendedMm - bikeAloneMm, riderSagMm: extendedMm - withRiderMm}};
 }
 
-/** No measurement reaches the thousands, so `23.875` (23⅞ in) is a decimal. A fourth digit tells the parser so. */
-function padThreeDecimals(text: string): string {
-  return /^\d+[.,]\d{3}$/.test(text) ? `${text}0` : text;
-}
-
 /** Turns three measurements, typed in the rider's unit, into the sag. */
 export function createSagSchema(
   formatter: Formatter,
 ): z.ZodType<Sag, Record<keyof SagMeasurements, string>> {
-  const lengthMm = z
-    .string()
-    .trim()
-    .transform(padThreeDecimals)
-    .pipe(acceptDecimalText(z.number()))
-    .transform(length => formatter.toStoredValue('lengthMm', length));
+  const lengthMm = acceptDecimalText(
+    z.number().max(MAX_MEASUREMENT, 'Too long. Measure again'),
+  ).transform(length => formatter.toStoredValue('lengthMm', length));
   return z
     .object({extendedMm: lengthMm, bikeAloneMm: lengthMm, withRiderMm: lengthMm})
     .transform((measurements, context) => {
