@@ -4,10 +4,10 @@ import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {type FieldValues, type UseFormReturn, useFormState} from 'react-hook-form';
 import {Button} from '../Button';
 import {ConfirmDialog} from '../feedback/ConfirmDialog';
-import {showToast} from '../feedback/toast';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {Screen} from '../layout/Screen';
 import {ScreenHeader} from '../layout/ScreenHeader';
+import {FieldError} from './FieldFrame';
 import {useDiscardGuard} from './useDiscardGuard';
 
 export interface FormScreenProps<Values extends FieldValues, Output> {
@@ -23,11 +23,6 @@ export interface FormScreenProps<Values extends FieldValues, Output> {
   children: ReactNode;
 }
 
-/** Only text fields scroll into view by taking focus, so other errors could go unnoticed. */
-function reportInvalidFields(): void {
-  showToast('Check the marked fields', {tone: 'danger'});
-}
-
 /** A form with its save button at the foot. It saves once, and asks before dropping changes. */
 export function FormScreen<Values extends FieldValues, Output>({
   title,
@@ -39,7 +34,8 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
 }: FormScreenProps<Values, Output>): ReactElement {
   const navigation = useNavigation();
-  const guard = useDiscardGuard(useFormState({control: form.control}).isDirty);
+  const {isDirty, errors} = useFormState({control: form.control});
+  const guard = useDiscardGuard(isDirty);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   // The screen stays pressable during its exit animation.
   const hasSaved = useRef(false);
@@ -51,12 +47,18 @@ export function FormScreen<Values extends FieldValues, Output>({
       (onSaved ?? navigation.goBack)();
     }
   }
-  const submit = useAsyncAction(() => form.handleSubmit(saveValues, reportInvalidFields)());
+  const submit = useAsyncAction(() => form.handleSubmit(saveValues)());
 
   return (
     <Screen
       header={<ScreenHeader title={title} />}
-      footer={<Button label={submitLabel} isBusy={submit.isRunning} onPress={submit.run} />}>
+      footer={
+        <>
+          {/* Only text fields scroll into view by taking focus, so other errors could go unnoticed. */}
+          {Object.keys(errors).length > 0 && <FieldError message="Check the marked fields" />}
+          <Button label={submitLabel} isBusy={submit.isRunning} onPress={submit.run} />
+        </>
+      }>
       {children}
       {deletion && (
         <>
