@@ -4,6 +4,7 @@ import {
   identitySchema,
   signInResponseSchema,
 } from '@roostline/core/api/auth';
+import {startRevocationQueue} from '../api/revocationQueue';
 import {sendRequest} from '../api/sendRequest';
 import type {Devices} from '../device/devices';
 import type {Observable} from '../device/system';
@@ -34,6 +35,7 @@ export interface Session {
 export function createSession(devices: Devices, apiUrl: string): Session {
   const storage = createRedundantStorage(devices.storage, 'session/');
   const state = createObservable<SessionState>({status: 'loading'});
+  const revocationQueue = startRevocationQueue(apiUrl, devices);
   let pendingRestore: Promise<void> | undefined;
 
   function getAccount(): Account | undefined {
@@ -55,7 +57,14 @@ export function createSession(devices: Devices, apiUrl: string): Session {
   }
 
   async function openUserAccount(user: Identity, tokens?: Tokens): Promise<void> {
-    const account = await openAccount({apiUrl, devices, user, tokens, onAccountDeleted: signOut});
+    const account = await openAccount({
+      apiUrl,
+      devices,
+      user,
+      tokens,
+      revocationQueue,
+      onAccountDeleted: signOut,
+    });
     state.setValue({status: 'signedIn', account});
   }
 

@@ -1,6 +1,7 @@
 import type {Identity, Tokens} from '@roostline/core/api/auth';
 import {ERROR_CODES} from '@roostline/core/api/errors';
 import {createApiClient} from '../api/createApiClient';
+import type {RevocationQueue} from '../api/revocationQueue';
 import {createTokenStore} from '../api/tokenStore';
 import type {Devices} from '../device/devices';
 import {type CatalogueCache, startCatalogueCache} from '../parts/startCatalogueCache';
@@ -33,13 +34,14 @@ export interface AccountOptions {
   user: Identity;
   /** Present directly after sign-in. */
   tokens?: Tokens;
+  revocationQueue: RevocationQueue;
   onAccountDeleted: () => void;
 }
 
 /** Opens the rider's local data and starts the services. Needs no connection. */
 export async function openAccount(options: AccountOptions): Promise<Account> {
   const {apiUrl, devices, user} = options;
-  const tokens = createTokenStore(apiUrl, devices.secrets, user.id);
+  const tokens = createTokenStore(apiUrl, devices.secrets, user.id, options.revocationQueue);
   if (options.tokens) {
     await tokens.saveTokens(options.tokens);
   }

@@ -2,6 +2,7 @@ import {type Tokens, tokensSchema} from '@roostline/core/api/auth';
 import {ERROR_CODES} from '@roostline/core/api/errors';
 import type {SecretStorage} from '../device/storage';
 import {ApiError} from './ApiError';
+import type {RevocationQueue} from './revocationQueue';
 import {sendRequest} from './sendRequest';
 
 /** The refresh token lives in the keychain, the access token in memory only. */
@@ -10,7 +11,7 @@ export interface TokenStore {
   /** Concurrent calls share one request. */
   refreshAccessToken(): Promise<string>;
   saveTokens(tokens: Tokens): Promise<void>;
-  /** Removes the tokens, and revokes the session in the background if the server is reachable. */
+  /** Removes the tokens, and queues the session for revocation. */
   revokeTokens(): Promise<void>;
 }
 
@@ -18,6 +19,7 @@ export function createTokenStore(
   apiUrl: string,
   secrets: SecretStorage,
   userId: string,
+  revocationQueue: RevocationQueue,
 ): TokenStore {
   const secretKey = `refreshToken.${userId}`;
   let accessToken: string | undefined;
@@ -61,12 +63,10 @@ export function createTokenStore(
       await pendingRefresh?.catch(() => undefined);
       const refreshToken = await secrets.getSecret(secretKey);
       accessToken = undefined;
-      await secrets.removeSecret(secretKey);
       if (refreshToken !== null) {
-        sendRequest(apiUrl, {method: 'POST', path: '/auth/sign-out', body: {refreshToken}}).catch(
-          () => undefined,
-        );
+        await revocationQueue.enqueueToken(refreshToken);
       }
+      await secrets.removeSecret(secretKey);
     },
   };
 }
