@@ -100,9 +100,9 @@ test.describe('demo garage', () => {
     await openBike(phone);
     await phone.openTab('History');
     await captureScreen(page, 'history');
-    await phone.getText('All seasons').click();
+    await phone.getText('All years').click();
     await getCard(phone, 'service-card').nth(1).scrollIntoViewIfNeeded();
-    await captureScreen(page, 'history-seasons');
+    await captureScreen(page, 'history-years');
     await phone.pressButton('Share service book');
     await captureScreen(page, 'service-book-share');
     await phone.getText('Printable document').click();

@@ -10,7 +10,7 @@ import {STATUS_LABELS, describeInterval, describeRemaining} from '../planText';
 import {toHours} from '../tenths';
 import {SERVICE_BOOK_STYLES} from './serviceBookStyles';
 import {describeParts, getServiceTitle} from './serviceHistory';
-import {sumAllSeasons} from './serviceTotals';
+import {sumAllYears} from './serviceTotals';
 
 export interface ServiceBookOptions {
   formatter: Formatter;
@@ -33,7 +33,7 @@ function renderTable(headings: string[], htmlRows: string[][]): string {
 
 function renderFacts(summary: BikeSummary, {formatter, includesCosts}: ServiceBookOptions): string {
   const {ledger, services} = summary;
-  const costs = includesCosts ? sumAllSeasons(summary).costs : [];
+  const costs = includesCosts ? sumAllYears(summary).costs : [];
   const facts = {
     'Total hours': formatter.formatHours(ledger.lifetimeHours).text,
     'Meter reads': ledger.meters.length > 1 ? formatter.formatHours(ledger.currentHours).text : '',

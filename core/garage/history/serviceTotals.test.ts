@@ -1,5 +1,5 @@
 import {addRideOn, buildSummary} from '../../../test/support/garageRecords';
-import {listSeasonTotals, sumAllSeasons} from './serviceTotals';
+import {listYearTotals, sumAllYears} from './serviceTotals';
 
 const summary = buildSummary({
   bike: {startingHours: 50},
@@ -13,21 +13,21 @@ const summary = buildSummary({
 });
 
 test('costs are summed exactly, each currency apart, over the hours that this rider rode', () => {
-  expect(sumAllSeasons(summary).costs).toEqual([
+  expect(sumAllYears(summary).costs).toEqual([
     {currency: 'GBP', amount: 40, amountPerHour: 4},
     {currency: 'EUR', amount: 0.3, amountPerHour: 0.03},
   ]);
 });
 
-test('each season has its own hours and services', () => {
-  expect(listSeasonTotals(summary)).toMatchObject([
+test('each calendar year has its own hours and services', () => {
+  expect(listYearTotals(summary)).toMatchObject([
     {year: 2027, serviceCount: 2, riddenHours: 2, costs: [{amountPerHour: 20}]},
     {year: 2026, serviceCount: 2, riddenHours: 8, costs: [{amount: 0.3}]},
   ]);
 });
 
 test('a bike that was not ridden has no cost per hour', () => {
-  expect(sumAllSeasons(buildSummary({services: [{cost: 10}]})).costs).toEqual([
+  expect(sumAllYears(buildSummary({services: [{cost: 10}]})).costs).toEqual([
     {currency: 'EUR', amount: 10},
   ]);
 });

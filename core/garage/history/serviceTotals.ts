@@ -19,8 +19,7 @@ export interface ServiceTotals {
   costs: CostTotal[];
 }
 
-/** A season is a calendar year. */
-export interface SeasonTotals extends ServiceTotals {
+export interface YearTotals extends ServiceTotals {
   year: number;
 }
 
@@ -42,12 +41,12 @@ function sumServices(services: readonly ServiceRecord[], riddenTenths: number): 
   return {serviceCount: services.length, riddenHours, costs};
 }
 
-export function sumAllSeasons({ledger, services}: BikeSummary): ServiceTotals {
+export function sumAllYears({ledger, services}: BikeSummary): ServiceTotals {
   return sumServices(services, countTenthsBetween(listUsageIntervals(ledger), -Infinity, Infinity));
 }
 
-/** Lists the seasons with any riding or service, newest first. */
-export function listSeasonTotals({bike, ledger, services}: BikeSummary): SeasonTotals[] {
+/** Lists the calendar years with any riding or service, newest first. */
+export function listYearTotals({bike, ledger, services}: BikeSummary): YearTotals[] {
   const intervals = listUsageIntervals(ledger);
   const boundaryTimes = [
     intervals.at(-1)?.startMs ?? ledger.latestEntry.timeMs,
@@ -58,15 +57,15 @@ export function listSeasonTotals({bike, ledger, services}: BikeSummary): SeasonT
     ...[services[0], services.at(-1)].flatMap(service => service?.date ?? []),
   ].map(date => Number(date.slice(0, 4)));
 
-  const seasons: SeasonTotals[] = [];
+  const yearTotals: YearTotals[] = [];
   for (let year = Math.max(...boundaryYears); year >= Math.min(...boundaryYears); year -= 1) {
     const riddenTenths = countTenthsBetween(
       intervals,
       getEndOfBikeDate(bike, `${year - 1}-12-31`),
       getEndOfBikeDate(bike, `${year}-12-31`),
     );
-    const seasonServices = services.filter(service => service.date.startsWith(String(year)));
-    seasons.push({year, ...sumServices(seasonServices, riddenTenths)});
+    const yearServices = services.filter(service => service.date.startsWith(String(year)));
+    yearTotals.push({year, ...sumServices(yearServices, riddenTenths)});
   }
-  return seasons.filter(season => season.serviceCount > 0 || season.riddenHours > 0);
+  return yearTotals.filter(totals => totals.serviceCount > 0 || totals.riddenHours > 0);
 }

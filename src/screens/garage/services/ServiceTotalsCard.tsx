@@ -1,8 +1,8 @@
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
 import {
   type ServiceTotals,
-  listSeasonTotals,
-  sumAllSeasons,
+  listYearTotals,
+  sumAllYears,
 } from '@roostline/core/garage/history/serviceTotals';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -63,16 +63,16 @@ export function ServiceTotalsCard({summary}: {summary: BikeSummary}): ReactEleme
     <Card style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <TotalsRow
-          title="All seasons"
-          totals={sumAllSeasons(summary)}
+          title="All years"
+          totals={sumAllYears(summary)}
           icon={<Chevron size={20} color={colors.accent} />}
         />
       </Touchable>
       {isExpanded &&
-        listSeasonTotals(summary).map(season => (
-          <Fragment key={season.year}>
+        listYearTotals(summary).map(totals => (
+          <Fragment key={totals.year}>
             <Divider />
-            <TotalsRow title={String(season.year)} totals={season} />
+            <TotalsRow title={String(totals.year)} totals={totals} />
           </Fragment>
         ))}
     </Card>
