@@ -14,7 +14,7 @@ import {trimRide} from '../rides/trimRide';
 import {deleteRecord} from '../store/records/edits';
 import {selectQueueEntries, selectRecords} from '../store/records/selectors';
 import {readLocalTrack} from '../sync/trackFiles';
-import {exportRide} from './exportRide';
+import {exportRide} from './exportGpx';
 import {importGpxItems, readGpxFile} from './importGpx';
 
 const stack = setUpStack();

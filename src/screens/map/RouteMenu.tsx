@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {writeGpx} from '@roostline/core/gpx/writeGpx';
 import type {Route} from '@roostline/core/records/routes';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -17,10 +16,8 @@ import {useActionAfterClose} from '../../components/hooks/useActionAfterClose';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {ListRow} from '../../components/ListRow';
 import {MapButton} from '../../components/map/MapButton';
-import {shareTextFile} from '../../gpx/shareTextFile';
-import {runStepsAsync} from '../../rides/runStepsAsync';
+import {exportRoute} from '../../gpx/exportGpx';
 import {deleteRecord, saveRecord} from '../../store/records/edits';
-import {loadRoutePoints} from '../../sync/routeFiles';
 import {RouteFormSheet} from './shared/RouteFormSheet';
 
 /** The less frequent actions on a route. */
@@ -37,16 +34,7 @@ export function RouteMenu({route}: {route: Route}): ReactElement {
     showToast('Route deleted');
   }
 
-  const exportGpx = useAsyncAction(async () => {
-    const points = await loadRoutePoints(account, route);
-    const text = await runStepsAsync(writeGpx({kind: 'route', name: route.name, points}));
-    await shareTextFile(account, {
-      title: route.name,
-      extension: 'gpx',
-      mimeType: 'application/gpx+xml',
-      text,
-    });
-  });
+  const exportGpx = useAsyncAction(() => exportRoute(account, route));
 
   return (
     <View>

@@ -12,7 +12,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Fill} from '../../../components/layout/Row';
 import {Screen, screenContentStyle} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
-import {exportRide} from '../../../gpx/exportRide';
+import {exportRide} from '../../../gpx/exportGpx';
 import type {ScreenProps} from '../../../navigation/params';
 import type {NumberedEvent} from '../../../rides/rideFocus';
 import {getRideTitle} from '../../../rides/rideTime';
