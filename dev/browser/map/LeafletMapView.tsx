@@ -12,6 +12,7 @@ import {useDevices} from '../../../src/device/devices';
 import type {MapCamera, MapViewProps} from '../../../src/device/mapView';
 import {useObservable} from '../../../src/store/useObservable';
 import {mapColors} from '../../../src/theme/map';
+import {PADDOCK} from '../../practiceArea/plane';
 import {createTileLayer} from './createTileLayer';
 import {LeafletLine, LeafletMarker, toGeoPoint, toLatLng} from './LeafletOverlays';
 
@@ -76,8 +77,9 @@ export function LeafletMapView({
 
   const attachMap = useCallback((container: HTMLDivElement) => {
     const createdMap = L.map(container, {
-      center: [0, 0],
-      zoom: 2,
+      // The stand-in tiles have no world map, so a map with no camera shows the practice area.
+      center: toLatLng(PADDOCK),
+      zoom: 12,
       maxZoom: 20,
       zoomSnap: 0.25,
       zoomControl: false,

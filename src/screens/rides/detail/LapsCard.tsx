@@ -1,4 +1,4 @@
-import type {RideAnalysis} from '@roostline/core/rides/analysis';
+import type {Lap, RideAnalysis} from '@roostline/core/rides/analysis';
 import {summariseLaps} from '@roostline/core/rides/lapSummary';
 import {formatStopwatch} from '@roostline/core/units/formatTime';
 import type {ReactElement} from 'react';
@@ -7,6 +7,7 @@ import {Card} from '../../../components/Card';
 import {Figure} from '../../../components/Figure';
 import {Divider} from '../../../components/layout/Divider';
 import {Row} from '../../../components/layout/Row';
+import {Text} from '../../../components/Text';
 import type {RideView} from '../track/useRideView';
 import {SpanTable} from './SpanTable';
 
@@ -20,6 +21,10 @@ function toTenths(durationSec: number): number {
 function formatLapTime(durationSec: number): string {
   const tenths = toTenths(durationSec);
   return `${formatStopwatch(Math.floor(tenths / 10))}.${tenths % 10}`;
+}
+
+function hasRest({startT, endT, durationSec}: Lap): boolean {
+  return (endT - startT) / 1000 - durationSec >= 1;
 }
 
 export function LapsCard({
@@ -72,6 +77,11 @@ export function LapsCard({
       </Row>
       <Divider />
       <SpanTable view={view} samples={samples} headings={HEADINGS} rows={rows} />
+      {laps.some(hasRest) && (
+        <Text variant="caption" color="muted">
+          Lap times leave out rests at the start and finish line.
+        </Text>
+      )}
     </Card>
   );
 }

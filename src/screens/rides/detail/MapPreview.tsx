@@ -15,7 +15,7 @@ import {useTrackDrawing} from '../track/useTrackDrawing';
 
 const INSETS: MapInsets = {
   covered: {top: 0, right: 0, bottom: 0, left: 0},
-  fitPadding: {top: 20, right: 68, bottom: 30, left: 36},
+  fitPadding: {top: 26, right: 68, bottom: 30, left: 36},
 };
 
 interface MapPreviewProps {
