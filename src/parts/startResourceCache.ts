@@ -3,6 +3,7 @@ import type {AccountContext, AccountService} from '../account/accountContext';
 import {readAtomicFile, writeAtomicFile} from '../account/atomicFiles';
 import type {Observable} from '../device/system';
 import {createObservable} from '../store/createObservable';
+import {subscribeToSyncs} from '../sync/subscribeToSyncs';
 
 const BACKGROUND_REFRESH_INTERVAL_MS = 15 * 60_000;
 
@@ -33,7 +34,6 @@ export function startResourceCache<Value>(
   let serializedValue: string | undefined;
   let runningRefresh: Promise<void> | undefined;
   let refreshedAt = -Infinity;
-  let observedSyncTime: number | undefined;
 
   async function readFile(): Promise<void> {
     const text = await readAtomicFile(devices.files, path);
@@ -75,14 +75,10 @@ export function startResourceCache<Value>(
     return runningRefresh;
   }
 
-  const unsubscribe = store.subscribe(() => {
-    const {lastSyncedAt} = store.getState().syncStatus;
-    if (lastSyncedAt !== observedSyncTime) {
-      observedSyncTime = lastSyncedAt;
-      if (devices.clock.now() - refreshedAt >= BACKGROUND_REFRESH_INTERVAL_MS) {
-        // The next sync retries a failure.
-        refresh().catch(() => undefined);
-      }
+  const unsubscribe = subscribeToSyncs(store, () => {
+    if (devices.clock.now() - refreshedAt >= BACKGROUND_REFRESH_INTERVAL_MS) {
+      // The next sync retries a failure.
+      refresh().catch(() => undefined);
     }
   });
 

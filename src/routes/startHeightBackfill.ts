@@ -8,6 +8,7 @@ import {saveRecord} from '../store/records/edits';
 import {selectRecord} from '../store/records/selectors';
 import {heightsResolved} from '../store/slices/routesSlice';
 import {getRoutePath, loadRoutePoints, writeRoutePoints} from '../sync/routeFiles';
+import {subscribeToSyncs} from '../sync/subscribeToSyncs';
 
 // About 70 kB, which a weak mobile connection sends within the request timeout.
 const BATCH_POINT_COUNT = 2000;
@@ -16,7 +17,6 @@ const BATCH_POINT_COUNT = 2000;
 export function startHeightBackfill(account: AccountContext): AccountService {
   const {store, api, devices} = account;
   const abortController = new AbortController();
-  let observedSyncTime = store.getState().syncStatus.lastSyncedAt;
   let lastRun = Promise.resolve();
 
   async function fetchHeights(points: RoutePoint[]): Promise<Map<RoutePoint, number>> {
@@ -76,12 +76,8 @@ export function startHeightBackfill(account: AccountContext): AccountService {
     }
   }
 
-  const unsubscribe = store.subscribe(() => {
-    const {lastSyncedAt} = store.getState().syncStatus;
-    if (lastSyncedAt !== observedSyncTime) {
-      observedSyncTime = lastSyncedAt;
-      lastRun = lastRun.then(backfillPendingRoutes);
-    }
+  const unsubscribe = subscribeToSyncs(store, () => {
+    lastRun = lastRun.then(backfillPendingRoutes);
   });
 
   return {

@@ -4,6 +4,7 @@ import {type OfflineMaps, startOfflineMaps} from './offline/startOfflineMaps';
 import {type PlannerDrafts, openPlannerDrafts} from './planner/plannerDrafts';
 import {type GuidanceService, startGuidance} from './startGuidance';
 import {startHeightBackfill} from './startHeightBackfill';
+import {startRoutePrefetch} from './startRoutePrefetch';
 
 export interface RouteServices extends AccountService {
   guidance: GuidanceService['guidance'];
@@ -14,6 +15,7 @@ export interface RouteServices extends AccountService {
 export function startRouteServices(account: AccountContext, recorder: Recorder): RouteServices {
   const guidanceService = startGuidance(account, recorder);
   const heightBackfill = startHeightBackfill(account);
+  const prefetch = startRoutePrefetch(account);
   const offlineMaps = startOfflineMaps(account);
   const plannerDrafts = openPlannerDrafts(account);
   return {
@@ -22,7 +24,12 @@ export function startRouteServices(account: AccountContext, recorder: Recorder):
     plannerDrafts,
     async stop(options) {
       guidanceService.stop();
-      await Promise.all([heightBackfill.stop(options), offlineMaps.stop(), plannerDrafts.stop()]);
+      await Promise.all([
+        heightBackfill.stop(options),
+        prefetch.stop(options),
+        offlineMaps.stop(),
+        plannerDrafts.stop(),
+      ]);
     },
   };
 }

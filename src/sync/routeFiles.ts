@@ -38,6 +38,20 @@ export async function readLocalRoutePoints(
   }
 }
 
+export async function downloadRoutePoints(
+  {api}: AccountContext,
+  route: RouteVersion,
+  signal?: AbortSignal,
+): Promise<RoutePoint[]> {
+  const {points} = await api.sendRequest({
+    method: 'GET',
+    path: `/routes/${route.id}/points/${route.pointsVersion}`,
+    schema: responseSchema,
+    signal,
+  });
+  return points;
+}
+
 /** Returns the route's points from this phone, or else from the server; rejects with an `ApiError` if neither is available. */
 export async function loadRoutePoints(
   account: AccountContext,
@@ -47,11 +61,7 @@ export async function loadRoutePoints(
   if (localPoints) {
     return localPoints;
   }
-  const {points} = await account.api.sendRequest({
-    method: 'GET',
-    path: `/routes/${route.id}/points/${route.pointsVersion}`,
-    schema: responseSchema,
-  });
+  const points = await downloadRoutePoints(account, route);
   // The file is only a cache here, so a full disk must not hide the route.
   await writeRoutePoints(account, route, points).catch(() => undefined);
   return points;

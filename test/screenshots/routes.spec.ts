@@ -48,12 +48,26 @@ test('saved routes', async ({phone, page, rider, stack}) => {
   await phone.pressButton('Back');
   await phone.pressButton('Edit');
   await captureScreen(page, 'planner-edit-satellite');
-  await phone.pressButton('Back');
-  await phone.pressButton('Back');
-  await phone.setOnline(false);
-  await phone.getText('Forest loop').click();
+});
+
+test('missing routes', async ({phone, page, rider}) => {
+  const route = await putRoute(rider, 'Ridge loop', getTrailPoints('ridgeLoop'));
+  await page.route('**/routes/*/points/*', request => request.abort());
+  await phone.signIn(rider);
+  await phone.setPermission('denied');
+  await phone.openTab('Map');
+  await captureScreen(page, 'map-location-denied');
+  await phone.pressButton('See all');
+  await phone.getText('Ridge loop').click();
   await expect(phone.getButton('Try again')).toBeVisible();
   await captureScreen(page, 'route-detail-unavailable');
+  await rider.http.delete(`/routes/${route.id}`);
+  await phone.syncNow();
+  await captureScreen(page, 'route-deleted');
+  await phone.pressButton('Back');
+  await captureScreen(page, 'route-list-empty');
+  await phone.pressButton('Offline maps');
+  await captureScreen(page, 'offline-maps-empty');
 });
 
 test('planner', async ({phone, page, rider, stack}) => {

@@ -21,7 +21,7 @@ export function RouteProfile({
       <Notice
         tone="warning"
         icon={CloudOff}
-        message="This route is not on this phone yet. Open it once with a connection."
+        message="This route is not on this phone yet. It arrives when you have a connection."
         action={{label: 'Try again', onPress: reload}}
       />
     );

@@ -1,8 +1,9 @@
 import type {Ride} from '@roostline/core/records/rides';
 import type {RideTrim} from '@roostline/core/tracks/applyTrim';
-import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useAccount} from '../../../account/useAccount';
 import {useAsyncValue} from '../../../components/hooks/useAsyncValue';
+import {useRetryOnReconnect} from '../../../components/hooks/useRetryOnReconnect';
 import type {Observable} from '../../../device/system';
 import {loadRideTrack} from '../../../rides/loadRideTrack';
 import type {RideTrack} from '../../../rides/rideRecord';
@@ -37,7 +38,6 @@ export function useRideTrack({
   trimEndAt,
 }: Pick<Ride, 'id' | 'pointCount'> & RideTrim): TrackState {
   const account = useAccount();
-  const {isOnline} = account.devices;
   const [progress] = useState(() => createObservable(0));
   const result = useAsyncValue(
     useCallback(
@@ -55,12 +55,6 @@ export function useRideTrack({
     progress,
     reload: result.reload,
   };
-
-  const handleConnectionChange = useEffectEvent(() => {
-    if (isOnline.getSnapshot() && state.status !== 'complete') {
-      state.reload();
-    }
-  });
-  useEffect(() => isOnline.subscribe(() => handleConnectionChange()), [isOnline]);
+  useRetryOnReconnect(state.status !== 'complete', state.reload);
   return state;
 }
