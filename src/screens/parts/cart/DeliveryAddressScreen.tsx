@@ -1,9 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {countryTextSchema, getCountryName} from '@roostline/core/orders/country';
 import {type Address, addressSchema} from '@roostline/core/orders/order';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useSettings} from '../../../account/useSettings';
-import {FieldRow} from '../../../components/forms/FieldRow';
 import {FormTextField} from '../../../components/forms/formFields';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import type {TextFieldProps} from '../../../components/forms/TextField';
@@ -14,6 +14,8 @@ import {useDeliveryAddress} from '../../../parts/hooks';
 import {useAppDispatch} from '../../../store/hooks';
 import {addressSaved} from '../../../store/slices/partsSlice';
 
+const formSchema = addressSchema.extend({country: countryTextSchema});
+
 const BLANK_FIELDS = {line1: '', line2: '', city: '', region: '', postalCode: '', phone: ''};
 
 const FIELD_PROPS: Record<keyof Address, TextFieldProps> = {
@@ -23,7 +25,7 @@ const FIELD_PROPS: Record<keyof Address, TextFieldProps> = {
   city: {label: 'Town or city', textContentType: 'addressCity'},
   region: {label: 'State or region (optional)', textContentType: 'addressState'},
   postalCode: {label: 'Postal code', autoComplete: 'postal-code', autoCapitalize: 'characters'},
-  country: {label: 'Country code', placeholder: 'US', autoCapitalize: 'characters'},
+  country: {label: 'Country', autoComplete: 'country'},
   phone: {label: 'Phone for the courier (optional)', autoComplete: 'tel', inputMode: 'tel'},
 };
 
@@ -34,14 +36,14 @@ export function DeliveryAddressScreen({
   const dispatch = useAppDispatch();
   const {locale} = useDevices();
   const {displayName} = useSettings();
-  const savedAddress = useDeliveryAddress();
+  const initialAddress = useDeliveryAddress() ?? {
+    ...BLANK_FIELDS,
+    name: displayName,
+    country: locale.getCountry(),
+  };
   const form = useForm({
-    resolver: zodResolver(addressSchema),
-    defaultValues: savedAddress ?? {
-      ...BLANK_FIELDS,
-      name: displayName,
-      country: locale.getCountry(),
-    },
+    resolver: zodResolver(formSchema),
+    defaultValues: {...initialAddress, country: getCountryName(initialAddress.country)},
   });
 
   function renderField(name: keyof Address): ReactElement {
@@ -74,10 +76,8 @@ export function DeliveryAddressScreen({
         </>
         <>
           {renderField('region')}
-          <FieldRow>
-            {renderField('postalCode')}
-            {renderField('country')}
-          </FieldRow>
+          {renderField('postalCode')}
+          {renderField('country')}
           {renderField('phone')}
         </>
       </Columns>
