@@ -18,8 +18,8 @@ function resolveSeparator(text: string, isAllowed: (value: number) => boolean): 
 }
 
 /** Returns text that `parseDecimal` reads back as `value`. A fourth decimal rules out digit grouping. */
-export function toDecimalText(value: number): string {
-  const text = String(value);
+export function toDecimalText(value: number, decimals?: number): string {
+  const text = decimals === undefined ? String(value) : value.toFixed(decimals);
   return SINGLE_SEPARATOR_BEFORE_THREE_DIGITS.test(text) ? `${text}0` : text;
 }
 

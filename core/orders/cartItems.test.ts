@@ -14,7 +14,7 @@ const cataloguePart = {
 test('a total has no floating-point error', () => {
   fc.assert(
     fc.property(fc.integer({min: 1, max: 1e7}), fc.integer({min: 1, max: 99}), (cents, qty) => {
-      expect(calculateTotal([{price: cents / 100, qty}])).toBe((cents * qty) / 100);
+      expect(calculateTotal([{price: cents / 100, qty}], 'EUR')).toBe((cents * qty) / 100);
     }),
   );
 });

@@ -1,20 +1,24 @@
 import {type Part, formatPartName} from '../catalogue/part';
 import {type CartItem, MAX_CART_ITEMS, MAX_ITEM_QUANTITY} from '../records/parts';
+import {toMajorUnits, toMinorUnits} from '../units/money';
 import type {OrderItem} from './order';
 
 type Quantity = Pick<CartItem, 'sku' | 'qty'>;
-
-export function toMinorUnits(amount: number): number {
-  return Math.round(amount * 100);
-}
 
 export function toCartItem(part: Part, qty: number): OrderItem {
   const {sku, price, category} = part;
   return {sku, qty, price, name: formatPartName(part), category, terrain: part.tire?.terrain[0]};
 }
 
-export function calculateTotal(items: readonly Pick<CartItem, 'qty' | 'price'>[]): number {
-  return items.reduce((sum, item) => sum + toMinorUnits(item.price) * item.qty, 0) / 100;
+export function calculateTotal(
+  items: readonly Pick<CartItem, 'qty' | 'price'>[],
+  currency: string,
+): number {
+  const minorUnits = items.reduce(
+    (sum, {price, qty}) => sum + toMinorUnits(price, currency) * qty,
+    0,
+  );
+  return toMajorUnits(minorUnits, currency);
 }
 
 export function countUnits(items: readonly Quantity[]): number {

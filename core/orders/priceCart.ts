@@ -34,10 +34,11 @@ export function priceCart(
   parts: Part[] | undefined,
 ): PricedCart {
   const items = cart.items.map(item => priceItem(item, parts));
+  const currency = parts?.find(part => part.availability !== 'retired')?.currency ?? cart.currency;
   return {
     items,
-    currency: parts?.find(part => part.availability !== 'retired')?.currency ?? cart.currency,
-    total: calculateTotal(items),
+    currency,
+    total: calculateTotal(items, currency),
     hasUnavailableItem: items.some(item => item.availability !== 'inStock'),
   };
 }

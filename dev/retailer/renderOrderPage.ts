@@ -28,7 +28,7 @@ export function renderOrderPage({number, status, items, currency}: RetailerOrder
   const {formatMoney} = createFormatter('metric');
   const itemRows = items.map(
     item =>
-      `<tr><td>${item.qty} × ${escapeHtml(item.name)}<td>${formatMoney(calculateTotal([item]), currency)}`,
+      `<tr><td>${item.qty} × ${escapeHtml(item.name)}<td>${formatMoney(calculateTotal([item], currency), currency)}`,
   );
   return `<!doctype html>
 <html lang="en">
@@ -40,7 +40,7 @@ export function renderOrderPage({number, status, items, currency}: RetailerOrder
 <main>
   <h1>Order ${number}</h1>
   <p>This is a stand-in shop. No money moves and nothing is sent.</p>
-  <table>${itemRows.join('')}<tr><th>Total<th>${formatMoney(calculateTotal(items), currency)}</table>
+  <table>${itemRows.join('')}<tr><th>Total<th>${formatMoney(calculateTotal(items, currency), currency)}</table>
   ${status === 'submitted' ? PAYMENT_FORM : `<h2>This order is ${status}</h2><p>You can go back to Roostline.</p>`}
 </main>`;
 }

@@ -5,7 +5,7 @@ import type {Database} from '../database/openDatabase';
 export type PartRow = Omit<Part, 'tire'> & {tire: Part['tire'] | null};
 
 /** Selects a `PartRow` from catalogue_items. */
-export const PART_COLUMNS = `sku, category, brand, name, price_minor / 100::float8 AS price, currency,
+export const PART_COLUMNS = `sku, category, brand, name, price, currency,
   availability, is_universal AS "isUniversal", tire`;
 
 export function toPart<Row extends PartRow>(row: Row): Omit<Row, 'tire'> & Pick<Part, 'tire'> {

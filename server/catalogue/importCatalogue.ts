@@ -27,7 +27,7 @@ interface HashedItem {
 const UPSERT_ITEMS = `
   INSERT INTO catalogue_items SELECT * FROM json_populate_recordset(NULL::catalogue_items, $rows)
   ON CONFLICT (sku) DO UPDATE SET
-    (sku, category, brand, name, price_minor, currency, availability, is_universal, tire_model_id,
+    (sku, category, brand, name, price, currency, availability, is_universal, tire_model_id,
      tire, description, fitments, search_text, fitment_keys, content_hash) = ROW(excluded.*)`;
 
 const UPSERT_CATALOGUE = `
@@ -56,7 +56,7 @@ function toItemRow({item, contentHash}: HashedItem, bikeKeys: Map<string, string
     category: item.category,
     brand: item.brand,
     name: item.name,
-    price_minor: item.priceMinor,
+    price: item.price,
     currency: item.currency,
     availability: item.isInStock ? 'inStock' : 'outOfStock',
     is_universal: item.isUniversal,

@@ -63,7 +63,7 @@ export function toOrder(row: OrderAttributes): Order {
     userId: row.ownerId,
     items: row.items,
     currency: row.currency,
-    total: calculateTotal(row.items),
+    total: calculateTotal(row.items, row.currency),
     status: row.status,
     history: row.history,
     shipTo: row.shipTo,

@@ -31,3 +31,8 @@ test('a bike that was not ridden has no cost per hour', () => {
     {currency: 'EUR', amount: 10},
   ]);
 });
+
+test('a currency with three decimals keeps them', () => {
+  const services = [1.125, 0.004].map(cost => ({cost, currency: 'KWD'}));
+  expect(sumAllYears(buildSummary({services})).costs).toEqual([{currency: 'KWD', amount: 1.129}]);
+});

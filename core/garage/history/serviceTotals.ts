@@ -1,5 +1,5 @@
-import {toMinorUnits} from '../../orders/cartItems';
 import type {ServiceRecord} from '../../records/garage';
+import {toMajorUnits, toMinorUnits} from '../../units/money';
 import {getBikeDate, getEndOfBikeDate} from '../bikeCalendar';
 import type {BikeSummary} from '../bikeSummary';
 import {toHours} from '../tenths';
@@ -30,12 +30,12 @@ function sumServices(services: readonly ServiceRecord[], riddenTenths: number): 
     if (cost) {
       minorUnitsByCurrency.set(
         currency,
-        (minorUnitsByCurrency.get(currency) ?? 0) + toMinorUnits(cost),
+        (minorUnitsByCurrency.get(currency) ?? 0) + toMinorUnits(cost, currency),
       );
     }
   }
   const costs = [...minorUnitsByCurrency].map(([currency, minorUnits]) => {
-    const amount = minorUnits / 100;
+    const amount = toMajorUnits(minorUnits, currency);
     return {currency, amount, amountPerHour: riddenHours > 0 ? amount / riddenHours : undefined};
   });
   return {serviceCount: services.length, riddenHours, costs};

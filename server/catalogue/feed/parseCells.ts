@@ -1,9 +1,9 @@
 import {MAX_SKU_LENGTH} from '@roostline/core/catalogue/part';
 import {splitIntoWords} from '@roostline/core/catalogue/searchTerms';
 import {parseDecimal} from '@roostline/core/input/parseDecimal';
-import {toMinorUnits} from '@roostline/core/orders/cartItems';
 import {currencyField} from '@roostline/core/records/fields';
 import {parseTireSize} from '@roostline/core/tires/tireSize';
+import {roundMoney, toMajorUnits} from '@roostline/core/units/money';
 import {RowError} from './FeedError';
 import type {Column, FeedRow} from './readFeedRows';
 
@@ -70,20 +70,20 @@ export function parseOption<Option extends string>(
   return value;
 }
 
-/** Returns minor units. */
 export function parsePrice(row: FeedRow): number {
   const result = parseDecimal(row.price.replace(row.currency, '').replace(/\p{Sc}/u, ''));
   if ('error' in result) {
     throw createCellError(row, 'price', `is not a price. ${result.error}`);
   }
-  const priceMinor = toMinorUnits(result.value);
-  if (Math.abs(priceMinor / 100 - result.value) > PRICE_TOLERANCE) {
-    throw createCellError(row, 'price', 'has more than two decimals');
+  const currency = parseCurrency(row);
+  const price = roundMoney(result.value, currency);
+  if (Math.abs(price - result.value) > PRICE_TOLERANCE) {
+    throw createCellError(row, 'price', `has more decimals than ${currency} allows`);
   }
-  if (priceMinor === 0 || result.value > MAX_PRICE) {
-    throw createCellError(row, 'price', `is not from 0.01 to ${MAX_PRICE}`);
+  if (price === 0 || price > MAX_PRICE) {
+    throw createCellError(row, 'price', `is not from ${toMajorUnits(1, currency)} to ${MAX_PRICE}`);
   }
-  return priceMinor;
+  return price;
 }
 
 export function parseCurrency(row: FeedRow): string {

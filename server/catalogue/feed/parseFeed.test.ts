@@ -19,11 +19,11 @@ test('reads a fitted part, a universal part and a tire', () => {
     items: [
       {
         name: 'Ölfilter, "race"',
-        priceMinor: 850,
+        price: 8.5,
         isUniversal: false,
         fitments: [{make: 'Yamaha', model: 'YZ250F', yearFrom: 2019, yearTo: 2024}],
       },
-      {sku: 'OIL', priceMinor: 1410, isUniversal: true, fitments: []},
+      {sku: 'OIL', price: 14.1, isUniversal: true, fitments: []},
       {tireModelId: 'tarn-loam-rear', tire: {size: '110/100-18', terrain: ['soft', 'mud']}},
     ],
   });
@@ -53,6 +53,7 @@ test.each([
   [buildPartRow({sku: ''}), 'sku is empty'],
   [buildPartRow({sku: '4.00638E+12'}), 'sku "4.00638E+12" was rounded by a spreadsheet'],
   [buildPartRow({price: '1,250'}), 'price "1,250" is not a price. 1,250 can be read two ways'],
+  [buildPartRow({price: '0.125'}), 'price "0.125" has more decimals than EUR'],
   [buildPartRow({price: '-5'}), 'price "-5" is not a price'],
   [buildPartRow({price: '0'}), 'price "0" is not from 0.01'],
   [buildPartRow({currency: 'USD'}), 'currency "USD" differs from EUR'],
@@ -95,4 +96,9 @@ test('rejects a legacy encoding instead of garbling it', () => {
   expect(() => parseFeed(Buffer.from(CLEAN_TEXT, 'latin1'))).toThrow(
     'Row 2: name is not valid UTF-8 text',
   );
+});
+
+test('a price may have as many decimals as its currency', () => {
+  const {items} = parseFeed(encodeFeed([buildPartRow({price: '0.125', currency: 'KWD'})]));
+  expect(items[0].price).toBe(0.125);
 });

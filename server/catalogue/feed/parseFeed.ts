@@ -22,7 +22,7 @@ export interface FeedItem {
   brand: string;
   name: string;
   description: string;
-  priceMinor: number;
+  price: number;
   currency: string;
   isInStock: boolean;
   isUniversal: boolean;
@@ -75,7 +75,7 @@ function parseItem(row: FeedRow): FeedItem {
     brand: parseText(row, 'brand', 40),
     name: parseText(row, 'name', 120),
     description: row.description && parseText(row, 'description', 2000),
-    priceMinor: parsePrice(row),
+    price: parsePrice(row),
     currency: parseCurrency(row),
     isInStock: parseStock(row),
     isUniversal: false,

@@ -31,7 +31,7 @@ export default `
     category text NOT NULL,
     brand text NOT NULL,
     name text NOT NULL,
-    price_minor integer NOT NULL,
+    price double precision NOT NULL,
     currency text NOT NULL,
     availability text NOT NULL,
     is_universal boolean NOT NULL,

@@ -1,11 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
 import {hoursTextSchema} from '@roostline/core/garage/readingRules';
-import {
-  acceptDecimalText,
-  acceptOptionalDecimalText,
-  acceptOptionalText,
-} from '@roostline/core/input/textSchemas';
+import {parseMoney, toMoneyText} from '@roostline/core/input/parseMoney';
+import {acceptDecimalText, acceptOptionalText} from '@roostline/core/input/textSchemas';
 import {
   type ServiceRecord,
   servicePartSchema,
@@ -24,11 +21,19 @@ const serviceFormSchema = serviceRecordSchema
   .pick({date: true, planIds: true, currency: true, notes: true, photoUrls: true})
   .extend({
     hours: hoursTextSchema,
-    cost: acceptOptionalDecimalText(serviceRecordSchema.shape.cost),
+    cost: z.string().trim(),
     // A row left without a name is not a part.
     parts: z
       .array(partRowSchema)
       .transform(rows => rows.flatMap(({name, qty}) => (name ? {name, qty} : []))),
+  })
+  .transform(({cost, ...fields}, context) => {
+    const result = cost === '' ? {value: undefined} : parseMoney(cost, fields.currency);
+    if ('error' in result) {
+      context.addIssue({code: 'custom', path: ['cost'], message: result.error});
+      return z.NEVER;
+    }
+    return {...fields, cost: result.value};
   });
 
 export type ServiceValues = z.output<typeof serviceFormSchema>;
@@ -38,7 +43,8 @@ export function useServiceForm(
   {ledger, today}: BikeSummary,
   service: Partial<ServiceRecord>,
 ): ServiceForm {
-  const {currency} = useSettings();
+  const settings = useSettings();
+  const currency = service.currency ?? settings.currency;
   return useForm({
     resolver: zodResolver(serviceFormSchema),
     defaultValues: {
@@ -46,8 +52,8 @@ export function useServiceForm(
       hours: (service.hours ?? ledger.currentHours).toFixed(1),
       planIds: service.planIds ?? [],
       parts: service.parts?.map(({name, qty}) => ({name, qty: String(qty)})) ?? [],
-      cost: String(service.cost ?? ''),
-      currency: service.currency ?? currency,
+      cost: service.cost === undefined ? '' : toMoneyText(service.cost, currency),
+      currency,
       notes: service.notes ?? '',
       photoUrls: service.photoUrls ?? [],
     },

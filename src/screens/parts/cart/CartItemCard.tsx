@@ -46,7 +46,7 @@ export function CartItemCard({item, currency}: {item: PricedItem; currency: stri
             onChange={qty => dispatch(setCartQuantity(item.sku, qty))}
             onRemove={removeItem}
           />
-          <Text variant="heading">{formatMoney(calculateTotal([item]), currency)}</Text>
+          <Text variant="heading">{formatMoney(calculateTotal([item], currency), currency)}</Text>
         </Row>
       ) : (
         <Row style={styles.controls}>

@@ -1,4 +1,5 @@
 import {calculateTotal} from '@roostline/core/orders/cartItems';
+import {getCountryName} from '@roostline/core/orders/country';
 import type {Address, Order} from '@roostline/core/orders/order';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
@@ -27,7 +28,9 @@ export function ItemSummaryCard({
               {item.qty} × {item.name}
             </Text>
           </Fill>
-          <Text variant="bodyStrong">{formatMoney(calculateTotal([item]), currency)}</Text>
+          <Text variant="bodyStrong">
+            {formatMoney(calculateTotal([item], currency), currency)}
+          </Text>
         </Row>
       ))}
       <Divider />
@@ -43,8 +46,8 @@ export function ItemSummaryCard({
 
 function formatAddressLines(address: Address): string {
   const {line1, line2, city, region, postalCode, country, phone} = address;
-  const locality = [city, region, postalCode, country].filter(Boolean).join(', ');
-  return [line1, line2, locality, phone].filter(Boolean).join('\n');
+  const locality = [city, region, postalCode].filter(Boolean).join(', ');
+  return [line1, line2, locality, getCountryName(country), phone].filter(Boolean).join('\n');
 }
 
 export function AddressCard({
