@@ -11,6 +11,7 @@ import {createSmtpMailer} from './mail/smtpMailer';
 import {createDiskMediaStore} from './media/mediaStore';
 import {createHttpRetailer} from './orders/createHttpRetailer';
 import {startOrderJobs} from './orders/startOrderJobs';
+import {startRideLineJobs} from './routing/ownTracks/rideLineJobs';
 import {type Environment, readServerSettings} from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -45,6 +46,7 @@ export async function startServer(
   };
   await startAccountJobs(context);
   await startOrderJobs(context);
+  await startRideLineJobs(context);
 
   const app = createApp(context, {mapLayers, partnerName: retailer?.name});
   const httpServer = app.listen(settings.PORT, settings.HOST);

@@ -7,25 +7,42 @@ export const MAX_POINTS_PER_BATCH = 5000;
 export const MAX_POINTS_PER_RIDE = 1_000_000;
 
 // Raw receiver values are stored as reported; the analyser decides which are plausible.
-const sensorValue = z.number().min(-1e9).max(1e9).optional();
+const MAX_SENSOR_VALUE = 1e9;
+const MIN_TIME = Date.UTC(1950, 0);
+const MAX_TIME = Date.UTC(2200, 0);
 
-const trackPointSchema = z.object({
-  t: z.number().min(Date.UTC(1950, 0)).lt(Date.UTC(2200, 0)),
+const sensorValue = z.number().min(-MAX_SENSOR_VALUE).max(MAX_SENSOR_VALUE).nullish();
+
+const apiPointSchema = z.object({
+  t: instantField,
   lat: latitudeField,
   lon: longitudeField,
   ele: sensorValue,
   speedMps: sensorValue,
   accuracyM: sensorValue,
-  segment: countField,
-});
-
-const apiPointSchema = trackPointSchema.extend({
-  t: instantField,
-  ele: sensorValue.nullable(),
-  speedMps: sensorValue.nullable(),
-  accuracyM: sensorValue.nullable(),
   segment: countField.default(0),
 });
+
+/** A plain predicate: a schema for each point would take longer than the rest of an upload. */
+function isPointInRange({
+  t,
+  lat,
+  lon,
+  ele = 0,
+  speedMps = 0,
+  accuracyM = 0,
+  segment,
+}: TrackPoint): boolean {
+  return (
+    t >= MIN_TIME &&
+    t < MAX_TIME &&
+    Math.abs(lat) <= 90 &&
+    Math.abs(lon) <= 180 &&
+    Math.max(Math.abs(ele), Math.abs(speedMps), Math.abs(accuracyM)) <= MAX_SENSOR_VALUE &&
+    Number.isSafeInteger(segment) &&
+    segment >= 0
+  );
+}
 
 const requiredColumn = z.array(z.number()).max(MAX_POINTS_PER_BATCH);
 const sensorColumn = z.array(z.number().nullable()).max(MAX_POINTS_PER_BATCH);
@@ -46,7 +63,7 @@ const columnsSchema = z
     'Columns must have equal lengths',
   )
   .transform(fromDeltaColumns)
-  .pipe(z.array(trackPointSchema));
+  .refine(points => points.every(isPointInRange), 'A value is out of range');
 
 export const pointBatchSchema = z.object({
   points: z.array(apiPointSchema).min(1).max(MAX_POINTS_PER_BATCH),

@@ -6,7 +6,7 @@ export type DeltaColumns = (number | null)[][];
 
 const COLUMN_COUNT: FixedPointRow['length'] = 7;
 
-/** Deltas are small and repetitive: a sixth of the size of point objects as JSON, and they deflate well. */
+/** Deltas are small and repetitive: a fifth of the size of point objects as JSON, and they deflate well. */
 export function toDeltaColumns(points: readonly TrackPoint[]): DeltaColumns {
   const rows = points.map(toFixedPointRow);
   return Array.from({length: COLUMN_COUNT}, (_, columnIndex) => {

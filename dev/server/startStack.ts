@@ -57,7 +57,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   const {context, port, stop} = await startServer(
     environment,
     clock,
-    options.logger ?? createLogger('warn'),
+    options.logger ?? createLogger('error'),
   );
   standInApp.use('/control', createControlRouter(context, clock, inbox));
   standInApp.use('/tiles', createTileRouter(context));

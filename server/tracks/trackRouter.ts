@@ -14,6 +14,7 @@ import {createNotFoundError} from '../http/HttpError';
 import {parseIdParameter} from '../http/parseIdParameter';
 import {parseInput} from '../http/parseInput';
 import {runRiderTransaction} from '../records/changeLog';
+import {enqueueRideLines} from '../routing/ownTracks/rideLineJobs';
 import {countRidePoints, readRidePoints, storeRidePoints} from './ridePoints';
 import {readRoutePoints} from './routePoints';
 
@@ -23,7 +24,9 @@ export const pointQuerySchema = z.object({
 });
 const routeVersionSchema = z.object({id: idField, version: idField});
 
-export function createTrackRouter({database}: ServerContext): Router {
+export function createTrackRouter(context: ServerContext): Router {
+  const {database} = context;
+
   async function requireOwnRideId(
     request: Request,
     ownerId: string,
@@ -48,6 +51,7 @@ export function createTrackRouter({database}: ServerContext): Router {
           points,
         ),
       );
+      await enqueueRideLines(context, response.locals.userId);
       response.json({pointCount});
     })
     .get('/rides/:id/points', async (request, response) => {

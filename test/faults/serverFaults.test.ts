@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {request as sendHttpRequest} from 'node:http';
 import {connect, createServer} from 'node:net';
+import {MAX_POINTS_PER_BATCH} from '@roostline/core/api/trackPoints';
 import {startInbox} from '../../dev/server/inbox';
 import {createHttpClient, signInRider} from '../../dev/server/signInRider';
 import {spawnServer} from '../../dev/server/spawnServer';
@@ -50,7 +51,7 @@ async function startDatabaseRelay() {
 test('an upload completes after the server is killed in the middle of it', async () => {
   const server = await startProcess();
   const phone = await startTestPhone({...stack, apiUrl: server.url}, rider.email);
-  const points = buildTrackPoints(5000);
+  const points = buildTrackPoints(5 * MAX_POINTS_PER_BATCH);
   const ride = buildRide({pointCount: points.length});
   let batchCount = 0;
   phone.proxy.chooseFault = ({method}) => {

@@ -1,3 +1,4 @@
+import {MAX_POINTS_PER_BATCH} from '@roostline/core/api/trackPoints';
 import {signInRider} from '../../dev/server/signInRider';
 import {entryDiscarded, entryRetried} from '../../src/store/records/actions';
 import {deleteRecord, saveRecord} from '../../src/store/records/edits';
@@ -135,7 +136,7 @@ test('a lost response to a write creates one record', async () => {
 });
 
 test('a lost response to a point batch leaves a second phone with the exact track', async () => {
-  const points = buildTrackPoints(2500);
+  const points = buildTrackPoints(2.5 * MAX_POINTS_PER_BATCH);
   failOnce('POST', 'dropResponse');
   const ride = await saveRideWithTrack(points);
   await phone.syncNow();
