@@ -91,6 +91,28 @@ test.each(Object.values(fonts))('the font %s is linked', font => {
   );
 });
 
+test('Android has no second copy of the fonts, which Gradle rejects as duplicate assets', () => {
+  expect(existsSync('android/app/src/main/assets/fonts')).toBe(false);
+});
+
+test('iOS names a scene delegate that Expo exports, as iOS 27 requires', () => {
+  const [scene] =
+    infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  expect(readText('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift')).toContain(
+    `@objc(${scene.UISceneDelegateClassName})`,
+  );
+});
+
+test('the iOS privacy manifest declares location and health data', () => {
+  const {NSPrivacyCollectedDataTypes} = parsePlist(readText('ios/Roostline/PrivacyInfo.xcprivacy'));
+  expect(NSPrivacyCollectedDataTypes.map(entry => entry.NSPrivacyCollectedDataType)).toEqual(
+    expect.arrayContaining([
+      'NSPrivacyCollectedDataTypePreciseLocation',
+      'NSPrivacyCollectedDataTypeHealth',
+    ]),
+  );
+});
+
 test('the Podfile includes the location permission handlers', () => {
   expect(readText('ios/Podfile')).toContain(
     "setup_permissions(['LocationAccuracy', 'LocationAlways', 'LocationWhenInUse'])",
