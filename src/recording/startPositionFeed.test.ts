@@ -1,6 +1,6 @@
 import {createMemoryBackend} from '../../dev/devices/backend';
 import {createSimulator} from '../../dev/devices/createSimulator';
-import {WATCH_TIMEOUT_MS, startPositionFeed} from './startPositionFeed';
+import {WATCH_CHECK_INTERVAL_MS, WATCH_TIMEOUT_MS, startPositionFeed} from './startPositionFeed';
 
 let simulator;
 let feed;
@@ -41,6 +41,20 @@ test('a watch that delivers no fix is replaced', () => {
   feed.subscribeToFixes(jest.fn());
   jest.advanceTimersByTime(WATCH_TIMEOUT_MS);
   expect([watchPosition.mock.calls.length, simulator.gps.countWatchers()]).toEqual([2, 1]);
+});
+
+test('a watch that reports an error is replaced at the next check', () => {
+  feed.subscribeToFixes(jest.fn());
+  const [, reportError] = watchPosition.mock.lastCall;
+  reportError();
+  jest.advanceTimersByTime(WATCH_CHECK_INTERVAL_MS);
+  expect(watchPosition).toHaveBeenCalledTimes(2);
+});
+
+test('a watch is left running through a cold start of two minutes', () => {
+  feed.subscribeToFixes(jest.fn());
+  jest.advanceTimersByTime(120_000);
+  expect(watchPosition).toHaveBeenCalledTimes(1);
 });
 
 test('a watch that delivers fixes is left running', () => {

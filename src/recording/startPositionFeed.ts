@@ -5,8 +5,9 @@ import type {Unsubscribe} from '../device/subscription';
 import type {Observable} from '../device/system';
 import {createObservable} from '../store/createObservable';
 
-// A watch that began with location switched off never recovers, and reports nothing.
-export const WATCH_TIMEOUT_MS = 20_000;
+export const WATCH_CHECK_INTERVAL_MS = 10_000;
+// With no network, a receiver needs minutes of uninterrupted listening for its first fix.
+export const WATCH_TIMEOUT_MS = 300_000;
 const MAX_CLOCK_SKEW_MS = 10_000;
 
 /** Owns the app's only GPS watch, which runs while there is a fix listener. */
@@ -55,17 +56,24 @@ export async function startPositionFeed({
   }
 
   function startWatch(): Unsubscribe {
-    let hasReceivedFix = false;
-    const clearWatch = location.watchPosition(fix => {
-      hasReceivedFix = true;
-      publishFix(fix);
-    });
+    let hasFailed = false;
+    let idleMs = 0;
+    const clearWatch = location.watchPosition(
+      fix => {
+        hasFailed = false;
+        idleMs = 0;
+        publishFix(fix);
+      },
+      () => {
+        hasFailed = true;
+      },
+    );
     const watchdog = setInterval(() => {
-      if (!hasReceivedFix) {
+      idleMs += WATCH_CHECK_INTERVAL_MS;
+      if (hasFailed || idleMs >= WATCH_TIMEOUT_MS) {
         restartWatch();
       }
-      hasReceivedFix = false;
-    }, WATCH_TIMEOUT_MS);
+    }, WATCH_CHECK_INTERVAL_MS);
     return () => {
       clearInterval(watchdog);
       clearWatch();

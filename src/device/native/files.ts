@@ -53,17 +53,20 @@ export const files: FileDevice = {
     }));
   },
   getFreeBytes: async () => (await FileSystem.getFSInfo()).freeSpace,
-  async downloadFile({url, path, headers}) {
-    const {promise} = FileSystem.downloadFile({
-      fromUrl: url,
-      toFile: toAbsolutePath(path),
-      headers,
-      cacheable: false,
-      connectionTimeout: DOWNLOAD_TIMEOUT_MS,
-      readTimeout: DOWNLOAD_TIMEOUT_MS,
-    });
-    return {status: (await promise).statusCode};
-  },
+  downloadFile: ({url, path, headers}) =>
+    new Promise((resolve, reject) => {
+      const {promise} = FileSystem.downloadFile({
+        fromUrl: url,
+        toFile: toAbsolutePath(path),
+        headers,
+        cacheable: false,
+        connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+        readTimeout: DOWNLOAD_TIMEOUT_MS,
+        // On iOS, a download that fails midway reports here and never settles its promise.
+        resumable: () => reject(new Error(`Download to ${path} was interrupted`)),
+      });
+      promise.then(({statusCode}) => resolve({status: statusCode}), reject);
+    }),
   async appendToForm(form, fieldName, {path, mimeType}) {
     // React Native's FormData streams a `{uri}` part from disk; the standard types do not know that form.
     form.append(fieldName, {

@@ -17,7 +17,7 @@ const WATCH_OPTIONS = {
   maximumAge: 0,
 };
 
-let fixListener: ((fix: Fix) => void) | undefined;
+let listener: {onFix: (fix: Fix) => void; onError: () => void} | undefined;
 let watchId: number | undefined;
 let isBackgroundEnabled = false;
 
@@ -27,7 +27,7 @@ function restartWatch(): void {
     Geolocation.clearWatch(watchId);
     watchId = undefined;
   }
-  if (!fixListener) {
+  if (!listener) {
     return;
   }
   // iOS enables background updates only when the library itself requests "always".
@@ -40,11 +40,15 @@ function restartWatch(): void {
     position => {
       const fix = toFix(position, Platform.OS);
       if (fix) {
-        fixListener?.(fix);
+        listener?.onFix(fix);
       }
     },
-    // Errors are unreliable; the app detects a dead watch from the age of the last fix.
-    () => undefined,
+    ({code, POSITION_UNAVAILABLE}) => {
+      // iOS reports the same code while it is still searching, and its watch carries on.
+      if (Platform.OS === 'android' && code === POSITION_UNAVAILABLE) {
+        listener?.onError();
+      }
+    },
     WATCH_OPTIONS,
   );
 }
@@ -65,11 +69,11 @@ async function startAndroidService(): Promise<void> {
 
 export const location: LocationDevice = {
   ...locationPermission,
-  watchPosition(onFix) {
-    fixListener = onFix;
+  watchPosition(onFix, onError) {
+    listener = {onFix, onError};
     restartWatch();
     return () => {
-      fixListener = undefined;
+      listener = undefined;
       restartWatch();
     };
   },
