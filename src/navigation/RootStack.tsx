@@ -19,6 +19,9 @@ const navigationTheme: Theme = {
   },
 };
 
+// From iOS 26 a swipe anywhere goes back by default, which would compete with charts and maps.
+const screenOptions = {headerShown: false, fullScreenGestureEnabled: false};
+
 function renderScreenLayout({children}: {children: ReactElement}): ReactElement {
   return <ScreenBoundary>{children}</ScreenBoundary>;
 }
@@ -30,7 +33,7 @@ export function RootStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
   ][];
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={renderScreenLayout}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
         {screens.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

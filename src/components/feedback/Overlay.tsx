@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Pressable, StyleSheet, useWindowDimensions} from 'react-native';
+import {Platform, Pressable, StyleSheet, useWindowDimensions} from 'react-native';
 import Modal from 'react-native-modal';
 import {colors} from '../../theme';
 import {ToastHost} from './toast';
@@ -31,7 +31,9 @@ export function Overlay({
       aria-label={label}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={() => onClosed?.()}
+      // `onModalHide` precedes the native dismissal on iOS, where a picker presented then is dismissed too.
+      onModalHide={() => Platform.OS !== 'ios' && onClosed?.()}
+      onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
       animationIn={isAtBottom ? 'slideInUp' : 'fadeIn'}
       animationOut={isAtBottom ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={ANIMATION_MS}

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
 import {ApiError} from '../../api/ApiError';
@@ -17,6 +17,10 @@ export interface ToastOptions {
 
 export function showToast(message: string, {tone = 'ok', action}: ToastOptions = {}): void {
   const visibilityTime = action || tone !== 'ok' ? 6000 : 3000;
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, {queue: true});
+  }
   // Deferred past the next render, so a modal that closes in the same handler does not take the toast with it.
   setTimeout(
     () => Toast.show({type: 'message', text1: message, visibilityTime, props: {tone, action}}),

@@ -56,6 +56,8 @@ export function MapLayout({map, header, controls, children, footer}: MapLayoutPr
         <ScrollView
           tabIndex={0}
           alwaysBounceVertical={false}
+          // A sheet rendered in the panel would otherwise lose its first tap to closing the keyboard.
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           {children}
         </ScrollView>

@@ -12,21 +12,20 @@ export function UnlockButton({onUnlock}: {onUnlock: () => void}): ReactElement {
   const [progress] = useState(() => new Animated.Value(0));
   const width = progress.interpolate({inputRange: [0, 1], outputRange: ['0%', '100%']});
 
+  // `onLongPress` is cancelled by 10 points of movement, less than a glove slips on a running bike.
   function startProgress(): void {
     Animated.timing(progress, {
       toValue: 1,
       duration: HOLD_DURATION_MS,
       easing: Easing.linear,
       useNativeDriver: false,
-    }).start();
+    }).start(({finished}) => finished && onUnlock());
   }
 
   return (
     <Touchable
-      delayLongPress={HOLD_DURATION_MS}
       onPressIn={startProgress}
       onPressOut={() => progress.setValue(0)}
-      onLongPress={() => onUnlock()}
       accessibilityActions={[{name: 'activate'}]}
       onAccessibilityAction={() => onUnlock()}
       style={styles.button}>

@@ -1,4 +1,4 @@
-import {usePreventRemove} from '@react-navigation/native';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {useDevices} from '../../device/devices';
@@ -13,6 +13,7 @@ export interface ScreenLocks {
 
 /** Keeps the screen on, and holds the touch and orientation locks, until the component unmounts. */
 export function useScreenLocks(): ScreenLocks {
+  const navigation = useNavigation();
   const {screen, alerts} = useDevices();
   const orientation = useIsLandscape() ? 'landscape' : 'portrait';
   const [isTouchLocked, setIsTouchLocked] = useState(false);
@@ -26,8 +27,12 @@ export function useScreenLocks(): ScreenLocks {
     screen.lockOrientation(lockedOrientation);
     return () => screen.lockOrientation(undefined);
   }, [screen, lockedOrientation]);
-  // Ignores the back gesture and the hardware back button.
+  // Ignores Android's back button and gesture.
   usePreventRemove(isTouchLocked, () => undefined);
+  // The iOS back gesture would still drag the screen aside before it is cancelled.
+  useEffect(() => {
+    navigation.setOptions({gestureEnabled: !isTouchLocked});
+  }, [navigation, isTouchLocked]);
 
   return {
     isTouchLocked,
