@@ -125,6 +125,10 @@ test('the geolocation patch is applied', () => {
   ).toContain('pausesLocationUpdatesAutomatically = NO');
 });
 
+test('the maps patch, which keeps error responses out of the tile cache, is applied', () => {
+  expect(readText('node_modules/react-native-maps/ios/AirMaps/AIRMapUrlTileCachedOverlay.m')).toContain('statusCode == 200');
+});
+
 test.each([
   ['android', 'android'],
   ['ios', 'apple'],
