@@ -26,3 +26,20 @@ export async function readAtomicFile(files: FileDevice, path: string): Promise<s
   }
   return undefined;
 }
+
+export function writeJsonFile(files: FileDevice, path: string, value: unknown): Promise<void> {
+  return writeAtomicFile(files, path, JSON.stringify(value));
+}
+
+/** Resolves to undefined if the file is missing or corrupt. `Value` is not validated. */
+export async function readJsonFile<Value>(
+  files: FileDevice,
+  path: string,
+): Promise<Value | undefined> {
+  const text = await readAtomicFile(files, path);
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}

@@ -2,7 +2,7 @@ import {idField} from '@roostline/core/records/fields';
 import {rideSchema} from '@roostline/core/records/rides';
 import {z} from 'zod';
 import type {AccountContext} from '../account/accountContext';
-import {readAtomicFile, writeAtomicFile} from '../account/atomicFiles';
+import {readJsonFile, writeJsonFile} from '../account/atomicFiles';
 
 const rideDraftSchema = z.object({
   id: idField,
@@ -28,11 +28,7 @@ function getDraftPath(account: AccountContext, rideId: string): string {
 }
 
 export function writeDraft(account: AccountContext, draft: RideDraft): Promise<void> {
-  return writeAtomicFile(
-    account.devices.files,
-    getDraftPath(account, draft.id),
-    JSON.stringify(draft),
-  );
+  return writeJsonFile(account.devices.files, getDraftPath(account, draft.id), draft);
 }
 
 export function removeDraft(account: AccountContext, rideId: string): Promise<void> {
@@ -41,8 +37,8 @@ export function removeDraft(account: AccountContext, rideId: string): Promise<vo
 
 async function readDraft(account: AccountContext, rideId: string): Promise<RideDraft> {
   try {
-    const text = await readAtomicFile(account.devices.files, getDraftPath(account, rideId));
-    return rideDraftSchema.parse(JSON.parse(text ?? ''));
+    const value = await readJsonFile(account.devices.files, getDraftPath(account, rideId));
+    return rideDraftSchema.parse(value);
   } catch {
     // The directory name still identifies the track, so a corrupt draft loses only its links.
     return {id: rideId, status: 'interrupted', createdAt: 0, direction: 'none'};

@@ -9,6 +9,7 @@ import type {Observable} from '../device/system';
 import {selectActiveSummaries} from '../garage/selectors';
 import {createObservable} from '../store/createObservable';
 import {type InboxReminder, statusesAnnounced} from '../store/slices/garageSlice';
+import {subscribeToValue} from '../store/subscribeToValue';
 import {createPushScheduler} from './createPushScheduler';
 
 const DATE_CHECK_INTERVAL_MS = 60_000;
@@ -24,7 +25,6 @@ export function startReminders(account: AccountContext): Reminders {
   const {store, devices} = account;
   const pushScheduler = devices.pushGateway && createPushScheduler(account, devices.pushGateway);
   const bannerIds = createObservable<string[]>([]);
-  let observedRecords = store.getState().records;
   let checkedInputs: unknown[] = [];
 
   /** Stores the current statuses, and returns the reminders that this adds to the inbox. */
@@ -71,13 +71,7 @@ export function startReminders(account: AccountContext): Reminders {
   const dateCheckInterval = setInterval(checkPlans, DATE_CHECK_INTERVAL_MS);
   const subscriptions = [
     devices.isForeground.subscribe(checkPlans),
-    store.subscribe(() => {
-      const {records} = store.getState();
-      if (records !== observedRecords) {
-        observedRecords = records;
-        checkPlans();
-      }
-    }),
+    subscribeToValue(store, state => state.records, checkPlans),
   ];
   checkPlans();
 

@@ -2,6 +2,7 @@ import type {AnyRecord, RecordKind} from '@roostline/core/records/kinds';
 import {listMediaIds} from '@roostline/core/records/photos';
 import type {AccountContext, AccountService} from '../account/accountContext';
 import type {RecordsState} from '../store/records/state';
+import {subscribeToValue} from '../store/subscribeToValue';
 import {getPhotoPath} from './photoFiles';
 import {getRoutePath} from './routeFiles';
 import {getTrackPath} from './trackFiles';
@@ -44,21 +45,20 @@ function listReleasedPaths(account: AccountContext, previous: Tables, next: Tabl
 /** Removes tracks, route points and photos once the change that released them is in storage. */
 export function startFileCleanup(account: AccountContext): AccountService {
   const {store, devices} = account;
-  let observedTables = store.getState().records.tables;
 
   async function removeFiles(paths: string[]): Promise<void> {
     await account.flushStore();
     await Promise.all(paths.map(path => devices.files.removePath(path)));
   }
 
-  const unsubscribe = store.subscribe(() => {
-    const {tables} = store.getState().records;
-    const paths = listReleasedPaths(account, observedTables, tables);
-    observedTables = tables;
+  function handleTableChanges(tables: Tables, previousTables: Tables): void {
+    const paths = listReleasedPaths(account, previousTables, tables);
     if (paths.length > 0) {
       // A leftover file only occupies space until sign-out.
       removeFiles(paths).catch(() => undefined);
     }
-  });
+  }
+
+  const unsubscribe = subscribeToValue(store, state => state.records.tables, handleTableChanges);
   return {stop: async () => unsubscribe()};
 }

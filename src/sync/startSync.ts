@@ -3,6 +3,7 @@ import type {AccountContext, AccountService} from '../account/accountContext';
 import {ApiError} from '../api/ApiError';
 import {serverConfigReceived} from '../store/slices/serverConfigSlice';
 import {syncStatusChanged} from '../store/slices/syncStatusSlice';
+import {subscribeToValue} from '../store/subscribeToValue';
 import {pullChanges} from './pullChanges';
 import {pushQueue} from './pushQueue';
 
@@ -24,7 +25,6 @@ export function startSync(account: AccountContext): SyncEngine {
   let hasConfig = false;
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let observedQueue = store.getState().records.queue;
 
   async function runCycle(): Promise<void> {
     if (!hasConfig) {
@@ -102,15 +102,15 @@ export function startSync(account: AccountContext): SyncEngine {
   const subscriptions = [
     devices.isOnline.subscribe(syncIfOnline),
     devices.isForeground.subscribe(syncIfOnline),
-    store.subscribe(() => {
-      const {queue} = store.getState().records;
-      if (queue !== observedQueue) {
-        observedQueue = queue;
+    subscribeToValue(
+      store,
+      state => state.records.queue,
+      queue => {
         if (Object.keys(queue).length > 0) {
           syncIfOnline();
         }
-      }
-    }),
+      },
+    ),
   ];
   scheduleNextCycle();
   syncIfOnline();

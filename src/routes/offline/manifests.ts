@@ -1,6 +1,6 @@
 import type {TileKey} from '@roostline/core/routes/corridor';
 import type {AccountContext} from '../../account/accountContext';
-import {readAtomicFile, writeAtomicFile} from '../../account/atomicFiles';
+import {readJsonFile, writeJsonFile} from '../../account/atomicFiles';
 import {getTileDirectory} from '../mapLayers';
 import {type TileSizes, isImageFile} from './tileFiles';
 
@@ -23,16 +23,11 @@ function getManifestPath(account: AccountContext, routeId: string): string {
 }
 
 /** Resolves to undefined if the file is missing or corrupt. */
-export async function readManifest(
+export function readManifest(
   account: AccountContext,
   routeId: string,
 ): Promise<Manifest | undefined> {
-  const text = await readAtomicFile(account.devices.files, getManifestPath(account, routeId));
-  try {
-    return JSON.parse(text ?? '');
-  } catch {
-    return undefined;
-  }
+  return readJsonFile(account.devices.files, getManifestPath(account, routeId));
 }
 
 export function writeManifest(
@@ -40,11 +35,7 @@ export function writeManifest(
   routeId: string,
   manifest: Manifest,
 ): Promise<void> {
-  return writeAtomicFile(
-    account.devices.files,
-    getManifestPath(account, routeId),
-    JSON.stringify(manifest),
-  );
+  return writeJsonFile(account.devices.files, getManifestPath(account, routeId), manifest);
 }
 
 /**

@@ -10,6 +10,7 @@ import {
   offlineMapRemoved,
   offlineMapUpdated,
 } from '../../store/slices/routesSlice';
+import {subscribeToValue} from '../../store/subscribeToValue';
 import {createTaskQueue} from '../createTaskQueue';
 import {getTileDirectory, getTileRoot, isDownloadable} from '../mapLayers';
 import {type DownloadFailure, downloadTiles} from './downloadTiles';
@@ -48,7 +49,6 @@ export function startOfflineMaps(account: AccountContext): OfflineMaps {
   const activities = createObservable<Record<string, DownloadActivity | undefined>>({});
   const usage = createObservable<TileUsage | undefined>(undefined);
   const abortControllers = new Map<string, AbortController>();
-  let observedRoutes = store.getState().records.tables.routes;
   let lastReconciledAt = clock.now();
 
   function setActivity(routeId: string, activity: DownloadActivity | undefined): void {
@@ -143,12 +143,8 @@ export function startOfflineMaps(account: AccountContext): OfflineMaps {
   /** A deleted route releases its tiles, and an edited one may need others. */
   function handleRouteChanges(): void {
     const state = store.getState();
-    if (state.records.tables.routes === observedRoutes) {
-      return;
-    }
-    observedRoutes = state.records.tables.routes;
     [...abortControllers.keys()]
-      .filter(routeId => !(routeId in observedRoutes))
+      .filter(routeId => !(routeId in state.records.tables.routes))
       .forEach(cancelDownload);
     const hasStaleMap = Object.entries(state.routes.offlineMaps).some(
       ([routeId, map]) =>
@@ -160,7 +156,7 @@ export function startOfflineMaps(account: AccountContext): OfflineMaps {
   }
 
   const subscriptions = [
-    store.subscribe(handleRouteChanges),
+    subscribeToValue(store, state => state.records.tables.routes, handleRouteChanges),
     devices.isForeground.subscribe(() => {
       if (clock.now() - lastReconciledAt > CACHE_CHECK_INTERVAL_MS) {
         void refreshUsage();

@@ -1,6 +1,6 @@
 import type {Plan} from '@roostline/core/routes/planner/resolvePlan';
 import type {AccountContext} from '../../account/accountContext';
-import {readAtomicFile, writeAtomicFile} from '../../account/atomicFiles';
+import {readJsonFile, writeJsonFile} from '../../account/atomicFiles';
 import {selectRecord} from '../../store/records/selectors';
 import {createTaskQueue} from '../createTaskQueue';
 
@@ -33,7 +33,7 @@ export function openPlannerDrafts({
       return;
     }
     await (plan
-      ? writeAtomicFile(files, getPath(routeId), JSON.stringify(plan))
+      ? writeJsonFile(files, getPath(routeId), plan)
       : files.removePath(getDirectory(routeId)));
     if (unwrittenPlans.get(routeId) === plan) {
       unwrittenPlans.delete(routeId);
@@ -51,11 +51,7 @@ export function openPlannerDrafts({
 
   return {
     readDraft: routeId =>
-      queue
-        .enqueue(async (): Promise<Plan> =>
-          JSON.parse((await readAtomicFile(files, getPath(routeId))) ?? ''),
-        )
-        .catch(() => undefined),
+      queue.enqueue(() => readJsonFile<Plan>(files, getPath(routeId))).catch(() => undefined),
     writeDraft(routeId, plan) {
       unwrittenPlans.set(routeId, plan);
       return queue.enqueue(() => writeLatestPlan(routeId));
