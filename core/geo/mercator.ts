@@ -1,3 +1,4 @@
+import {clamp} from '../math/clamp';
 import type {GeoPoint} from './point';
 import {METRES_PER_DEGREE, type PlanePoint, RADIANS_PER_DEGREE} from './projection';
 
@@ -7,7 +8,7 @@ const MAX_LATITUDE = 85.051128;
 
 /** Web Mercator, with the world as a unit square and the origin at its north-west corner. Multiply by `2 ** zoom` for tile coordinates. */
 export function toMercator({lat, lon}: GeoPoint): PlanePoint {
-  const latitude = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS_PER_DEGREE;
+  const latitude = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return {x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI)};
 }
 

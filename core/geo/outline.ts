@@ -1,4 +1,5 @@
 import simplify from 'simplify-js';
+import {sumBy} from '../arrays/sumBy';
 import type {GeoPoint} from './point';
 import {type PlanePoint, createProjection} from './projection';
 
@@ -103,7 +104,7 @@ export function createOutline(lines: readonly (readonly GeoPoint[])[]): string {
     return '';
   }
   const fittedLines = fitToBox(drawableLines, origin);
-  const vertexCount = fittedLines.reduce((count, line) => count + line.length, 0);
+  const vertexCount = sumBy(fittedLines, line => line.length);
   const branches =
     vertexCount > MAX_UNREDUCED_VERTEX_COUNT ? removeRepeatedPasses(fittedLines) : fittedLines;
   let tolerance = MIN_TOLERANCE;

@@ -1,3 +1,4 @@
+import {sumBy} from '../arrays/sumBy';
 import type {GeoPoint} from '../geo/point';
 import {createLineIndex} from './lineIndex';
 import {
@@ -34,7 +35,7 @@ function prepareLines(lines: readonly (readonly GeoPoint[])[]): MeasuredLine[] {
 }
 
 function sumLengthsM(lines: MeasuredLine[]): number {
-  return lines.reduce((sum, line) => sum + getLengthM(line), 0);
+  return sumBy(lines, getLengthM);
 }
 
 /** Estimates the length of `lines` that is far from all of `otherLines`. */

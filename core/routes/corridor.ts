@@ -1,6 +1,7 @@
 import type {MapLayer} from '../api/config';
 import {toMercator} from '../geo/mercator';
 import type {GeoPoint} from '../geo/point';
+import {clamp} from '../math/clamp';
 
 /** `z/x/y`, which is also the tile's path in its layer's directory. */
 export type TileKey = string;
@@ -27,7 +28,7 @@ function findLineTiles(points: readonly GeoPoint[], tileCount: number): Set<numb
     for (let step = 0; step < stepCount; step += 1) {
       const x = Math.floor((from.x + (spanX * step) / stepCount + 1) * tileCount) % tileCount;
       const y = Math.floor((from.y + (spanY * step) / stepCount) * tileCount);
-      tiles.add(x * tileCount + Math.min(tileCount - 1, Math.max(0, y)));
+      tiles.add(x * tileCount + clamp(y, 0, tileCount - 1));
     }
   }
   return tiles;
@@ -41,8 +42,7 @@ export function listCorridorTiles(
   points: readonly GeoPoint[],
   layer: Pick<MapLayer, 'minZoom' | 'maxZoom'>,
 ): TileKey[] | undefined {
-  const clampZoom = (zoom: number): number =>
-    Math.min(layer.maxZoom, Math.max(layer.minZoom, zoom));
+  const clampZoom = (zoom: number): number => clamp(zoom, layer.minZoom, layer.maxZoom);
   const maxZoom = clampZoom(MAX_ZOOM);
   const maxTileCount = 2 ** maxZoom;
   const lineTiles = findLineTiles(points, maxTileCount);
@@ -58,7 +58,7 @@ export function listCorridorTiles(
       const y = Math.floor((tile % maxTileCount) / scale);
       for (const offsetX of NEIGHBOUR_OFFSETS) {
         for (const offsetY of NEIGHBOUR_OFFSETS) {
-          const row = Math.min(tileCount - 1, Math.max(0, y + offsetY));
+          const row = clamp(y + offsetY, 0, tileCount - 1);
           keys.add(`${zoom}/${(x + offsetX + tileCount) % tileCount}/${row}`);
         }
       }

@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
 import type {GeoPoint} from '../geo/point';
 import {type PlanePoint, createProjection} from '../geo/projection';
+import {clamp} from '../math/clamp';
 import type {MeasuredLine} from './measuredLine';
 
 /** The point of one leg that is nearest to a position. */
@@ -48,7 +49,7 @@ export function createLineIndex(line: MeasuredLine): LineIndex {
   function matchLeg(legIndex: number, {x, y}: PlanePoint): LegMatch {
     const {start, length, direction, startM, spanM} = legs[legIndex]!;
     const projected = (x - start.x) * direction.x + (y - start.y) * direction.y;
-    const clamped = Math.min(length, Math.max(0, projected));
+    const clamped = clamp(projected, 0, length);
     const east = x - start.x - direction.x * clamped;
     const north = y - start.y - direction.y * clamped;
     return {

@@ -1,6 +1,7 @@
 import {interpolatePoint} from '../geo/distance';
 import {measureLegM} from '../geo/measureRoute';
 import type {GeoPoint, RoutePoint} from '../geo/point';
+import {clamp} from '../math/clamp';
 
 export interface MeasuredPoint extends RoutePoint {
   /** Distance along the line from its first point. */
@@ -42,7 +43,7 @@ export function findPointAt(line: MeasuredLine, alongM: number): GeoPoint {
   const from = line[index]!;
   const to = line[index + 1]!;
   const fraction = (alongM - from.alongM) / (to.alongM - from.alongM || 1);
-  return interpolatePoint(from, to, Math.min(1, Math.max(0, fraction)));
+  return interpolatePoint(from, to, clamp(fraction, 0, 1));
 }
 
 /** Divides `line` into `count` equal parts and returns the distance to the middle of each. */

@@ -1,5 +1,6 @@
 import {isLoop, measureRoute} from '../geo/measureRoute';
 import type {RoutePoint} from '../geo/point';
+import {roundTo} from '../math/roundTo';
 import {MAX_ROUTE_POINTS, type Route, type RoutePlan} from '../records/routes';
 import {isCounterClockwise} from './direction';
 import {isSamePoint} from './isSamePoint';
@@ -16,9 +17,9 @@ export interface PreparedRoute {
 
 /** Rounds to about 0.1 m, and drops every field that a route does not store. */
 function roundPoint({lat, lon, ele}: RoutePoint): RoutePoint {
-  const point: RoutePoint = {lat: Math.round(lat * 1e6) / 1e6, lon: Math.round(lon * 1e6) / 1e6};
+  const point: RoutePoint = {lat: roundTo(lat, 6), lon: roundTo(lon, 6)};
   if (ele !== undefined && ele >= MIN_ELEVATION_M && ele <= MAX_ELEVATION_M) {
-    point.ele = Math.round(ele * 10) / 10;
+    point.ele = roundTo(ele, 1);
   }
   return point;
 }

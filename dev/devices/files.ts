@@ -1,3 +1,4 @@
+import {sumBy} from '@roostline/core/arrays/sumBy';
 import {v4 as createId} from 'uuid';
 import type {FileDevice} from '../../src/device/files';
 import type {StorageBackend} from './backend';
@@ -21,7 +22,7 @@ function getParentPath(path: string): string {
 }
 
 function concatenateBytes(chunks: Uint8Array[]): Bytes {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  const bytes = new Uint8Array(sumBy(chunks, chunk => chunk.length));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);

@@ -1,4 +1,5 @@
 import {deflateSync} from 'node:zlib';
+import {splitIntoBatches} from '@roostline/core/arrays/splitIntoBatches';
 import Pbf from 'pbf';
 import {UNITS_PER_DEGREE} from '../../server/routing/network/way';
 import type {TaggedWay} from './ways';
@@ -76,9 +77,9 @@ function encodeDataBlocks<Element>(
   encodeGroup: (group: Element[], indexString: StringIndexer) => Uint8Array,
 ): Buffer[] {
   const blocks: Buffer[] = [];
-  for (let offset = 0; offset < elements.length; offset += ELEMENTS_PER_BLOCK) {
+  for (const batch of splitIntoBatches(elements, ELEMENTS_PER_BLOCK)) {
     const strings = [''];
-    const group = encodeGroup(elements.slice(offset, offset + ELEMENTS_PER_BLOCK), text =>
+    const group = encodeGroup(batch, text =>
       strings.includes(text) ? strings.indexOf(text) : strings.push(text) - 1,
     );
     const stringTable = encodeMessage(pbf =>

@@ -1,5 +1,6 @@
 import type {RoutePoint} from '@roostline/core/geo/point';
 import type {PlanePoint} from '@roostline/core/geo/projection';
+import {roundTo} from '@roostline/core/math/roundTo';
 import {JUNCTIONS, type JunctionName} from './layout';
 import {practicePlane} from './plane';
 import {getTerrainHeight} from './terrain';
@@ -51,7 +52,7 @@ export type TrailName = keyof typeof TRAILS;
 
 function toTerrainPoint(point: PlanePoint): TerrainPoint {
   const position = practicePlane.unproject(point);
-  return {...position, ele: Math.round(getTerrainHeight(position) * 10) / 10};
+  return {...position, ele: roundTo(getTerrainHeight(position), 1)};
 }
 
 function traceLeg(fromName: JunctionName, toName: JunctionName): PlanePoint[] {

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {type Identity, type Tokens, signInResponseSchema} from '@roostline/core/api/auth';
 import {MAX_POINTS_PER_BATCH} from '@roostline/core/api/trackPoints';
+import {splitIntoBatches} from '@roostline/core/arrays/splitIntoBatches';
 import type {RoutePoint, TrackPoint} from '@roostline/core/geo/point';
 import {
   type RecordDraft,
@@ -62,10 +63,10 @@ export async function signInRider(
       );
     },
     async uploadPoints(rideId, points) {
-      for (let offset = 0; offset < points.length; offset += MAX_POINTS_PER_BATCH) {
+      for (const batch of splitIntoBatches(points, MAX_POINTS_PER_BATCH)) {
         requireSuccess(
           await http.post(`/rides/${rideId}/points`, {
-            columns: toDeltaColumns(points.slice(offset, offset + MAX_POINTS_PER_BATCH)),
+            columns: toDeltaColumns(batch),
           }),
         );
       }

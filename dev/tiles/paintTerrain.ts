@@ -1,4 +1,5 @@
 import {TILE_PIXELS, getMetresPerPixel} from '@roostline/core/geo/mercator';
+import {clamp} from '@roostline/core/math/clamp';
 import {hashToUnit, sampleNoise} from '../practiceArea/noise';
 import {RASTER_SIDE, interpolateRaster, listGridPoints} from './sampleGrid';
 import {type Tile, getPixelSizeM} from './tileGeometry';
@@ -98,7 +99,7 @@ function paintSatellite(pixel: Pixel): void {
   const strip = Math.floor((y * 0.9 + x * 0.4) / 190);
   const field = Math.floor((x * 0.9 - y * 0.4) / (170 + 260 * hashToUnit(strip, 0, 42)));
   const crop = CROPS[Math.floor(hashToUnit(strip, field, 43) * CROPS.length)]!;
-  const canopyShare = Math.min(1, Math.max(0, (pixel.woodedness + 0.07 * texture) * 22));
+  const canopyShare = clamp((pixel.woodedness + 0.07 * texture) * 22, 0, 1);
   pixel.fill(PASTURE);
   pixel.blend(crop, (0.16 - pixel.slope) * 20);
   pixel.blend(ROCK, (pixel.heightM - 1000) / 1900 + 0.15 * texture);

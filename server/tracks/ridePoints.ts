@@ -1,4 +1,5 @@
 import {MAX_POINTS_PER_BATCH, MAX_POINTS_PER_RIDE} from '@roostline/core/api/trackPoints';
+import {splitIntoBatches} from '@roostline/core/arrays/splitIntoBatches';
 import type {TrackPoint} from '@roostline/core/geo/point';
 import type {Transaction} from 'sequelize';
 import type {Database} from '../database/openDatabase';
@@ -48,8 +49,7 @@ export async function storeRidePoints(
     overlappingRows.length > 0
       ? sortUniqueByTime([...incoming, ...(await decodeBatches(overlappingRows))])
       : incoming;
-  for (let offset = 0; offset < merged.length; offset += MAX_POINTS_PER_BATCH) {
-    const batch = merged.slice(offset, offset + MAX_POINTS_PER_BATCH);
+  for (const batch of splitIntoBatches(merged, MAX_POINTS_PER_BATCH)) {
     await database.runQuery(
       'INSERT INTO track_batches VALUES ($rideId, $firstTime, $lastTime, $count, $bytes)',
       {

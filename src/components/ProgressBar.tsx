@@ -1,3 +1,4 @@
+import {clamp} from '@roostline/core/math/clamp';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type ColorName, colors} from '../theme';
@@ -16,7 +17,7 @@ export function ProgressBar({
   color = 'accent',
   trackColor = 'inset',
 }: ProgressBarProps): ReactElement {
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       accessible

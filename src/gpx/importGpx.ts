@@ -1,3 +1,4 @@
+import {splitIntoBatches} from '@roostline/core/arrays/splitIntoBatches';
 import type {TrackPoint} from '@roostline/core/geo/point';
 import {GpxError, checkGpxSize} from '@roostline/core/gpx/gpxError';
 import type {GpxItem, GpxRide, GpxRoute} from '@roostline/core/gpx/gpxItem';
@@ -65,8 +66,8 @@ async function writeTrackInBatches(
   points: readonly TrackPoint[],
 ): Promise<void> {
   await writeTrack(account, rideId, []);
-  for (let offset = 0; offset < points.length; offset += POINTS_PER_WRITE) {
-    const lines = encodeTrackLines(points.slice(offset, offset + POINTS_PER_WRITE));
+  for (const batch of splitIntoBatches(points, POINTS_PER_WRITE)) {
+    const lines = encodeTrackLines(batch);
     await account.devices.files.appendText(getTrackPath(account, rideId), lines);
   }
 }

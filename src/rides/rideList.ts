@@ -1,4 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
+import {groupBy} from '@roostline/core/arrays/groupBy';
 import {splitIntoWords} from '@roostline/core/catalogue/searchTerms';
 import {getModelName} from '@roostline/core/garage/bikeName';
 import type {Bike} from '@roostline/core/records/garage';
@@ -76,14 +77,8 @@ export function selectFilteredRides(state: RootState, {query, bikeId}: RideFilte
 
 /** Keeps the order of `rides`. */
 export function groupRidesByMonth(rides: readonly DatedRide[]): MonthSection[] {
-  const sections = new Map<string, MonthSection>();
-  for (const datedRide of rides) {
-    const key = datedRide.date.slice(0, 7);
-    const section = sections.get(key) ?? {key, data: []};
-    section.data.push(datedRide);
-    sections.set(key, section);
-  }
-  return [...sections.values()];
+  const ridesByMonth = groupBy(rides, ({date}) => date.slice(0, 7));
+  return [...ridesByMonth].map(([key, data]) => ({key, data}));
 }
 
 /** The bikes whose filter would narrow the list, most ridden first. */

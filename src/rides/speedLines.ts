@@ -1,3 +1,4 @@
+import {sumBy} from '@roostline/core/arrays/sumBy';
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {simplifyLine} from '@roostline/core/geo/simplifyLine';
 import type {RideAnalysis, RideSample} from '@roostline/core/rides/analysis';
@@ -93,10 +94,7 @@ export function listColoredStretches({samples, laps}: RideAnalysis): (readonly R
 /** Returns the solid lines of `stretches`, coloured by speed over a dark casing. Pauses and gaps break them. */
 export function buildSpeedLines(stretches: readonly (readonly RideSample[])[]): SpeedLines {
   const solidLines = stretches.flatMap(splitIntoLines);
-  const distanceM = solidLines.reduce(
-    (sum, line) => sum + line.at(-1)!.distanceM - line[0]!.distanceM,
-    0,
-  );
+  const distanceM = sumBy(solidLines, line => line.at(-1)!.distanceM - line[0]!.distanceM);
   const sectionLengthM = Math.max(MIN_SECTION_LENGTH_M, distanceM / MAX_SECTION_COUNT);
   const sectionsByLine = solidLines
     .map(line => splitIntoSections(line, sectionLengthM))

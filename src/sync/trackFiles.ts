@@ -3,6 +3,7 @@ import {
   columnPageSchema,
   pointCountSchema,
 } from '@roostline/core/api/trackPoints';
+import {splitIntoBatches} from '@roostline/core/arrays/splitIntoBatches';
 import type {TrackPoint} from '@roostline/core/geo/point';
 import type {Ride} from '@roostline/core/records/rides';
 import {toDeltaColumns} from '@roostline/core/tracks/deltaColumns';
@@ -100,8 +101,8 @@ export async function uploadTrack(
     return;
   }
   const points = await readLocalTrack(account, ride.id);
-  for (let offset = pointCount; offset < points.length; offset += MAX_POINTS_PER_BATCH) {
-    const body = {columns: toDeltaColumns(points.slice(offset, offset + MAX_POINTS_PER_BATCH))};
+  for (const batch of splitIntoBatches(points.slice(pointCount), MAX_POINTS_PER_BATCH)) {
+    const body = {columns: toDeltaColumns(batch)};
     await account.api.sendRequest({method: 'POST', path, body, schema: pointCountSchema, signal});
   }
 }

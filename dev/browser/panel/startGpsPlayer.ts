@@ -1,5 +1,6 @@
 import {measureBearingDeg, movePoint} from '@roostline/core/geo/distance';
 import type {Fix, RoutePoint} from '@roostline/core/geo/point';
+import {clamp} from '@roostline/core/math/clamp';
 import type {Observable} from '../../../src/device/system';
 import {createObservable} from '../../../src/store/createObservable';
 import type {Simulator} from '../../devices/createSimulator';
@@ -61,7 +62,7 @@ export function startGpsPlayer(): GpsPlayer {
     const {isSignalLost, isOffCourse} = state.getSnapshot();
     const distanceM = detour.distanceM + (isOffCourse ? DETOUR_STEP_M : -DETOUR_STEP_M);
     detour = {
-      distanceM: Math.min(MAX_DETOUR_M, Math.max(0, distanceM)),
+      distanceM: clamp(distanceM, 0, MAX_DETOUR_M),
       bearingDeg: detour.distanceM > 0 ? detour.bearingDeg : measureBearingDeg(location, fix) + 90,
     };
     location = fix;

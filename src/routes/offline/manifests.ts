@@ -1,3 +1,4 @@
+import {splitIntoBatches} from '@roostline/core/arrays/splitIntoBatches';
 import type {TileKey} from '@roostline/core/routes/corridor';
 import type {AccountContext} from '../../account/accountContext';
 import {readJsonFile, writeJsonFile} from '../../account/atomicFiles';
@@ -59,8 +60,8 @@ export async function verifyManifest(
     manifest.sizes[key] = isImage ? getSize(key) : 0;
   }
 
-  for (let offset = 0; offset < changedKeys.length; offset += PARALLEL_READ_COUNT) {
-    await Promise.all(changedKeys.slice(offset, offset + PARALLEL_READ_COUNT).map(verifyTile));
+  for (const batch of splitIntoBatches(changedKeys, PARALLEL_READ_COUNT)) {
+    await Promise.all(batch.map(verifyTile));
   }
   return changedKeys.length > 0;
 }

@@ -3,6 +3,7 @@ import {
   type SegmentRequest,
   segmentResponseSchema,
 } from '@roostline/core/api/routing';
+import {clamp} from '@roostline/core/math/clamp';
 import type {Route} from '@roostline/core/records/routes';
 import {
   type Plan,
@@ -149,7 +150,7 @@ export async function openPlanner(
   }
 
   function moveInHistory(step: 1 | -1): void {
-    historyIndex = Math.min(history.length - 1, Math.max(0, historyIndex + step));
+    historyIndex = clamp(historyIndex + step, 0, history.length - 1);
     publishChange();
   }
 

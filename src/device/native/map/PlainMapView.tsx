@@ -1,3 +1,4 @@
+import {clamp} from '@roostline/core/math/clamp';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
@@ -63,7 +64,7 @@ export function PlainMapView({
     .onChange(({scaleChange}) =>
       setViewport(current => ({
         ...current,
-        zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, current.zoom + Math.log2(scaleChange))),
+        zoom: clamp(current.zoom + Math.log2(scaleChange), MIN_ZOOM, MAX_ZOOM),
       })),
     );
 

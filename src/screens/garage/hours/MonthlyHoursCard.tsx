@@ -1,3 +1,4 @@
+import {sumBy} from '@roostline/core/arrays/sumBy';
 import {toCalendarDate, toLocalMidnight} from '@roostline/core/calendar/calendarDate';
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
 import {toHours} from '@roostline/core/garage/tenths';
@@ -29,7 +30,7 @@ export function MonthlyHoursCard({summary}: {summary: BikeSummary}): ReactElemen
   const {formatHours, formatDate} = useFormatter();
   const {ledger, usage} = summary;
   const months = listMonthlyHours(summary);
-  const yearHours = months.reduce((sum, month) => sum + month.hours, 0);
+  const yearHours = sumBy(months, month => month.hours);
   const bars = months.map(({firstDate, hours}, index) => ({
     value: hours,
     label: index % 2 === 1 ? formatDate(firstDate, 'month').slice(0, 3) : undefined,

@@ -1,0 +1,6 @@
+/** Every batch but the last has `batchSize` items, and none is empty. */
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({length: Math.ceil(items.length / batchSize)}, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
