@@ -1,11 +1,12 @@
 import {addDays} from 'date-fns/addDays';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
+import {MS_PER_DAY} from './durations';
+
+export {MS_PER_DAY};
 
 /** A day in the rider's own calendar, as `YYYY-MM-DD`. It has no time zone. */
 export type CalendarDate = string;
-
-export const MS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `instant` in the local time zone. */
 export function toCalendarDate(instant: Date | number | string): CalendarDate {

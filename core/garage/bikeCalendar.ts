@@ -1,11 +1,11 @@
-import {type CalendarDate, MS_PER_DAY} from '../calendar/calendarDate';
+import {type CalendarDate} from '../calendar/calendarDate';
+import {MS_PER_DAY, MS_PER_MINUTE} from '../calendar/durations';
+import {getDateAtOffset} from '../calendar/utcOffset';
 import type {Bike} from '../records/garage';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Returns the date of `timeMs` at the bike's UTC offset, so that phone and server agree. */
 export function getBikeDate(bike: Bike, timeMs: number): CalendarDate {
-  return new Date(timeMs + bike.utcOffsetMin * MS_PER_MINUTE).toISOString().slice(0, 10);
+  return getDateAtOffset(timeMs, bike.utcOffsetMin);
 }
 
 /** Returns the last millisecond of `date` at the bike's UTC offset. */

@@ -1,4 +1,5 @@
-import {type CalendarDate, MS_PER_DAY} from '../calendar/calendarDate';
+import {type CalendarDate} from '../calendar/calendarDate';
+import {MS_PER_DAY} from '../calendar/durations';
 import {getEndOfBikeDate} from './bikeCalendar';
 import type {HourLedger, LedgerEntry} from './hourLedger';
 

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MS_PER_HOUR} from '../calendar/durations';
 import {MAX_OUTLINE_LENGTH} from '../geo/outline';
 import {
   countField,
@@ -11,7 +12,7 @@ import {
 } from './fields';
 
 /** A recording or an imported track is split into rides no longer than this. */
-export const MAX_RIDE_MS = 12 * 3_600_000;
+export const MAX_RIDE_MS = 12 * MS_PER_HOUR;
 export const STOP_LABELS = ['fuel', 'rest', 'repair', 'crash', 'photo'] as const;
 export const TURNAROUND_LABELS = ['deadEnd', 'blocked', 'tooHard', 'wrongTurn'] as const;
 

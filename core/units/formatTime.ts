@@ -1,10 +1,12 @@
 import {format} from 'date-fns/format';
 import {type CalendarDate, toLocalMidnight} from '../calendar/calendarDate';
+import {SEC_PER_HOUR} from '../calendar/durations';
+import {getLocalUtcOffsetMin, toWallClock} from '../calendar/utcOffset';
 
 function splitDuration(durationSec: number): {hours: number; minutes: number; seconds: number} {
   const total = Math.max(0, Math.round(durationSec));
   return {
-    hours: Math.floor(total / 3600),
+    hours: Math.floor(total / SEC_PER_HOUR),
     minutes: Math.floor(total / 60) % 60,
     seconds: total % 60,
   };
@@ -51,10 +53,10 @@ export function formatTimeOfDay(
   uses24HourClock: boolean,
   utcOffsetMin?: number,
 ): string {
-  const date = new Date(instant);
-  const shifted = new Date(date.getTime() + (utcOffsetMin ?? -date.getTimezoneOffset()) * 60_000);
-  const hours = shifted.getUTCHours();
-  const minutes = padTwoDigits(shifted.getUTCMinutes());
+  const timeMs = new Date(instant).getTime();
+  const wallClock = toWallClock(timeMs, utcOffsetMin ?? getLocalUtcOffsetMin(timeMs));
+  const hours = wallClock.getUTCHours();
+  const minutes = padTwoDigits(wallClock.getUTCMinutes());
   return uses24HourClock
     ? `${padTwoDigits(hours)}:${minutes}`
     : `${hours % 12 || 12}:${minutes} ${hours < 12 ? 'am' : 'pm'}`;

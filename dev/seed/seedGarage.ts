@@ -1,4 +1,6 @@
-import {MS_PER_DAY, toCalendarDate} from '@roostline/core/calendar/calendarDate';
+import {toCalendarDate} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
+import {getLocalUtcOffsetMin} from '@roostline/core/calendar/utcOffset';
 import {suggestPlans} from '@roostline/core/garage/guidance/suggestPlans';
 import {deriveId} from '@roostline/core/records/deriveId';
 import type {ApiRider} from '../server/signInRider';
@@ -22,7 +24,7 @@ async function seedBike(rider: ApiRider, demoBike: DemoBike, nowMs: number): Pro
     ...bike,
     id: bikeId,
     createdAt: getReadingTime(-1),
-    utcOffsetMin: -new Date(nowMs).getTimezoneOffset(),
+    utcOffsetMin: getLocalUtcOffsetMin(nowMs),
   });
   const plans = suggestPlans(bike, 'normal')
     .filter(suggestion => suggestion.isSelected)

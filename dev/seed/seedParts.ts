@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {partPageSchema, tirePageSchema} from '@roostline/core/api/catalogue';
-import {MS_PER_DAY, toCalendarDate} from '@roostline/core/calendar/calendarDate';
+import {toCalendarDate} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {formatPartName} from '@roostline/core/catalogue/part';
 import type {TireSetup} from '@roostline/core/records/parts';
 import {getBikeTireSize} from '@roostline/core/tires/tireHistory';

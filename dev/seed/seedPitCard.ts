@@ -1,4 +1,5 @@
-import {MS_PER_DAY, addCalendarDays, toCalendarDate} from '@roostline/core/calendar/calendarDate';
+import {addCalendarDays, toCalendarDate} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {deriveId} from '@roostline/core/records/deriveId';
 import type {RecordDraft} from '@roostline/core/records/kinds';
 import {getBikeSpecId} from '@roostline/core/records/pitCard';

@@ -1,3 +1,4 @@
+import {MS_PER_MINUTE} from '@roostline/core/calendar/durations';
 import {getRideHours, getRideReadingId} from '@roostline/core/garage/rideHours';
 import type {TrackPoint} from '@roostline/core/geo/point';
 import {findCurrentSetup} from '@roostline/core/pitCard/currentSetup';
@@ -19,7 +20,7 @@ import {
 } from './demoSeason';
 import {uploadRide} from './uploadRide';
 
-const MOTO_INTERVAL_MS = 50 * 60_000;
+const MOTO_INTERVAL_MS = 50 * MS_PER_MINUTE;
 const SPUR_LENGTH_M = 280;
 
 /** Weekend rides end before the garage's latest meter readings, and yesterday's ride after them. */

@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {createHttpClient, signInRider} from '../../dev/server/signInRider';
 import {buildBike} from '../../test/support/builders';
 import {countTraces, createPopulatedRider, addPhoto} from '../../test/support/populatedAccount';

@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import type {ServerContext} from '../context';
 import {runRiderTransaction} from '../records/changeLog';
 import {listReferencedMediaIds} from './listReferencedMediaIds';

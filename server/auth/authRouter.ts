@@ -4,6 +4,7 @@ import {
   codeVerificationSchema,
   refreshRequestSchema,
 } from '@roostline/core/api/auth';
+import {SEC_PER_DAY} from '@roostline/core/calendar/durations';
 import {Router, json} from 'express';
 import {readProfile} from '../account/profile';
 import type {ServerContext} from '../context';
@@ -22,7 +23,7 @@ export function createAuthRouter(context: ServerContext): Router {
   const countAddressDay = createRateLimiter(context, {
     name: 'code-day',
     maxRequests: 30,
-    windowSec: 86_400,
+    windowSec: SEC_PER_DAY,
   });
   // A whole paddock can share one Wi-Fi address.
   const countClientCode = createRateLimiter(context, {

@@ -1,14 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import type {Tokens} from '@roostline/core/api/auth';
 import {ERROR_CODES} from '@roostline/core/api/errors';
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY, MS_PER_HOUR} from '@roostline/core/calendar/durations';
 import type {ServerContext} from '../context';
 import {HttpError} from '../http/HttpError';
 import {isAccountDeleted} from './deletedAccounts';
 import type {Session} from './models';
 import {type TokenClaims, readToken, signToken} from './tokens';
 
-const ACCESS_LIFETIME_MS = 60 * 60_000;
+const ACCESS_LIFETIME_MS = MS_PER_HOUR;
 // Longer than an off-season, so a rider is still signed in at the first ride of spring.
 const REFRESH_LIFETIME_MS = 270 * MS_PER_DAY;
 

@@ -1,5 +1,6 @@
 import {randomInt} from 'node:crypto';
 import {SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MIN} from '@roostline/core/api/auth';
+import {MS_PER_MINUTE} from '@roostline/core/calendar/durations';
 import type {ServerContext} from '../context';
 import {HttpError} from '../http/HttpError';
 import {hashWithSecret} from './hashWithSecret';
@@ -21,7 +22,7 @@ function hashCredentials(
 /** Mails a new code to `email`, replacing any earlier one. Never reads `users`, so the response cannot reveal an account. */
 export async function sendSignInCode(context: ServerContext, email: string): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const expiresAt = new Date(context.clock.now() + SIGN_IN_CODE_LIFETIME_MIN * 60_000);
+  const expiresAt = new Date(context.clock.now() + SIGN_IN_CODE_LIFETIME_MIN * MS_PER_MINUTE);
   await context.database.runQuery(
     `INSERT INTO sign_in_codes VALUES ($emailHash, $codeHash, 0, $expiresAt)
      ON CONFLICT (email_hash) DO UPDATE

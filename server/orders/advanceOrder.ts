@@ -1,3 +1,4 @@
+import {MS_PER_MINUTE} from '@roostline/core/calendar/durations';
 import type {OrderStatus} from '@roostline/core/orders/order';
 import {OPEN_STATUSES, canChangeStatus} from '@roostline/core/orders/orderStatus';
 import {Op} from 'sequelize';
@@ -6,14 +7,13 @@ import {MAX_PARTNER_TIMEOUT_MS} from './createHttpRetailer';
 import {type OrderAttributes, type OrderRow, getOrderModel} from './orderStore';
 import {PartnerUnavailableError, type PartnerUpdate, type Retailer} from './retailer';
 
-const MINUTE_MS = 60_000;
 /** Covers a lookup and a resend, with a margin. */
 const LEASE_DURATION_MS = 4 * MAX_PARTNER_TIMEOUT_MS;
 /** The partner may still be processing a request that timed out. */
-export const RESEND_DELAY_MS = 2 * MINUTE_MS;
+export const RESEND_DELAY_MS = 2 * MS_PER_MINUTE;
 /** By then the rider may have bought the parts elsewhere. */
-export const RESEND_WINDOW_MS = 60 * MINUTE_MS;
-const MAX_CHECK_INTERVAL_MS = 6 * 60 * MINUTE_MS;
+export const RESEND_WINDOW_MS = 60 * MS_PER_MINUTE;
+const MAX_CHECK_INTERVAL_MS = 6 * 60 * MS_PER_MINUTE;
 
 /** Returns undefined if the order is final, or if another request or job holds its lease. */
 async function acquireLease(
@@ -48,7 +48,7 @@ function getStatusChanges(
 
 /** The interval is a tenth of the order's age, from a minute to six hours. */
 function getNextCheckTime(order: OrderAttributes, nowMs: number): Date {
-  const intervalMs = Math.max((nowMs - order.createdAt.getTime()) / 10, MINUTE_MS);
+  const intervalMs = Math.max((nowMs - order.createdAt.getTime()) / 10, MS_PER_MINUTE);
   return new Date(nowMs + Math.min(intervalMs, MAX_CHECK_INTERVAL_MS));
 }
 

@@ -1,4 +1,5 @@
 import {type OrderRequest, orderRequestSchema} from '@roostline/core/api/orders';
+import {SEC_PER_HOUR} from '@roostline/core/calendar/durations';
 import {isOrderOpen} from '@roostline/core/orders/orderStatus';
 import {Router} from 'express';
 import type {ServerContext} from '../context';
@@ -18,7 +19,7 @@ import {
 } from './orderStore';
 import {enqueueOrderChecks} from './startOrderJobs';
 
-const NEW_ORDER_LIMIT: RateLimit = {name: 'order', maxRequests: 60, windowSec: 3600};
+const NEW_ORDER_LIMIT: RateLimit = {name: 'order', maxRequests: 60, windowSec: SEC_PER_HOUR};
 /** While a rider is viewing an order, the partner is asked about it this often at most. */
 const VIEWED_CHECK_INTERVAL_MS = 3000;
 

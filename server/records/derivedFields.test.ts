@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {getRideReadingId} from '@roostline/core/garage/rideHours';
 import {signInRider} from '../../dev/server/signInRider';
 import {buildBike, buildReading, buildRide} from '../../test/support/builders';

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {RECORD_KINDS, getParentReferences, recordKinds} from '@roostline/core/records/kinds';
 import {signInRider} from '../../dev/server/signInRider';
 import {buildBike, buildReading} from '../../test/support/builders';

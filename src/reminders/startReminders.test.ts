@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {signInRider} from '../../dev/server/signInRider';
 import {buildReading} from '../../test/support/builders';
 import {buildService, putBikeWithPlans} from '../../test/support/garageRecords';

@@ -4,6 +4,7 @@ import {
   toCalendarDate,
   toLocalMidnight,
 } from '@roostline/core/calendar/calendarDate';
+import {SEC_PER_HOUR} from '@roostline/core/calendar/durations';
 import type {Ride} from '@roostline/core/records/rides';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import {subYears} from 'date-fns/subYears';
@@ -31,7 +32,7 @@ export function sumRides(rides: readonly DatedRide[]): RideSums {
   const sums = {rideCount: rides.length, distanceM: 0, movingHours: 0, ascentM: 0};
   for (const {ride} of rides) {
     sums.distanceM += ride.distanceM;
-    sums.movingHours += ride.movingSec / 3600;
+    sums.movingHours += ride.movingSec / SEC_PER_HOUR;
     sums.ascentM += ride.ascentM ?? 0;
   }
   return sums;

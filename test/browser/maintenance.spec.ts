@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {MAX_PHOTO_BYTES} from '@roostline/core/records/fields';
 import {expect, test} from '../support/browserTest';
 import {buildReading} from '../support/builders';

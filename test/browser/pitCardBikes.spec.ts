@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {getBikeSpecId} from '@roostline/core/records/pitCard';
 import {randomUUID} from 'node:crypto';
 import {LANDSCAPE, expect, test} from '../support/browserTest';

@@ -1,4 +1,5 @@
-import {MS_PER_DAY, addCalendarDays} from '@roostline/core/calendar/calendarDate';
+import {addCalendarDays} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {LANDSCAPE, PORTRAIT, SMALL_PORTRAIT, expect, test} from '../support/browserTest';
 import {buildBike, buildTrackPoints} from '../support/builders';
 import {

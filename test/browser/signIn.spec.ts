@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {expect, test} from '../support/browserTest';
 
 async function requestCode(phone, typedEmail) {

@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {seedGarage} from '../../dev/seed/seedGarage';
 import {seedPitCard} from '../../dev/seed/seedPitCard';
 import {expect, test} from '../support/browserTest';

@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {getParentReferences} from '@roostline/core/records/kinds';
 import {signInRider} from '../../dev/server/signInRider';
 import {deleteRecord, saveRecord} from '../../src/store/records/edits';

@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {format} from 'date-fns/format';
 import Moon from 'lucide-react-native/icons/moon';
 import Plane from 'lucide-react-native/icons/plane';

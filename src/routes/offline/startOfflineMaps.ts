@@ -1,4 +1,5 @@
 import type {MapLayer} from '@roostline/core/api/config';
+import {MS_PER_HOUR} from '@roostline/core/calendar/durations';
 import type {Route} from '@roostline/core/records/routes';
 import type {AccountContext} from '../../account/accountContext';
 import {ApiError} from '../../api/ApiError';
@@ -20,7 +21,7 @@ import {type DownloadPlan, planDownload, summariseManifest} from './planDownload
 import {type TileUsage, reconcileTiles} from './reconcileTiles';
 import {listStoredTiles} from './tileFiles';
 
-const CACHE_CHECK_INTERVAL_MS = 3_600_000;
+const CACHE_CHECK_INTERVAL_MS = MS_PER_HOUR;
 
 export type DownloadActivity =
   {status: 'downloading'; percent: number} | {status: 'failed'; failure: DownloadFailure};

@@ -1,3 +1,4 @@
+import {SEC_PER_HOUR} from '@roostline/core/calendar/durations';
 import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
@@ -43,7 +44,7 @@ export function RideFigures({
   const hasSpeed = status === 'recording' && (quality === 'good' || quality === 'fair');
   const elapsedSec = recorder.getElapsedSec();
   // Three figures with hours do not fit a narrow screen at full size.
-  const variant = !isLandscape && elapsedSec >= 3600 ? 'figure' : 'title';
+  const variant = !isLandscape && elapsedSec >= SEC_PER_HOUR ? 'figure' : 'title';
   const speed = formatQuantity('speedKph', speedKph);
   const remaining = formatQuantity('distanceM', guidance?.remainingM ?? 0);
   const landscapeFigure = guidance

@@ -1,3 +1,4 @@
+import {SEC_PER_DAY} from '@roostline/core/calendar/durations';
 import {TILE_PIXELS, getMetresPerPixel} from '@roostline/core/geo/mercator';
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
@@ -9,7 +10,7 @@ import {PlatformLine, PlatformMarker, toGeoPoint, toLatLng} from './PlatformOver
 import {type ViewSize, fitViewport} from './viewport';
 
 // iOS also caches error responses as tiles, so entries must expire.
-const TILE_MAX_AGE_SEC = 7 * 86_400;
+const TILE_MAX_AGE_SEC = 7 * SEC_PER_DAY;
 /** Camera altitude per metre of visible ground, for Apple Maps' vertical field of view of 30°. */
 const APPLE_ALTITUDE_RATIO = 1.866;
 

@@ -1,3 +1,4 @@
+import {getLocalUtcOffsetMin} from '@roostline/core/calendar/utcOffset';
 import {getBikeName} from '@roostline/core/garage/bikeName';
 import {hoursTextSchema} from '@roostline/core/garage/readingRules';
 import type {Bike} from '@roostline/core/records/garage';
@@ -50,7 +51,7 @@ function NewBikeForm({onDone}: {onDone: () => void}): ReactElement {
       ...values,
       id,
       createdAt: now.toISOString(),
-      utcOffsetMin: -now.getTimezoneOffset(),
+      utcOffsetMin: getLocalUtcOffsetMin(now.getTime()),
     };
     dispatch(editRecords([{kind: 'bikes', save: bike}, ...toPlanEdits(selectedDrafts, id, id)]));
     if (selectedDrafts.length > 0) {
