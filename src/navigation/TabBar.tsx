@@ -7,12 +7,12 @@ import User from 'lucide-react-native/icons/user';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsKeyboardVisible} from '../components/hooks/useIsKeyboardVisible';
 import {useIsLandscape} from '../components/hooks/useIsLandscape';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {colors, spacing} from '../theme';
 import type {TabParams} from './params';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Garage: Warehouse,

@@ -10,6 +10,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../../theme';
 import {IconButton} from '../IconButton';
+import {Footer} from '../layout/Footer';
 import {Text} from '../Text';
 import {Overlay} from './Overlay';
 
@@ -62,7 +63,7 @@ export function Sheet({title, footer, children, ...overlayProps}: SheetProps): R
             contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <Footer style={styles.footer}>{footer}</Footer> : null}
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Overlay>

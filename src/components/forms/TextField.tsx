@@ -48,6 +48,8 @@ export function TextField({
         style={[inputBoxStyle, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         <TextInput
           aria-label={label}
+          // iOS brings a multiline field above the keyboard only if it grows instead of scrolling.
+          scrollEnabled={false}
           {...textInputProps}
           {...inputProps}
           onFocus={() => setIsFocused(true)}

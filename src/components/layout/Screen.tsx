@@ -4,6 +4,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle} from
 import {type EdgeInsets, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, sizes, spacing} from '../../theme';
 import {useIsLandscape} from '../hooks/useIsLandscape';
+import {Footer} from './Footer';
 
 export interface ScreenProps {
   header?: ReactNode;
@@ -54,7 +55,7 @@ export function Screen({header, footer, isScrollable = true, children}: ScreenPr
         ) : (
           <View style={styles.screen}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer style={styles.footer}>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsKeyboardVisible} from '../../components/hooks/useIsKeyboardVisible';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
@@ -16,10 +17,11 @@ interface SignInLayoutProps {
 
 export function SignInLayout({title, message, footer, children}: SignInLayoutProps): ReactElement {
   const isLandscape = useIsLandscape();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <Screen header={<ScreenHeader title="Sign in" />} footer={footer}>
       <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
-        <BrandHeader />
+        {!isKeyboardVisible && <BrandHeader />}
         <View style={[styles.form, isLandscape && styles.landscapeForm]}>
           <View>
             <Text role="heading" aria-level={2} variant="figure">
