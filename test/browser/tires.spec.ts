@@ -47,8 +47,9 @@ test('Bike detail and the Pit card show the same fitted tire', async ({phone}) =
 });
 
 test('a tire that is not in the catalogue counts its hours', async ({phone}) => {
-  await openRearMatcher(phone);
-  await phone.pressButton('My tire is not listed');
+  await openBike(phone);
+  await phone.openTab('Tires');
+  await phone.pressButton('Add rear tire');
   await phone.getField('Brand and model').fill('Club special');
   await phone.pressButton('Set as fitted');
   await submitReading(phone, '15.5');

@@ -24,8 +24,8 @@ import {Columns} from '../../../components/layout/Columns';
 import {Fill, Row} from '../../../components/layout/Row';
 import {useToday} from '../../../components/hooks/useClock';
 import {Text} from '../../../components/Text';
-import {useAppDispatch} from '../../../store/hooks';
-import {saveRecord} from '../../../store/records/edits';
+import {saveTire, selectPressureSetup} from '../../../parts/tireEdits';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {PartPicture} from '../art/PartPicture';
 import {POSITION_LABELS} from '../labels';
 import {TerrainPicker} from './TerrainPicker';
@@ -46,7 +46,14 @@ const INFLATION_OPTIONS = [
   {value: 'mousse', label: 'Mousse'},
 ] as const;
 
-function InflationFields({form, setup}: {form: FittingForm; setup: TireSetupDraft}): ReactElement {
+interface InflationFieldsProps {
+  form: FittingForm;
+  setup: TireSetupDraft;
+  /** The bike setup that shares the pressure. */
+  bikeSetupName: string | undefined;
+}
+
+function InflationFields({form, setup, bikeSetupName}: InflationFieldsProps): ReactElement {
   const [inflation, terrain] = useWatch({control: form.control, name: ['inflation', 'terrain']});
   const prefilledText = useRef(form.getValues('pressure'));
 
@@ -60,6 +67,7 @@ function InflationFields({form, setup}: {form: FittingForm; setup: TireSetupDraf
     }
   }
 
+  const setupHint = bikeSetupName ? ` Also saved to your setup “${bikeSetupName}”.` : '';
   const startingPressure =
     inflation !== 'mousse' &&
     createFormatter(inflation).formatQuantity(
@@ -80,7 +88,7 @@ function InflationFields({form, setup}: {form: FittingForm; setup: TireSetupDraf
           name="pressure"
           label="Pressure"
           unit={startingPressure.unit}
-          hint={`Start at ${startingPressure.text} for ${TERRAIN_PHRASES[terrain]}`}
+          hint={`Start at ${startingPressure.text} for ${TERRAIN_PHRASES[terrain]}.${setupHint}`}
           inputMode="decimal"
         />
       )}
@@ -114,12 +122,17 @@ function UnlistedTireFields({form: {control}}: {form: FittingForm}): ReactElemen
 }
 
 export function TireFittingForm({
-  setup,
+  setup: tire,
   ledger,
   ...screenProps
 }: TireFittingFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const today = useToday();
+  const bikeSetup = useAppSelector(state => selectPressureSetup(state, tire));
+  const setup = {
+    ...tire,
+    pressureBar: bikeSetup?.[`${tire.position}PressureBar`] ?? tire.pressureBar,
+  };
   const form = useForm({
     resolver: zodResolver(createFittingSchema(setup, ledger)),
     defaultValues: toFittingValues(setup, useSettings().units),
@@ -128,7 +141,7 @@ export function TireFittingForm({
   return (
     <FormScreen
       form={form}
-      onSave={editedSetup => dispatch(saveRecord('tireSetups', editedSetup))}
+      onSave={editedSetup => dispatch(saveTire(editedSetup))}
       {...screenProps}>
       <Columns>
         {isCatalogueTire ? (
@@ -149,7 +162,7 @@ export function TireFittingForm({
         ) : (
           <UnlistedTireFields form={form} />
         )}
-        <InflationFields form={form} setup={setup} />
+        <InflationFields form={form} setup={setup} bikeSetupName={bikeSetup?.name} />
       </Columns>
       <Row gap="md" style={styles.fittedRow}>
         <FormDateField

@@ -29,7 +29,8 @@ export function FitTireScreen({route, navigation}: ScreenProps<'FitTire'>): Reac
 
   function closeFormAndMatcher(): void {
     showToast(`${POSITION_LABELS[position]} tire set as fitted`);
-    navigation.pop(2);
+    const isAboveMatcher = navigation.getState().routes.at(-2)?.name === 'TireMatcher';
+    navigation.pop(isAboveMatcher ? 2 : 1);
   }
 
   return (

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Bike} from '@roostline/core/records/garage';
+import {UNLISTED_TIRE_ID} from '@roostline/core/records/parts';
 import {joinDetails} from '@roostline/core/text/joinDetails';
 import {TERRAIN_PHRASES, getStartingPressureBar} from '@roostline/core/tires/terrain';
 import {
@@ -9,6 +10,7 @@ import {
 } from '@roostline/core/tires/tireHistory';
 import type {TirePosition} from '@roostline/core/tires/tireModel';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -93,10 +95,10 @@ export function WheelCard({bike, position, history}: WheelCardProps): ReactEleme
             {joinDetails(POSITION_LABELS[position], setup?.size ?? getBikeTireSize(bike, position))}
           </Text>
           <Text variant="subheading" numberOfLines={2}>
-            {setup ? (setup.tireName ?? 'Fitted tire') : 'No tire set'}
+            {setup ? (setup.tireName ?? 'Fitted tire') : 'No tire yet'}
           </Text>
           <Text variant="caption" color="muted">
-            {setup ? `Fitted ${formatDate(setup.fittedAt)}` : 'Set one to count its hours'}
+            {setup ? `Fitted ${formatDate(setup.fittedAt)}` : 'Add yours to count its hours'}
           </Text>
         </Fill>
       </Row>
@@ -114,13 +116,28 @@ export function WheelCard({bike, position, history}: WheelCardProps): ReactEleme
           onPress={() => navigation.navigate('TireMatcher', {bikeId: bike.id, position})}
           style={styles.fill}
         />
-        {setup && (
+        {setup ? (
           <Button
             variant="pill"
             icon={Pencil}
             label="Edit"
             accessibilityLabel={`Edit ${position} tire`}
             onPress={() => navigation.navigate('EditTire', {setupId: setup.id})}
+          />
+        ) : (
+          <Button
+            variant="pill"
+            icon={Plus}
+            label="Add"
+            accessibilityLabel={`Add ${position} tire`}
+            onPress={() =>
+              navigation.navigate('FitTire', {
+                bikeId: bike.id,
+                position,
+                tireModelId: UNLISTED_TIRE_ID,
+                size: getBikeTireSize(bike, position),
+              })
+            }
           />
         )}
       </Row>
