@@ -42,7 +42,7 @@ export function computeSag({extendedMm, bikeAloneMm, withRiderMm}: SagMeasuremen
     return {field: 'withRiderMm', error: 'Must be less than bike alone'};
   }
   if (extendedMm - withRiderMm > MAX_SAG_MM) {
-    return {field: 'withRiderMm', error: 'Too short. Measure again'};
+    return {field: 'withRiderMm', error: 'Too short. Check unit'};
   }
   return {sag: {staticSagMm: extendedMm - bikeAloneMm, riderSagMm: extendedMm - withRiderMm}};
 }

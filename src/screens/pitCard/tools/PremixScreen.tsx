@@ -15,6 +15,7 @@ import type {ScreenProps} from '../../../navigation/params';
 import {selectBikeSpec} from '../../../pitCard/selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {PremixResult, PremixTable} from './PremixResult';
+import {SaveRatioButton} from './SaveRatioButton';
 
 const COMMON_RATIOS = [32, 40, 50, 60];
 const INITIAL_FUEL_TEXT: Record<Units, string> = {metric: '10', imperial: '2.5'};
@@ -24,9 +25,8 @@ const UNIT_OPTIONS = [
 ] as const;
 
 export function PremixScreen({route}: ScreenProps<'Premix'>): ReactElement {
-  const bikeRatio = useAppSelector(
-    state => selectBikeSpec(state, route.params.bikeId)?.premixRatio,
-  );
+  const {bikeId} = route.params;
+  const bikeRatio = useAppSelector(state => selectBikeSpec(state, bikeId)?.premixRatio);
   const [units, setUnits] = useState(useSettings().units);
   const [fuelText, setFuelText] = useState(INITIAL_FUEL_TEXT[units]);
   // No ratio is assumed: a wrong one can seize an engine.
@@ -75,6 +75,7 @@ export function PremixScreen({route}: ScreenProps<'Premix'>): ReactElement {
           <Text variant="caption" color="muted">
             Use the ratio in your owner’s manual. An oil-injected bike takes straight fuel.
           </Text>
+          {ratio.data !== undefined && <SaveRatioButton bikeId={bikeId} premixRatio={ratio.data} />}
         </>
       </Columns>
       {ratio.data !== undefined && <PremixTable formatter={formatter} ratio={ratio.data} />}

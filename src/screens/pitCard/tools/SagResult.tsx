@@ -5,12 +5,12 @@ import {
   classifySag,
   getSagAdvice,
 } from '@roostline/core/pitCard/sag';
+import type {Formatter} from '@roostline/core/units/createFormatter';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useFormatter} from '../../../account/useSettings';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Figure} from '../../../components/Figure';
@@ -30,8 +30,14 @@ const BADGES = {
   high: {label: 'High', tone: 'warning', icon: ArrowUp},
 } as const;
 
-export function SagResult({sag, isFullSize}: {sag: Sag; isFullSize: boolean}): ReactElement {
-  const {formatQuantity} = useFormatter();
+interface SagResultProps {
+  sag: Sag;
+  isFullSize: boolean;
+  formatter: Formatter;
+}
+
+export function SagResult({sag, isFullSize, formatter}: SagResultProps): ReactElement {
+  const {formatQuantity} = formatter;
   function formatRange({minMm, maxMm}: SagRange): string {
     return `${formatQuantity('lengthMm', minMm).value} to ${formatQuantity('lengthMm', maxMm).text}`;
   }

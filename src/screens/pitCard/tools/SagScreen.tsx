@@ -1,8 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {MIN_FULL_SIZE_CC, type Sag, createSagSchema} from '@roostline/core/pitCard/sag';
-import {type ReactElement, useMemo, useState} from 'react';
+import {createFormatter} from '@roostline/core/units/createFormatter';
+import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
+import {useSettings} from '../../../account/useSettings';
 import {showToast} from '../../../components/feedback/toast';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
 import {FieldRow} from '../../../components/forms/FieldRow';
@@ -11,7 +13,6 @@ import {FormScreen} from '../../../components/forms/FormScreen';
 import {Columns} from '../../../components/layout/Columns';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import type {ScreenProps} from '../../../navigation/params';
-import {useInitialFormatter} from '../../../pitCard/hooks';
 import {selectCurrentSetup, selectSetups} from '../../../pitCard/selectors';
 import {saveSetup} from '../../../pitCard/setupEdits';
 import {useAppDispatch, useAppSelector, useRecord} from '../../../store/hooks';
@@ -33,7 +34,9 @@ const MEASUREMENT_FIELDS = [
 export function SagScreen({route}: ScreenProps<'Sag'>): ReactElement {
   const {bikeId} = route.params;
   const dispatch = useAppDispatch();
-  const formatter = useInitialFormatter();
+  // Sag scales and manuals mostly use millimetres, also where riders otherwise use inches.
+  const [isMetric, setIsMetric] = useState(useSettings().units === 'metric');
+  const formatter = useMemo(() => createFormatter(isMetric ? 'metric' : 'imperial'), [isMetric]);
   const bike = useRecord('bikes', bikeId);
   const setups = useAppSelector(state => selectSetups(state, bikeId));
   const currentSetup = useAppSelector(state => selectCurrentSetup(state, bikeId));
@@ -46,6 +49,14 @@ export function SagScreen({route}: ScreenProps<'Sag'>): ReactElement {
     defaultValues: {extendedMm: '', bikeAloneMm: '', withRiderMm: ''},
   });
   const sag = schema.safeParse(useWatch({control: form.control})).data;
+  // The form revalidates only the edited field, but another field or the unit can resolve its error.
+  const isValid = sag !== undefined;
+  const {clearErrors} = form;
+  useEffect(() => {
+    if (isValid) {
+      clearErrors();
+    }
+  }, [isValid, clearErrors]);
   if (!bike) {
     return <DeletedRecordScreen noun="bike" />;
   }
@@ -64,12 +75,22 @@ export function SagScreen({route}: ScreenProps<'Sag'>): ReactElement {
       onSave={saveSag}>
       <Columns>
         {sag ? (
-          <SagResult sag={sag} isFullSize={bike.engineCc >= MIN_FULL_SIZE_CC} />
+          <SagResult
+            sag={sag}
+            formatter={formatter}
+            isFullSize={bike.engineCc >= MIN_FULL_SIZE_CC}
+          />
         ) : (
           <SagInstructions />
         )}
         <>
-          <SectionHeader title={`Measurements (${formatter.getUnit('lengthMm')})`} />
+          <SectionHeader
+            title={isMetric ? 'In millimetres' : 'In inches'}
+            action={{
+              label: isMetric ? 'Use inches' : 'Use mm',
+              onPress: () => setIsMetric(!isMetric),
+            }}
+          />
           <FieldRow>
             {MEASUREMENT_FIELDS.map(field => (
               <FormTextField
