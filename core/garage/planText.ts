@@ -73,18 +73,20 @@ export function describeForecast(
   return `${forecast.kind === 'dueDate' ? 'due' : 'about'} ${describeDate(forecast.date, today, formatter)}`;
 }
 
-/** `last at 65.0 h`, `last on 8 Mar`, or `from 12.0 h` for a plan that was never done. */
+/** `last at 65.0 h`, `last on 8 Mar`, or `from 12.0 h` where the bike's start stands in for that figure. */
 export function describeLastDone(
   {plan, lastDone}: PlanProgress,
   {ledger, today}: BikeSummary,
   formatter: Formatter,
 ): string {
-  const wasDone = lastDone.source !== 'start';
+  const isFromService = lastDone.source === 'service';
   // A figure from a replaced meter would look wrong beside the current reading.
   if (plan.intervalHours === undefined || lastDone.meterId !== ledger.meterId) {
-    return `${wasDone ? 'last on' : 'from'} ${describeDate(lastDone.date, today, formatter)}`;
+    const isDateKnown = isFromService || plan.baselineDate !== undefined;
+    return `${isDateKnown ? 'last on' : 'from'} ${describeDate(lastDone.date, today, formatter)}`;
   }
-  return `${wasDone ? 'last at' : 'from'} ${formatter.formatHours(lastDone.hours).text}`;
+  const areHoursKnown = isFromService || plan.baselineHours !== undefined;
+  return `${areHoursKnown ? 'last at' : 'from'} ${formatter.formatHours(lastDone.hours).text}`;
 }
 
 /** `A`, `A and B`, or `A, B and 2 more` when there are more than `maxCount`. */

@@ -35,6 +35,9 @@ export function PlanStatusCard({progress, summary}: PlanCardProps): ReactElement
   const {plan, lastDone} = progress;
   const duePoint = describeDuePoint({progress, summary}, formatter);
   const forecast = describeForecast(progress, summary, formatter);
+  const isLastDoneKnown =
+    lastDone.source === 'service' ||
+    (plan.baselineHours !== undefined && plan.baselineDate !== undefined);
   const meterNote = lastDone.meterId === summary.ledger.meterId ? '' : ' (old meter)';
   return (
     <Card>
@@ -48,7 +51,7 @@ export function PlanStatusCard({progress, summary}: PlanCardProps): ReactElement
       <DetailRow label="Bike" value={getBikeName(summary.bike)} />
       <DetailRow label="Interval" value={describeInterval(plan, formatter)} />
       <DetailRow
-        label={lastDone.source === 'start' ? 'Counts from' : 'Last done'}
+        label={isLastDoneKnown ? 'Last done' : 'Counts from'}
         value={`${formatter.formatHours(lastDone.hours).text}${meterNote} · ${formatter.formatDate(lastDone.date)}`}
       />
       {duePoint !== '' && <DetailRow label="Due" value={duePoint} />}
