@@ -9,10 +9,6 @@ import {useObservable} from '../store/useObservable';
 import {getCartId} from './cart';
 import type {TireCatalogue} from './startCatalogueCache';
 
-export function useIsOnline(): boolean {
-  return useObservable(useDevices().isOnline);
-}
-
 export function usePartnerName(): string | undefined {
   return useAppSelector(state => state.serverConfig.partnerName);
 }

@@ -4,7 +4,8 @@ import {useCallback} from 'react';
 import {useAccount} from '../account/useAccount';
 import {createUnreachableError} from '../api/ApiError';
 import {type AsyncResult, useAsyncValue} from '../components/hooks/useAsyncValue';
-import {useCart, useIsOnline} from './hooks';
+import {useIsOnline} from '../components/hooks/useIsOnline';
+import {useCart} from './hooks';
 
 export interface CartPricing {
   /** Undefined if the cart is empty. It has its stored prices until `lookup` has loaded. */

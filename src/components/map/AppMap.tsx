@@ -4,9 +4,9 @@ import {useAccount} from '../../account/useAccount';
 import type {MapViewProps} from '../../device/mapView';
 import {getTileDirectory, selectChosenLayer, selectOfflineLayer} from '../../routes/mapLayers';
 import {useAppSelector} from '../../store/hooks';
-import {useObservable} from '../../store/useObservable';
 import {spacing} from '../../theme';
 import {mapColors} from '../../theme/map';
+import {useIsOnline} from '../hooks/useIsOnline';
 import {Text} from '../Text';
 import {MapInsetsContext} from './mapInsets';
 
@@ -22,7 +22,7 @@ export interface AppMapProps extends Omit<
 export function AppMap({routeId, camera, ...props}: AppMapProps): ReactElement {
   const account = useAccount();
   const {MapView} = account.devices;
-  const isOffline = !useObservable(account.devices.isOnline);
+  const isOffline = !useIsOnline();
   const {covered, fitPadding} = useContext(MapInsetsContext);
   const layer = useAppSelector(state =>
     isOffline ? selectOfflineLayer(state, routeId) : selectChosenLayer(state),

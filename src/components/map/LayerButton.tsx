@@ -6,15 +6,14 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import Satellite from 'lucide-react-native/icons/satellite';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useDevices} from '../../device/devices';
 import {isDownloadable, selectChosenLayer} from '../../routes/mapLayers';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {layerSelected} from '../../store/slices/routesSlice';
-import {useObservable} from '../../store/useObservable';
 import {colors, spacing} from '../../theme';
 import {Card} from '../Card';
 import {Notice} from '../feedback/Notice';
 import {Sheet} from '../feedback/Sheet';
+import {useIsOnline} from '../hooks/useIsOnline';
 import {ListRow} from '../ListRow';
 import {MapButton} from './MapButton';
 
@@ -30,7 +29,7 @@ export function LayerButton({isLarge}: {isLarge?: boolean}): ReactElement {
   const dispatch = useAppDispatch();
   const layers = useAppSelector(state => state.serverConfig.mapLayers);
   const chosenLayer = useAppSelector(selectChosenLayer);
-  const isOnline = useObservable(useDevices().isOnline);
+  const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
 
   return (

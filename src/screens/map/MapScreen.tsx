@@ -6,6 +6,7 @@ import {type ReactElement, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {AccountNotice} from '../../components/feedback/AccountNotice';
+import {useIsOnline} from '../../components/hooks/useIsOnline';
 import {Row} from '../../components/layout/Row';
 import {AppMap} from '../../components/map/AppMap';
 import {LayerButton} from '../../components/map/LayerButton';
@@ -13,11 +14,9 @@ import {MapLayout} from '../../components/map/MapLayout';
 import {MapPill} from '../../components/map/MapPill';
 import {createPositionMarkers} from '../../components/map/positionMarker';
 import {PitCardButton} from '../../components/PitCardButton';
-import {useDevices} from '../../device/devices';
 import {usePosition} from '../../recording/usePosition';
 import {selectRoutes} from '../../routes/selectors';
 import {useAppSelector} from '../../store/hooks';
-import {useObservable} from '../../store/useObservable';
 import {spacing} from '../../theme';
 import {LocationNotice} from '../recording/LocationNotice';
 import {RecordButton} from '../recording/RecordButton';
@@ -29,7 +28,7 @@ import {useFirstPosition, useMapCamera} from './shared/useMapCamera';
 
 export function MapScreen(): ReactElement {
   const navigation = useNavigation();
-  const isOnline = useObservable(useDevices().isOnline);
+  const isOnline = useIsOnline();
   const routes = useAppSelector(selectRoutes);
   const position = usePosition();
   const firstPosition = useFirstPosition(position);

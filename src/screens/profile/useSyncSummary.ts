@@ -5,10 +5,9 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useFormatter} from '../../account/useSettings';
-import {useDevices} from '../../device/devices';
+import {useIsOnline} from '../../components/hooks/useIsOnline';
 import {selectFailedCount, selectUnsyncedCount} from '../../profile/unsyncedEntries';
 import {useAppSelector} from '../../store/hooks';
-import {useObservable} from '../../store/useObservable';
 import type {Tone} from '../../theme';
 
 export interface SyncSummary {
@@ -20,7 +19,7 @@ export interface SyncSummary {
 /** The most urgent fact about syncing. */
 export function useSyncSummary(): SyncSummary {
   const {formatCount} = useFormatter();
-  const isOnline = useObservable(useDevices().isOnline);
+  const isOnline = useIsOnline();
   const failedCount = useAppSelector(selectFailedCount);
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
   const hasCompletedPull = useAppSelector(state => state.records.hasCompletedPull);

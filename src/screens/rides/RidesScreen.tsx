@@ -2,15 +2,15 @@ import Import from 'lucide-react-native/icons/import';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {type ReactElement, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {useFormatter} from '../../account/useSettings';
 import {SearchField} from '../../components/forms/SearchField';
 import {useToday} from '../../components/hooks/useClock';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {IconButton} from '../../components/IconButton';
-import {Fill} from '../../components/layout/Row';
 import {Screen} from '../../components/layout/Screen';
+import {SplitPanes} from '../../components/layout/SplitPanes';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {selectFilterBikes, selectFilteredRides} from '../../rides/rideList';
 import {useAppSelector, useRecords} from '../../store/hooks';
@@ -90,34 +90,27 @@ export function RidesScreen(): ReactElement {
           actions={actions}
         />
       }>
-      <Fill style={styles.panes}>
-        {isLandscape && (
-          <View style={styles.totalsPane}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.totalsContent}>
-              {totals}
-              {bikeFilter}
-            </ScrollView>
+      <SplitPanes
+        side={
+          <View>
+            {totals}
+            {bikeFilter}
+          </View>
+        }
+        sideStyle={styles.totalsPane}>
+        {isSearching && (
+          <View style={styles.search}>
+            <SearchField label="Search rides" value={query} onChangeText={setQuery} autoFocus />
           </View>
         )}
-        <Fill>
-          {isSearching && (
-            <View style={styles.search}>
-              <SearchField label="Search rides" value={query} onChangeText={setQuery} autoFocus />
-            </View>
-          )}
-          <MonthList rides={rides} today={today} header={listHeader} />
-        </Fill>
-      </Fill>
+        <MonthList rides={rides} today={today} header={listHeader} />
+      </SplitPanes>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: {flexDirection: 'row'},
   totalsPane: {width: '48%', maxWidth: 420},
-  totalsContent: {paddingTop: spacing.xs, paddingLeft: spacing.screen},
   block: {paddingBottom: spacing.md},
   search: {paddingHorizontal: spacing.screen, paddingTop: spacing.xs, paddingBottom: spacing.sm},
 });

@@ -7,18 +7,15 @@ import {EmptyState} from '../../../components/feedback/EmptyState';
 import {LoadingState} from '../../../components/feedback/LoadingState';
 import {Notice} from '../../../components/feedback/Notice';
 import {BikeIllustration} from '../../../components/illustrations/BikeIllustration';
-import {useDevices} from '../../../device/devices';
 import {selectArchivedBikes} from '../../../garage/selectors';
 import {useAppSelector} from '../../../store/hooks';
-import {useObservable} from '../../../store/useObservable';
+import {useFirstSyncStatus} from '../../../sync/useFirstSyncStatus';
 
 export function EmptyGarage(): ReactElement {
   const navigation = useNavigation();
-  const isOnline = useObservable(useDevices().isOnline);
-  const hasCompletedPull = useAppSelector(state => state.records.hasCompletedPull);
-  const hasSyncFailed = useAppSelector(state => state.syncStatus.lastError !== undefined);
+  const firstSyncStatus = useFirstSyncStatus();
   const hasArchivedBikes = useAppSelector(selectArchivedBikes).length > 0;
-  if (!hasCompletedPull && isOnline && !hasSyncFailed) {
+  if (firstSyncStatus === 'pending') {
     return <LoadingState message="Opening your garage…" />;
   }
   return (
@@ -27,7 +24,7 @@ export function EmptyGarage(): ReactElement {
       title={hasArchivedBikes ? 'Add your next bike' : 'Add your first bike'}
       message="Keep its hours and services in one place, and know what is due before you ride.">
       <Button icon={Plus} label="Add a bike" onPress={() => navigation.navigate('BikeForm')} />
-      {!hasCompletedPull && (
+      {firstSyncStatus === 'unavailable' && (
         <Notice
           icon={CloudOff}
           message="Bikes already in your account will appear once you are back online."

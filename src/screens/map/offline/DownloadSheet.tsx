@@ -10,6 +10,7 @@ import {Sheet} from '../../../components/feedback/Sheet';
 import {describeError} from '../../../components/feedback/toast';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
 import {useAsyncValue} from '../../../components/hooks/useAsyncValue';
+import {useIsOnline} from '../../../components/hooks/useIsOnline';
 import {Text} from '../../../components/Text';
 import {isDownloadable, selectChosenLayer} from '../../../routes/mapLayers';
 import {MAX_DOWNLOAD_BYTES} from '../../../routes/offline/limits';
@@ -27,7 +28,7 @@ export interface DownloadSheetProps {
 export function DownloadSheet({route, isVisible, onClose}: DownloadSheetProps): ReactElement {
   const {routes, devices} = useAccount();
   const {offlineMaps} = routes;
-  const isOnline = useObservable(devices.isOnline);
+  const isOnline = useIsOnline();
   const usedBytes = useObservable(offlineMaps.usage)?.downloadBytes ?? 0;
   const layers = useAppSelector(state => state.serverConfig.mapLayers).filter(isDownloadable);
   const viewedLayer = useAppSelector(selectChosenLayer);

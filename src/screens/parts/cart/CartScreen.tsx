@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useAccount} from '../../../account/useAccount';
 import {SyncMarker} from '../../../components/feedback/SyncMarker';
+import {CardGrid} from '../../../components/layout/CardGrid';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import type {ScreenProps} from '../../../navigation/params';
 import {getCartId} from '../../../parts/cart';
 import {useDeliveryAddress} from '../../../parts/hooks';
-import {CardGrid} from '../CardGrid';
 import {CartItemCard} from './CartItemCard';
 import {EmptyCart} from './EmptyCart';
 import {TotalBar} from './TotalBar';

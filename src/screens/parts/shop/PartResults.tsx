@@ -4,10 +4,10 @@ import type {ReactElement} from 'react';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {LoadingState} from '../../../components/feedback/LoadingState';
+import {CardGrid} from '../../../components/layout/CardGrid';
 import {Text} from '../../../components/Text';
 import {type PartFilter, usePartSearch} from '../../../parts/usePartSearch';
 import {useRecord} from '../../../store/hooks';
-import {CardGrid} from '../CardGrid';
 import {ConnectionProblem} from './ConnectionProblem';
 import {PartCard} from './PartCard';
 

@@ -2,7 +2,8 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import Store from 'lucide-react-native/icons/store';
 import type {ReactElement} from 'react';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {useIsOnline, usePartnerName, useTireCatalogue} from '../../../parts/hooks';
+import {useIsOnline} from '../../../components/hooks/useIsOnline';
+import {usePartnerName, useTireCatalogue} from '../../../parts/hooks';
 import {useAppSelector} from '../../../store/hooks';
 import {ConnectionProblem} from './ConnectionProblem';
 

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
 import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
-import {Fill} from '../../../components/layout/Row';
-import {Screen, screenContentStyle} from '../../../components/layout/Screen';
+import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
+import {SplitPanes} from '../../../components/layout/SplitPanes';
 import type {ScreenProps} from '../../../navigation/params';
 import {CartButton} from '../shop/CartButton';
 import {MatcherFields} from './MatcherFields';
@@ -18,24 +17,9 @@ export function TireMatcherScreen({route}: ScreenProps<'TireMatcher'>): ReactEle
     <Screen
       header={<ScreenHeader title="Tire matcher" actions={<CartButton />} />}
       isScrollable={false}>
-      {isLandscape ? (
-        <Fill style={styles.panes}>
-          <Fill>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[screenContentStyle, styles.fields]}>
-              {fields}
-            </ScrollView>
-          </Fill>
-          <Fill>
-            <TireMatchList form={form} />
-          </Fill>
-        </Fill>
-      ) : (
-        <TireMatchList form={form} header={fields} />
-      )}
+      <SplitPanes side={fields}>
+        <TireMatchList form={form} header={isLandscape ? undefined : fields} />
+      </SplitPanes>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({panes: {flexDirection: 'row'}, fields: {paddingRight: 0}});

@@ -4,18 +4,17 @@ import type {ReactElement} from 'react';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {LoadingState} from '../../../components/feedback/LoadingState';
-import {useAppSelector} from '../../../store/hooks';
+import {useFirstSyncStatus} from '../../../sync/useFirstSyncStatus';
 import {TrailIllustration} from './TrailIllustration';
 
 export function NoRides({onImport}: {onImport: () => void}): ReactElement {
   const navigation = useNavigation();
-  const hasCompletedPull = useAppSelector(state => state.records.hasCompletedPull);
-  const syncError = useAppSelector(state => state.syncStatus.lastError);
+  const firstSyncStatus = useFirstSyncStatus();
 
-  if (!hasCompletedPull && syncError === undefined) {
+  if (firstSyncStatus === 'pending') {
     return <LoadingState message="Fetching your rides" />;
   }
-  if (!hasCompletedPull) {
+  if (firstSyncStatus === 'unavailable') {
     return (
       <EmptyState
         icon={CloudOff}
