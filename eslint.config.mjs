@@ -1,5 +1,7 @@
 import reactNativeConfig from '@react-native/eslint-config/flat';
+import {createNodeResolver, importX} from 'eslint-plugin-import-x';
 
+const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 const devAndTest = {
@@ -33,7 +35,14 @@ export default [
   {rules: {curly: 'error', 'no-void': ['error', {allowAsStatement: true}]}},
   {
     files: ['**/*.{ts,tsx}'],
+    plugins: {'import-x': importX},
+    settings: {
+      'import-x/extensions': SOURCE_EXTENSIONS,
+      'import-x/resolver-next': [createNodeResolver({extensions: SOURCE_EXTENSIONS})],
+    },
     rules: {
+      'import-x/no-cycle': ['error', {ignoreExternal: true}],
+      'import-x/no-duplicates': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',

@@ -1,3 +1,4 @@
+import {sumBy} from '../arrays/sumBy';
 import {type Part, formatPartName} from '../catalogue/part';
 import {type CartItem, MAX_CART_ITEMS, MAX_ITEM_QUANTITY} from '../records/parts';
 import {toMajorUnits, toMinorUnits} from '../units/money';
@@ -22,7 +23,7 @@ export function calculateTotal(
 }
 
 export function countUnits(items: readonly Quantity[]): number {
-  return items.reduce((count, item) => count + item.qty, 0);
+  return sumBy(items, item => item.qty);
 }
 
 export function getQuantity(items: readonly Quantity[], sku: string): number {

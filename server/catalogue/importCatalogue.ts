@@ -1,4 +1,5 @@
 import {hash} from 'node:crypto';
+import {splitIntoBatches} from '@roostline/core/arrays/splitIntoBatches';
 import {createBikeKey} from '@roostline/core/catalogue/bikeKey';
 import {formatPartName} from '@roostline/core/catalogue/part';
 import {createSearchText} from '@roostline/core/catalogue/searchTerms';
@@ -76,8 +77,8 @@ async function writeItems(
   transaction: Transaction,
 ): Promise<void> {
   const bikeKeys = new Map<string, string>();
-  for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
-    const rows = items.slice(offset, offset + BATCH_SIZE).map(item => toItemRow(item, bikeKeys));
+  for (const batch of splitIntoBatches(items, BATCH_SIZE)) {
+    const rows = batch.map(item => toItemRow(item, bikeKeys));
     await database.runQuery(UPSERT_ITEMS, {rows: JSON.stringify(rows)}, transaction);
   }
 }

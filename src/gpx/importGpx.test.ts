@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {MS_PER_DAY} from '@roostline/core/calendar/calendarDate';
+import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {MAX_GPX_BYTES} from '@roostline/core/gpx/gpxError';
 import {getTrailPoints} from '../../dev/practiceArea/trails';
 import {

@@ -1,3 +1,4 @@
+import {MS_PER_MINUTE} from '@roostline/core/calendar/durations';
 import type {z} from 'zod';
 import type {AccountContext, AccountService} from '../account/accountContext';
 import {readAtomicFile, writeAtomicFile} from '../account/atomicFiles';
@@ -5,7 +6,7 @@ import type {Observable} from '../device/system';
 import {createObservable} from '../store/createObservable';
 import {subscribeToSyncs} from '../sync/subscribeToSyncs';
 
-const BACKGROUND_REFRESH_INTERVAL_MS = 15 * 60_000;
+const BACKGROUND_REFRESH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 export interface ResourceCache<Value> extends AccountService {
   /** Undefined until the file or the server has supplied a value. */

@@ -1,4 +1,5 @@
 import {HEIGHTS_PATH, heightsResponseSchema} from '@roostline/core/api/routing';
+import {splitIntoBatches} from '@roostline/core/arrays/splitIntoBatches';
 import {measureRoute} from '@roostline/core/geo/measureRoute';
 import type {RoutePoint} from '@roostline/core/geo/point';
 import {v4 as createId} from 'uuid';
@@ -21,8 +22,7 @@ export function startHeightBackfill(account: AccountContext): AccountService {
 
   async function fetchHeights(points: RoutePoint[]): Promise<Map<RoutePoint, number>> {
     const heightsByPoint = new Map<RoutePoint, number>();
-    for (let offset = 0; offset < points.length; offset += BATCH_POINT_COUNT) {
-      const batch = points.slice(offset, offset + BATCH_POINT_COUNT);
+    for (const batch of splitIntoBatches(points, BATCH_POINT_COUNT)) {
       const {heights} = await api.sendRequest({
         method: 'POST',
         path: HEIGHTS_PATH,

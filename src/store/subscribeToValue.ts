@@ -1,10 +1,10 @@
-import type {Store} from '@reduxjs/toolkit';
 import type {Unsubscribe} from '../device/subscription';
+import type {AppStore} from './openStore';
 import type {RootState} from './rootReducer';
 
 /** Calls `listener` after each dispatch that changes the identity of the selected value. */
 export function subscribeToValue<Value>(
-  store: Store<RootState>,
+  store: AppStore,
   selectValue: (state: RootState) => Value,
   listener: (value: Value, previousValue: Value) => void,
 ): Unsubscribe {

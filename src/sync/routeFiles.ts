@@ -2,7 +2,7 @@ import type {RoutePoint} from '@roostline/core/geo/point';
 import {type Route, routePointsSchema} from '@roostline/core/records/routes';
 import {z} from 'zod';
 import type {AccountContext} from '../account/accountContext';
-import {readAtomicFile, writeAtomicFile} from '../account/atomicFiles';
+import {readJsonFile, writeJsonFile} from '../account/atomicFiles';
 
 type RouteVersion = Pick<Route, 'id' | 'pointsVersion'>;
 
@@ -18,24 +18,15 @@ export function writeRoutePoints(
   route: RouteVersion,
   points: readonly RoutePoint[],
 ): Promise<void> {
-  return writeAtomicFile(
-    account.devices.files,
-    getRoutePath(account, route),
-    JSON.stringify(points),
-  );
+  return writeJsonFile(account.devices.files, getRoutePath(account, route), points);
 }
 
 /** Resolves to undefined if the file is missing or corrupt. */
-export async function readLocalRoutePoints(
+export function readLocalRoutePoints(
   account: AccountContext,
   route: RouteVersion,
 ): Promise<RoutePoint[] | undefined> {
-  const text = await readAtomicFile(account.devices.files, getRoutePath(account, route));
-  try {
-    return JSON.parse(text ?? '');
-  } catch {
-    return undefined;
-  }
+  return readJsonFile(account.devices.files, getRoutePath(account, route));
 }
 
 export async function downloadRoutePoints(

@@ -1,14 +1,8 @@
 import type {Unsubscribe} from '../device/subscription';
 import type {AppStore} from '../store/openStore';
+import {subscribeToValue} from '../store/subscribeToValue';
 
 /** Calls `listener` after each successful sync cycle. */
 export function subscribeToSyncs(store: AppStore, listener: () => void): Unsubscribe {
-  let observedSyncTime = store.getState().syncStatus.lastSyncedAt;
-  return store.subscribe(() => {
-    const {lastSyncedAt} = store.getState().syncStatus;
-    if (lastSyncedAt !== observedSyncTime) {
-      observedSyncTime = lastSyncedAt;
-      listener();
-    }
-  });
+  return subscribeToValue(store, state => state.syncStatus.lastSyncedAt, listener);
 }

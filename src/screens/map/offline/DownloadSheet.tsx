@@ -26,7 +26,7 @@ export interface DownloadSheetProps {
 
 /** Chooses the layer of a route's offline map, and estimates its size before the download. */
 export function DownloadSheet({route, isVisible, onClose}: DownloadSheetProps): ReactElement {
-  const {routes, devices} = useAccount();
+  const {routes} = useAccount();
   const {offlineMaps} = routes;
   const isOnline = useIsOnline();
   const usedBytes = useObservable(offlineMaps.usage)?.downloadBytes ?? 0;
