@@ -23,7 +23,7 @@ function SessionScreens(): ReactElement {
     return <RootStack isSignedIn={false} />;
   }
   if (state.status !== 'signedIn') {
-    return <LaunchScreen hasFailed={state.status === 'unreadable'} />;
+    return <LaunchScreen state={state} />;
   }
   return (
     <OpenAccountContext key={state.account.user.id} value={state.account}>

@@ -15,7 +15,7 @@ import {type Account, openAccount} from './openAccount';
 const USER_KEY = 'user';
 
 export type SessionState =
-  | {status: 'loading'}
+  | {status: 'loading'; recoveryFraction?: number}
   | {status: 'guest'}
   | {status: 'unreadable'}
   | {status: 'signedIn'; account: Account};
@@ -56,6 +56,13 @@ export function createSession(devices: Devices, apiUrl: string): Session {
     }
   }
 
+  /** During a sign-in, the form stays on screen with its own indicator. */
+  function reportRecoveryProgress(recoveryFraction: number): void {
+    if (state.getSnapshot().status === 'loading') {
+      state.setValue({status: 'loading', recoveryFraction});
+    }
+  }
+
   async function openUserAccount(user: Identity, tokens?: Tokens): Promise<void> {
     const account = await openAccount({
       apiUrl,
@@ -64,6 +71,7 @@ export function createSession(devices: Devices, apiUrl: string): Session {
       tokens,
       revocationQueue,
       onAccountDeleted: signOut,
+      onRecoveryProgress: reportRecoveryProgress,
     });
     state.setValue({status: 'signedIn', account});
   }

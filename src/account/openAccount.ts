@@ -36,6 +36,8 @@ export interface AccountOptions {
   tokens?: Tokens;
   revocationQueue: RevocationQueue;
   onAccountDeleted: () => void;
+  /** Reports the recovery of a long unfinished ride, which delays opening. */
+  onRecoveryProgress?: (fraction: number) => void;
 }
 
 /** Opens the rider's local data and starts the services. Needs no connection. */
@@ -70,7 +72,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     flushStore,
   };
 
-  const recorder = await startRecorder(context);
+  const recorder = await startRecorder(context, options.onRecoveryProgress);
   const routes = startRouteServices(context, recorder);
   const reminders = startReminders(context);
   const catalogue = startCatalogueCache(context);

@@ -1,6 +1,7 @@
 import {DarkTheme, NavigationContainer, type Theme} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
+import {StorageFailureListener} from '../components/feedback/StorageFailureListener';
 import {ReminderListener} from '../screens/garage/ReminderListener';
 import {colors} from '../theme';
 import type {StackParams} from './params';
@@ -39,6 +40,7 @@ export function RootStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
         ))}
       </Stack.Navigator>
       {isSignedIn && <ReminderListener />}
+      {isSignedIn && <StorageFailureListener />}
     </NavigationContainer>
   );
 }

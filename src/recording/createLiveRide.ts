@@ -4,6 +4,8 @@ import {createRideAnalyser} from '@roostline/core/rides/rideAnalyser';
 import type {Steps} from '@roostline/core/steps/steps';
 import {MAX_TAIL_POINTS, type TrackChunk, createLiveTrack} from './createLiveTrack';
 
+const POINTS_PER_STEP = 100;
+
 export interface RideProgress {
   totals: RideTotals;
   speedKph: number;
@@ -24,7 +26,7 @@ export interface LiveRide {
   finishAnalysis(): Steps<RideAnalysis>;
 }
 
-export function createLiveRide(storedPoints: readonly TrackPoint[] = []): LiveRide {
+export function createLiveRide(): LiveRide {
   const analyser = createRideAnalyser();
   const track = createLiveTrack();
   const points: TrackPoint[] = [];
@@ -56,8 +58,6 @@ export function createLiveRide(storedPoints: readonly TrackPoint[] = []): LiveRi
     return [...track.getTail(), ...unsettled].filter(point => point.segment === lastPoint.segment);
   }
 
-  storedPoints.forEach(addPoint);
-  endSegment();
   return {
     points,
     addPoint,
@@ -75,4 +75,15 @@ export function createLiveRide(storedPoints: readonly TrackPoint[] = []): LiveRi
     },
     finishAnalysis: () => analyser.finish(),
   };
+}
+
+/** Rebuilds a live ride from its stored points, with its last segment ended. */
+export function* replayLiveRide(storedPoints: readonly TrackPoint[]): Steps<LiveRide> {
+  const live = createLiveRide();
+  for (let offset = 0; offset < storedPoints.length; offset += POINTS_PER_STEP) {
+    yield offset / storedPoints.length;
+    storedPoints.slice(offset, offset + POINTS_PER_STEP).forEach(live.addPoint);
+  }
+  live.endSegment();
+  return live;
 }

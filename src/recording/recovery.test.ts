@@ -1,6 +1,7 @@
 import {buildBike, buildTrackPoints} from '../../test/support/builders';
 import {flushPromises, startRecordingPhone} from '../../test/support/recordingPhone';
 import {setUpStack} from '../../test/support/setUpStack';
+import {createSession} from '../account/createSession';
 import {deleteRecord, saveRecord} from '../store/records/edits';
 import {selectRecords} from '../store/records/selectors';
 import {getTrackPath} from '../sync/trackFiles';
@@ -46,6 +47,25 @@ describe('after a kill', () => {
     await phone.emitFixes(fixes.slice(600));
     const points = await phone.readTrack(rideId);
     expect([points.length, points[598].segment, points[599].segment]).toEqual([699, 0, 1]);
+  });
+
+  test('resuming asks again for a one-time permission that has expired', async () => {
+    await phone.killAndRestart(() => phone.setPermission('undetermined'));
+    await phone.resumeRide();
+    await phone.emitFixes(fixes.slice(600));
+    expect(await phone.readTrack(rideId)).toHaveLength(700);
+  });
+
+  test('a slow recovery reports its progress to the launch screen', async () => {
+    await phone.account.close({isErasing: false});
+    const fractions = [];
+    phone.session = createSession(phone.devices, phone.proxy.url);
+    const {state, restore} = phone.session;
+    state.subscribe(() => fractions.push(state.getSnapshot().recoveryFraction));
+    let time = Date.now();
+    const slowClock = jest.spyOn(Date, 'now').mockImplementation(() => (time += 50));
+    await restore().finally(() => slowClock.mockRestore());
+    expect(fractions).toContain(0.5);
   });
 
   test('a paused ride is still paused an hour later', async () => {

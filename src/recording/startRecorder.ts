@@ -16,6 +16,7 @@ import type {RideDraft} from './rideDrafts';
 import {type Recording, saveRecording} from './saveRecording';
 import {startBackgroundMode} from './startBackgroundMode';
 import {type PositionFeed, startPositionFeed} from './startPositionFeed';
+import {type WakeLock, startWakeLock} from './startWakeLock';
 
 // A larger step back means that the clock was set back, not that a fix arrived out of order.
 const MAX_OUT_OF_ORDER_MS = 30_000;
@@ -25,6 +26,7 @@ export type RideOptions = Partial<Pick<RideDraft, 'bikeId' | 'routeId' | 'direct
 /** Records one ride at a time. It lives outside React, so no screen's lifetime affects it. */
 export interface Recorder extends AccountService {
   position: PositionFeed;
+  wakeLock: WakeLock;
   /** The ride in progress. It does not change with each fix; its id changes at the 12 h split. */
   ride: Observable<RideDraft | undefined>;
   /** Changes with each recorded fix. */
@@ -48,13 +50,21 @@ export interface Recorder extends AccountService {
   finishRide(onProgress?: (fraction: number) => void): Promise<string | undefined>;
 }
 
-export async function startRecorder(account: AccountContext): Promise<Recorder> {
+export async function startRecorder(
+  account: AccountContext,
+  onRecoveryProgress?: (fraction: number) => void,
+): Promise<Recorder> {
   const {store, devices} = account;
-  const unsaved: Recording[] = await restoreRecordings(account);
+  const unsaved: Recording[] = await restoreRecordings(account, {onProgress: onRecoveryProgress});
   const resumable = unsaved.at(-1)?.draft.status === 'finished' ? undefined : unsaved.pop();
   const ride = createObservable(resumable?.draft);
   const position = await startPositionFeed(devices);
   const background = startBackgroundMode(devices, position.permission, ride);
+  const wakeLock = startWakeLock(devices, {
+    ride,
+    permission: position.permission,
+    hasBackgroundFailed: background.hasFailed,
+  });
   const writer = createRideWriter(account);
   const pointListeners = new Set<(point: TrackPoint) => void>();
   let live = resumable?.live ?? createLiveRide();
@@ -186,6 +196,7 @@ export async function startRecorder(account: AccountContext): Promise<Recorder> 
 
   return {
     position,
+    wakeLock,
     ride,
     progress,
     isStorageFailing: writer.isFailing,
@@ -205,7 +216,13 @@ export async function startRecorder(account: AccountContext): Promise<Recorder> 
       }
     },
     pauseRide: () => updateDraft({status: 'paused'}),
-    resumeRide: () => updateDraft({status: 'recording'}),
+    resumeRide() {
+      updateDraft({status: 'recording'});
+      // A one-time permission expires when the app is killed.
+      if (position.permission.getSnapshot() === 'undetermined') {
+        void position.requestPermission();
+      }
+    },
     setBike: bikeId => updateDraft(getBikeLinks(bikeId)),
     async finishRide(onProgress) {
       const draft = ride.getSnapshot();
@@ -228,6 +245,7 @@ export async function startRecorder(account: AccountContext): Promise<Recorder> 
     async stop() {
       subscriptions.forEach(unsubscribe => unsubscribe());
       position.stop();
+      wakeLock.stop();
       await lastSave;
       await Promise.all([writer.stop(), background.stop()]);
     },

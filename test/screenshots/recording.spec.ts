@@ -23,6 +23,8 @@ test('recording', async ({phone, page}) => {
   await captureScreen(page, 'recording');
   await phone.pressButton('Pause');
   await captureScreen(page, 'recording-paused');
+  await phone.emitFixes([{...fixes.at(-1), ...movePoint(fixes.at(-1), 150, 135)}]);
+  await captureScreen(page, 'recording-paused-moved');
   await phone.pressButton('Resume');
   await phone.pressButton('Stop');
   await captureScreen(page, 'recording-stop');
@@ -75,4 +77,13 @@ test('recording problems', async ({phone, page}) => {
   await phone.evaluate(({simulator}) => simulator.clock.advanceBy(10 * 3_600_000));
   await expect(phone.getText('No GPS signal')).toBeVisible();
   await captureScreen(page, 'recording-storage-full');
+});
+
+test('location revoked during a ride', async ({phone, page}) => {
+  await startRecording(phone);
+  await phone.emitFixes(fixes.slice(0, 400));
+  await phone.setPermission('denied');
+  await captureScreen(page, 'recording-location-denied');
+  await phone.pressButton('Back');
+  await captureScreen(page, 'map-during-ride');
 });

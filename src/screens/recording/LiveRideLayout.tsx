@@ -40,6 +40,8 @@ export function LiveRideLayout({
   const follow = useFollowCamera(position);
   const guidance = useGuidance();
   const routeOverlay = useGuidanceOverlay(guidance);
+  // Guidance gets no points during a pause, so its distance to the route would be stale.
+  const isOffRoute = ride?.status === 'recording' && guidance?.isOffRoute;
   // A locked map has no button to centre it.
   if (!isInteractive && !follow.isFollowing) {
     follow.resumeFollowing();
@@ -60,7 +62,7 @@ export function LiveRideLayout({
       header={
         <>
           {slots.header}
-          {guidance?.isOffRoute ? <OffRouteBanner guidance={guidance} /> : slots.subheader}
+          {isOffRoute ? <OffRouteBanner guidance={guidance} /> : slots.subheader}
           {isLandscape && <View style={styles.mapNotice}>{notice}</View>}
         </>
       }

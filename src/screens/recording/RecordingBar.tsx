@@ -2,6 +2,7 @@ import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pause from 'lucide-react-native/icons/pause';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -11,13 +12,15 @@ import {useNow} from '../../components/hooks/useClock';
 import {useScreenInsets} from '../../components/layout/Screen';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useObservableWhileVisible} from '../../recording/usePosition';
+import {hasPreciseLocation} from '../../recording/startPositionFeed';
+import {useLocationPermission, useObservableWhileVisible} from '../../recording/usePosition';
 import {useObservable} from '../../store/useObservable';
 import {colors, sizes, spacing, toneBackgrounds} from '../../theme';
 
 const APPEARANCES = {
   recording: {label: 'Recording', Icon: CircleDot, tone: 'ok'},
   paused: {label: 'Paused', Icon: Pause, tone: 'warning'},
+  noLocation: {label: 'Not recording', Icon: MapPinOff, tone: 'danger'},
   storageFull: {label: 'Storage full', Icon: CircleAlert, tone: 'danger'},
 } as const;
 
@@ -28,8 +31,9 @@ function RideBar({status}: {status: 'recording' | 'paused'}): ReactElement {
   const insets = useScreenInsets();
   const {totals} = useObservableWhileVisible(recorder.progress);
   const isStorageFailing = useObservable(recorder.isStorageFailing);
+  const rideStatus = hasPreciseLocation(useLocationPermission()) ? status : 'noLocation';
   useNow(1000);
-  const {label, Icon, tone} = APPEARANCES[isStorageFailing ? 'storageFull' : status];
+  const {label, Icon, tone} = APPEARANCES[isStorageFailing ? 'storageFull' : rideStatus];
   const distance = formatter.formatQuantity('distanceM', totals.distanceM).text;
   const elapsed = formatter.formatStopwatch(recorder.getElapsedSec());
   const insetStyle = {

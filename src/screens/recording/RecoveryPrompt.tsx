@@ -1,22 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {Platform, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useAccount} from '../../account/useAccount';
 import {useFormatter} from '../../account/useSettings';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Notice} from '../../components/feedback/Notice';
 import {Sheet} from '../../components/feedback/Sheet';
 import {Figure} from '../../components/Figure';
 import {Row} from '../../components/layout/Row';
 import {Text} from '../../components/Text';
 import {useObservable} from '../../store/useObservable';
+import {BatteryNotice} from './BatteryNotice';
 import {useFinishRide} from './useFinishRide';
 
 /** Offers to resume or finish a ride that was recording when the app was killed. Closing it pauses the ride. */
 export function RecoveryPrompt(): ReactElement {
   const navigation = useNavigation();
-  const {recorder, devices} = useAccount();
+  const {recorder} = useAccount();
   const formatter = useFormatter();
   const finishRide = useFinishRide();
   const isInterrupted = useObservable(recorder.ride)?.status === 'interrupted';
@@ -60,12 +60,7 @@ export function RecoveryPrompt(): ReactElement {
         <Figure label="Moving" value={formatter.formatStopwatch(totals.movingSec)} />
         <Figure label="Elapsed" value={formatter.formatStopwatch(elapsedSec)} />
       </Card>
-      {Platform.OS === 'android' && (
-        <Notice
-          message="If this keeps happening, set Roostline’s battery use to Unrestricted."
-          action={{label: 'Settings', onPress: devices.handoffs.openSettings}}
-        />
-      )}
+      <BatteryNotice />
     </Sheet>
   );
 }

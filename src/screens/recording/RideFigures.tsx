@@ -1,5 +1,6 @@
 import {SEC_PER_HOUR} from '@roostline/core/calendar/durations';
 import Flag from 'lucide-react-native/icons/flag';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pause from 'lucide-react-native/icons/pause';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type {ReactElement} from 'react';
@@ -14,10 +15,14 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import type {RideProgress} from '../../recording/createLiveRide';
 import type {RideDraft} from '../../recording/rideDrafts';
+import {hasPreciseLocation} from '../../recording/startPositionFeed';
+import {useLocationPermission} from '../../recording/usePosition';
 import type {Guidance} from '../../routes/startGuidance';
 import {spacing} from '../../theme';
 import {useGpsQuality} from './useGpsQuality';
 
+const NO_VALUE = '--';
+const NO_LOCATION_BADGE: BadgeProps = {label: 'Not recording', tone: 'danger', icon: MapPinOff};
 const PAUSED_BADGE: BadgeProps = {label: 'Paused', tone: 'warning', icon: Pause};
 const STATUS_BADGES: Record<RideDraft['status'], BadgeProps> = {
   recording: {label: 'Recording', tone: 'ok', icon: CircleDot},
@@ -41,15 +46,18 @@ export function RideFigures({
   const {formatQuantity, formatStopwatch} = useFormatter();
   const isLandscape = useIsLandscape();
   const {quality} = useGpsQuality();
+  const hasLocation = hasPreciseLocation(useLocationPermission());
   const hasSpeed = status === 'recording' && (quality === 'good' || quality === 'fair');
   const elapsedSec = recorder.getElapsedSec();
   // Three figures with hours do not fit a narrow screen at full size.
   const variant = !isLandscape && elapsedSec >= SEC_PER_HOUR ? 'figure' : 'title';
   const speed = formatQuantity('speedKph', speedKph);
   const remaining = formatQuantity('distanceM', guidance?.remainingM ?? 0);
+  const ascent =
+    totals.ascentM === undefined ? {value: NO_VALUE} : formatQuantity('lengthM', totals.ascentM);
   const landscapeFigure = guidance
     ? {label: guidance.isFinished ? 'Route finished' : 'To go', ...remaining}
-    : {label: 'Ascent', ...formatQuantity('lengthM', totals.ascentM ?? 0)};
+    : {label: 'Ascent', ...ascent};
   const figures = [
     {label: 'Distance', ...formatQuantity('distanceM', totals.distanceM)},
     ...(isLandscape ? [landscapeFigure] : []),
@@ -62,7 +70,7 @@ export function RideFigures({
       <Row style={styles.speedRow}>
         <Figure
           variant="figureHuge"
-          value={hasSpeed ? speed.value : '--'}
+          value={hasSpeed ? speed.value : NO_VALUE}
           unit={speed.unit}
           color={hasSpeed ? 'text' : 'muted'}
         />
@@ -75,7 +83,7 @@ export function RideFigures({
               </Text>
             </>
           ) : (
-            <Badge {...STATUS_BADGES[status]} />
+            <Badge {...(hasLocation ? STATUS_BADGES[status] : NO_LOCATION_BADGE)} />
           )}
         </Fill>
       </Row>

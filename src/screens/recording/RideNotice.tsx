@@ -2,33 +2,62 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAccount} from '../../account/useAccount';
 import {Notice} from '../../components/feedback/Notice';
+import {chooseRideNotice} from '../../recording/chooseRideNotice';
+import {
+  useLocationPermission,
+  useObservableWhileVisible,
+  usePosition,
+} from '../../recording/usePosition';
+import {useAppSelector} from '../../store/hooks';
 import {useObservable} from '../../store/useObservable';
+import {BatteryNotice} from './BatteryNotice';
 import {LocationNotice} from './LocationNotice';
 
+const PLAIN_NOTICES = {
+  storageFull: {
+    tone: 'danger',
+    message: 'Storage is full. Free some space before you quit Roostline.',
+  },
+  movedWhilePaused: {
+    tone: 'warning',
+    message: 'You have moved, but the ride is paused. Press Resume to record.',
+  },
+  backgroundFailed: {
+    tone: 'warning',
+    message: 'Your phone won’t record in the background. Keep Roostline on screen.',
+  },
+} as const;
+
 /** Shows the most urgent problem with the recording, if there is one. */
-export function RideNotice({isTouchLocked}: {isTouchLocked: boolean}): ReactElement {
+export function RideNotice({isTouchLocked}: {isTouchLocked: boolean}): ReactElement | null {
   const {recorder} = useAccount();
-  const isStorageFailing = useObservable(recorder.isStorageFailing);
-  const hasBackgroundFailed = useObservable(recorder.hasBackgroundFailed);
-  if (isStorageFailing) {
+  const kind = chooseRideNotice({
+    isStorageFailing: useObservable(recorder.isStorageFailing),
+    hasBackgroundFailed: useObservable(recorder.hasBackgroundFailed),
+    hasOpenedBatterySettings: useAppSelector(state => state.notices.hasOpenedBatterySettings),
+    isPaused: useObservable(recorder.ride)?.status === 'paused',
+    permission: useLocationPermission(),
+    position: usePosition(),
+    progress: useObservableWhileVisible(recorder.progress),
+  });
+  const style = [styles.notice, isTouchLocked && styles.locked];
+  if (kind === 'permissionExpired') {
     return (
       <Notice
         tone="danger"
-        message="Storage is full. Free some space before you quit Roostline."
-        style={styles.notice}
+        message="Not recording until you allow location again."
+        action={{label: 'Allow', onPress: recorder.position.requestPermission}}
+        style={style}
       />
     );
   }
-  if (hasBackgroundFailed) {
-    return (
-      <Notice
-        tone="warning"
-        message="Your phone won’t record in the background. Keep Roostline on screen."
-        style={styles.notice}
-      />
-    );
+  if (kind === 'location') {
+    return <LocationNotice style={style} />;
   }
-  return <LocationNotice style={[styles.notice, isTouchLocked && styles.locked]} />;
+  if (kind === 'battery') {
+    return <BatteryNotice style={style} />;
+  }
+  return kind ? <Notice {...PLAIN_NOTICES[kind]} style={style} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {useAccount} from '../../account/useAccount';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {useDevices} from '../../device/devices';
 import type {Orientation} from '../../device/system';
@@ -15,14 +16,12 @@ export interface ScreenLocks {
 export function useScreenLocks(): ScreenLocks {
   const navigation = useNavigation();
   const {screen, alerts} = useDevices();
+  const {wakeLock} = useAccount().recorder;
   const orientation = useIsLandscape() ? 'landscape' : 'portrait';
   const [isTouchLocked, setIsTouchLocked] = useState(false);
   const [lockedOrientation, setLockedOrientation] = useState<Orientation>();
 
-  useEffect(() => {
-    screen.setKeepAwake(true);
-    return () => screen.setKeepAwake(false);
-  }, [screen]);
+  useEffect(() => wakeLock.acquire(), [wakeLock]);
   useEffect(() => {
     screen.lockOrientation(lockedOrientation);
     return () => screen.lockOrientation(undefined);

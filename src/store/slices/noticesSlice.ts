@@ -2,7 +2,10 @@ import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
 export type NoticeKind = 'editsDropped' | 'storageRepaired' | 'storageDamaged';
 
-const initialState: {pending: NoticeKind[]} = {pending: []};
+const initialState: {pending: NoticeKind[]; hasOpenedBatterySettings: boolean} = {
+  pending: [],
+  hasOpenedBatterySettings: false,
+};
 
 /** Events that the rider must hear of, kept until dismissed. */
 export const noticesSlice = createSlice({
@@ -15,7 +18,10 @@ export const noticesSlice = createSlice({
     noticeDismissed(state, {payload}: PayloadAction<NoticeKind>) {
       state.pending = state.pending.filter(kind => kind !== payload);
     },
+    batterySettingsOpened(state) {
+      state.hasOpenedBatterySettings = true;
+    },
   },
 });
 
-export const {noticeRaised, noticeDismissed} = noticesSlice.actions;
+export const {noticeRaised, noticeDismissed, batterySettingsOpened} = noticesSlice.actions;
