@@ -5,6 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAccount} from '../../account/useAccount';
+import {DeletedRecordScreen} from '../../components/feedback/DeletedRecordScreen';
 import {Notice} from '../../components/feedback/Notice';
 import {Row} from '../../components/layout/Row';
 import {LayerButton} from '../../components/map/LayerButton';
@@ -19,7 +20,6 @@ import {useObservable} from '../../store/useObservable';
 import {LocationNotice} from '../recording/LocationNotice';
 import {RecordButton} from '../recording/RecordButton';
 import {OfflineMapCard} from './offline/OfflineMapCard';
-import {MissingRoute} from './shared/MissingRoute';
 import {OptionPair} from './shared/OptionPair';
 import {RouteFigures} from './shared/RouteFigures';
 import {RouteMap} from './shared/RouteMap';
@@ -86,7 +86,7 @@ export function NavigationStartScreen({
   route: {params},
 }: ScreenProps<'NavigationStart'>): ReactElement {
   const route = useRecord('routes', params.routeId);
-  return route ? <NavigationStart route={route} /> : <MissingRoute />;
+  return route ? <NavigationStart route={route} /> : <DeletedRecordScreen noun="route" tab="Map" />;
 }
 
 const styles = StyleSheet.create({header: {maxWidth: '100%'}});

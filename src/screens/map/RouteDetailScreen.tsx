@@ -8,6 +8,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../account/useSettings';
 import {Button} from '../../components/Button';
+import {DeletedRecordScreen} from '../../components/feedback/DeletedRecordScreen';
 import {SyncMarker} from '../../components/feedback/SyncMarker';
 import {Row} from '../../components/layout/Row';
 import {LayerButton} from '../../components/map/LayerButton';
@@ -18,7 +19,6 @@ import type {ScreenProps} from '../../navigation/params';
 import {useRecord} from '../../store/hooks';
 import {OfflineMapCard} from './offline/OfflineMapCard';
 import {RouteMenu} from './RouteMenu';
-import {MissingRoute} from './shared/MissingRoute';
 import {RouteFigures} from './shared/RouteFigures';
 import {RouteMap} from './shared/RouteMap';
 import {RouteProfile} from './shared/RouteProfile';
@@ -76,7 +76,11 @@ function RouteDetail({route}: {route: Route}): ReactElement {
 
 export function RouteDetailScreen({route: {params}}: ScreenProps<'RouteDetail'>): ReactElement {
   const route = useRecord('routes', params.routeId);
-  return route ? <RouteDetail key={route.id} route={route} /> : <MissingRoute />;
+  return route ? (
+    <RouteDetail key={route.id} route={route} />
+  ) : (
+    <DeletedRecordScreen noun="route" tab="Map" />
+  );
 }
 
 const styles = StyleSheet.create({start: {flex: 1}});

@@ -1,9 +1,6 @@
 import type {Ride} from '@roostline/core/records/rides';
-import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
-import {EmptyState} from '../../components/feedback/EmptyState';
-import {Screen} from '../../components/layout/Screen';
-import {ScreenHeader} from '../../components/layout/ScreenHeader';
+import {DeletedRecordScreen} from '../../components/feedback/DeletedRecordScreen';
 import {useRecord} from '../../store/hooks';
 
 interface RideGuardProps {
@@ -14,16 +11,5 @@ interface RideGuardProps {
 /** Renders a ride's screen for as long as the ride exists; another phone can delete it at any time. */
 export function RideGuard({rideId, children}: RideGuardProps): ReactElement {
   const ride = useRecord('rides', rideId);
-  if (ride) {
-    return children(ride);
-  }
-  return (
-    <Screen header={<ScreenHeader title="Ride" />}>
-      <EmptyState
-        icon={Trash}
-        title="This ride was deleted"
-        message="Go back to see your other rides."
-      />
-    </Screen>
-  );
+  return ride ? children(ride) : <DeletedRecordScreen noun="ride" tab="Rides" />;
 }

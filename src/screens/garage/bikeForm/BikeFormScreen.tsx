@@ -8,6 +8,7 @@ import {useController, useWatch} from 'react-hook-form';
 import {v4 as createId} from 'uuid';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
+import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {Notice} from '../../../components/feedback/Notice';
 import {showToast} from '../../../components/feedback/toast';
 import {FormScreen} from '../../../components/forms/FormScreen';
@@ -19,7 +20,6 @@ import {useAppDispatch, useRecord} from '../../../store/hooks';
 import {deleteRecord, editRecords, saveRecord} from '../../../store/records/edits';
 import {SuggestionList} from '../plans/SuggestionList';
 import {toPlanEdits, useSuggestions} from '../plans/useSuggestions';
-import {DeletedRecordScreen} from '../shared/DeletedRecordScreen';
 import {BikeFields} from './BikeFields';
 import {type BikeValues, bikeClassSchema, useBikeForm} from './useBikeForm';
 

@@ -10,6 +10,7 @@ import {z} from 'zod';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
 import {DetailRow} from '../../../components/DetailRow';
+import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {showToast} from '../../../components/feedback/toast';
 import {FieldFrame} from '../../../components/forms/FieldFrame';
 import {FormTextField} from '../../../components/forms/formFields';
@@ -23,7 +24,6 @@ import {logReading} from '../../../garage/readings';
 import type {ScreenProps} from '../../../navigation/params';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {BikeRow} from '../shared/BikeRow';
-import {DeletedRecordScreen} from '../shared/DeletedRecordScreen';
 
 const correctionFormSchema = z.object({
   hours: hoursTextSchema,

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type {ReactElement} from 'react';
 import {Button} from '../../../components/Button';
+import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {FieldRow} from '../../../components/forms/FieldRow';
 import {IconButton} from '../../../components/IconButton';
 import {Columns} from '../../../components/layout/Columns';
@@ -15,7 +16,6 @@ import {useBikeSummary} from '../../../garage/hooks';
 import type {ScreenProps} from '../../../navigation/params';
 import {useRecord} from '../../../store/hooks';
 import {ServiceCard} from '../services/ServiceCard';
-import {DeletedRecordScreen} from '../shared/DeletedRecordScreen';
 import {PlanStatusCard} from './PlanStatusCard';
 import {TaskGuideCard} from './TaskGuideCard';
 

@@ -3,12 +3,12 @@ import type {HourLedger} from '@roostline/core/garage/hourLedger';
 import {type PlanProgress, findLastDone} from '@roostline/core/garage/planStatus';
 import type {ReactElement} from 'react';
 import {v4 as createId} from 'uuid';
+import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {useBikeSummary} from '../../../garage/hooks';
 import type {ScreenProps} from '../../../navigation/params';
 import {useAppDispatch} from '../../../store/hooks';
 import {deleteRecord, saveRecord} from '../../../store/records/edits';
-import {DeletedRecordScreen} from '../shared/DeletedRecordScreen';
 import {PlanFields} from './PlanFields';
 import {type PlanValues, usePlanForm} from './usePlanForm';
 

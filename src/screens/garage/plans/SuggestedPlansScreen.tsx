@@ -3,6 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type {ReactElement} from 'react';
 import {useFormatter} from '../../../account/useSettings';
 import {Button} from '../../../components/Button';
+import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {useDiscardGuard} from '../../../components/forms/useDiscardGuard';
 import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
@@ -12,7 +13,6 @@ import {useBikeSummary} from '../../../garage/hooks';
 import type {ScreenProps} from '../../../navigation/params';
 import {useAppDispatch} from '../../../store/hooks';
 import {editRecords} from '../../../store/records/edits';
-import {DeletedRecordScreen} from '../shared/DeletedRecordScreen';
 import {SuggestionList} from './SuggestionList';
 import {toPlanEdits, useSuggestions} from './useSuggestions';
 

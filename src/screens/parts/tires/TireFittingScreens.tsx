@@ -2,6 +2,7 @@ import {getStartingPressureBar} from '@roostline/core/tires/terrain';
 import {type ReactElement, useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 import {useSettings} from '../../../account/useSettings';
+import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {showToast} from '../../../components/feedback/toast';
 import {useToday} from '../../../components/hooks/useClock';
 import {useDevices} from '../../../device/devices';
@@ -9,7 +10,6 @@ import {useHourLedger} from '../../../garage/hooks';
 import type {ScreenProps} from '../../../navigation/params';
 import {useAppDispatch, useRecord} from '../../../store/hooks';
 import {deleteRecord} from '../../../store/records/edits';
-import {DeletedRecordScreen} from '../../garage/shared/DeletedRecordScreen';
 import {POSITION_LABELS} from '../labels';
 import {TireFittingForm} from './TireFittingForm';
 

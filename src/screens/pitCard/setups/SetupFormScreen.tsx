@@ -4,6 +4,7 @@ import {type SetupSettings, createSetupForm} from '@roostline/core/pitCard/setup
 import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
+import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {Notice} from '../../../components/feedback/Notice';
 import {FieldRow} from '../../../components/forms/FieldRow';
 import {FormTextField} from '../../../components/forms/formFields';
@@ -16,7 +17,6 @@ import {selectCurrentSetup, selectSetupRideCount, selectSetups} from '../../../p
 import {saveSetup} from '../../../pitCard/setupEdits';
 import {useAppDispatch, useAppSelector, useRecord} from '../../../store/hooks';
 import {deleteRecord} from '../../../store/records/edits';
-import {DeletedRecordScreen} from '../../garage/shared/DeletedRecordScreen';
 
 export function SetupFormScreen({navigation, route}: ScreenProps<'SetupForm'>): ReactElement {
   const {bikeId, setupId} = route.params;

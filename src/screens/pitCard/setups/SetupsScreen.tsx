@@ -4,6 +4,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
+import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
 import {Row} from '../../../components/layout/Row';
@@ -12,7 +13,6 @@ import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import type {ScreenProps} from '../../../navigation/params';
 import {selectSetups} from '../../../pitCard/selectors';
 import {useAppSelector, useRecord} from '../../../store/hooks';
-import {DeletedRecordScreen} from '../../garage/shared/DeletedRecordScreen';
 import {SetupCard} from './SetupCard';
 
 export function SetupsScreen({navigation, route}: ScreenProps<'Setups'>): ReactElement {

@@ -5,6 +5,7 @@ import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 import {useSettings} from '../../../account/useSettings';
+import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {showToast} from '../../../components/feedback/toast';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
 import {FieldRow} from '../../../components/forms/FieldRow';
@@ -16,7 +17,6 @@ import type {ScreenProps} from '../../../navigation/params';
 import {selectCurrentSetup, selectSetups} from '../../../pitCard/selectors';
 import {saveSetup} from '../../../pitCard/setupEdits';
 import {useAppDispatch, useAppSelector, useRecord} from '../../../store/hooks';
-import {DeletedRecordScreen} from '../../garage/shared/DeletedRecordScreen';
 import {SagInstructions} from './SagInstructions';
 import {SagResult} from './SagResult';
 
