@@ -5,7 +5,7 @@ import type {GeoPoint} from '@roostline/core/geo/point';
 
 export const BYTES_PER_SAMPLE = 2;
 export const VOID_SAMPLE = -32_768;
-export const BLOCKS_PER_DEGREE = 10;
+const BLOCKS_PER_DEGREE = 10;
 
 const CELLS_PER_ROW = 360 * BLOCKS_PER_DEGREE;
 /** A height is known only if the samples that are not voids carry at least this share of its weight. */
@@ -25,7 +25,7 @@ export function isPlausibleHeight(heightM: number): boolean {
   return heightM >= -500 && heightM <= 9000;
 }
 
-export function getSideLength(samples: Buffer): number {
+function getSideLength(samples: Buffer): number {
   return Math.sqrt(samples.length / BYTES_PER_SAMPLE);
 }
 
