@@ -1,4 +1,4 @@
-import type {CalendarDate} from '../calendar/calendarDate';
+import {type CalendarDate, addCalendarDays} from '../calendar/calendarDate';
 import type {ServicePlan} from '../records/garage';
 import type {Formatter} from '../units/createFormatter';
 import type {BikeSummary} from './bikeSummary';
@@ -96,4 +96,20 @@ export function joinNames(names: readonly string[], maxCount: number): string {
       ? [...names.slice(0, maxCount), `${names.length - maxCount} more`]
       : names;
   return [shownNames.slice(0, -1).join(', '), shownNames.at(-1)].filter(Boolean).join(' and ');
+}
+
+/** `89.0 h or 4 May 2027`. Omits hours that lie before the current meter's zero. */
+export function describeDuePoint(
+  progress: PlanProgress,
+  summary: BikeSummary,
+  formatter: Formatter,
+): string {
+  const {tenthsLeft = -Infinity, daysLeft} = progress;
+  const dueTenths = summary.ledger.latestEntry.meterTenths + tenthsLeft;
+  return [
+    dueTenths >= 0 && formatter.formatHours(toHours(dueTenths)).text,
+    daysLeft !== undefined && formatter.formatDate(addCalendarDays(summary.today, daysLeft)),
+  ]
+    .filter(Boolean)
+    .join(' or ');
 }

@@ -1,10 +1,7 @@
 import {sumBy} from '@roostline/core/arrays/sumBy';
-import {toCalendarDate, toLocalMidnight} from '@roostline/core/calendar/calendarDate';
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
+import {listMonthlyHours} from '@roostline/core/garage/monthlyHours';
 import {toHours} from '@roostline/core/garage/tenths';
-import {countTenthsBetween, listUsageIntervals} from '@roostline/core/garage/usage';
-import {addMonths} from 'date-fns/addMonths';
-import {startOfMonth} from 'date-fns/startOfMonth';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
@@ -14,18 +11,6 @@ import {Figure} from '../../../components/Figure';
 import {Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
 
-const MONTH_COUNT = 12;
-
-/** Oldest first, ending with the current month. */
-function listMonthlyHours({ledger, today}: BikeSummary): {firstDate: string; hours: number}[] {
-  const intervals = listUsageIntervals(ledger);
-  return Array.from({length: MONTH_COUNT}, (_, index) => {
-    const start = addMonths(startOfMonth(toLocalMidnight(today)), index + 1 - MONTH_COUNT);
-    const tenths = countTenthsBetween(intervals, start.getTime(), addMonths(start, 1).getTime());
-    return {firstDate: toCalendarDate(start), hours: toHours(tenths)};
-  });
-}
-
 export function MonthlyHoursCard({summary}: {summary: BikeSummary}): ReactElement {
   const {formatHours, formatDate} = useFormatter();
   const {ledger, usage} = summary;
@@ -34,7 +19,7 @@ export function MonthlyHoursCard({summary}: {summary: BikeSummary}): ReactElemen
   const bars = months.map(({firstDate, hours}, index) => ({
     value: hours,
     label: index % 2 === 1 ? formatDate(firstDate, 'month').slice(0, 3) : undefined,
-    isHighlighted: index === MONTH_COUNT - 1,
+    isHighlighted: index === months.length - 1,
   }));
   const description = months.map(
     ({firstDate, hours}) => `${formatDate(firstDate, 'month')} ${formatHours(hours).text}`,

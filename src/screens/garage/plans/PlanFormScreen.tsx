@@ -1,5 +1,6 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {HourLedger} from '@roostline/core/garage/hourLedger';
+import type {PlanValues} from '@roostline/core/garage/planForm';
 import {type PlanProgress, findLastDone} from '@roostline/core/garage/planStatus';
 import type {ReactElement} from 'react';
 import {v4 as createId} from 'uuid';
@@ -10,7 +11,7 @@ import type {ScreenProps} from '../../../navigation/params';
 import {useAppDispatch} from '../../../store/hooks';
 import {deleteRecord, saveRecord} from '../../../store/records/edits';
 import {PlanFields} from './PlanFields';
-import {type PlanValues, usePlanForm} from './usePlanForm';
+import {usePlanForm} from './usePlanForm';
 
 function PlanEditor({
   ledger,

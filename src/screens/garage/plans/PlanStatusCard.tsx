@@ -1,12 +1,10 @@
-import {addCalendarDays} from '@roostline/core/calendar/calendarDate';
 import {getBikeName} from '@roostline/core/garage/bikeName';
 import {
+  describeDuePoint,
   describeForecast,
   describeInterval,
   describeRemaining,
 } from '@roostline/core/garage/planText';
-import {toHours} from '@roostline/core/garage/tenths';
-import type {Formatter} from '@roostline/core/units/createFormatter';
 import type {ReactElement} from 'react';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
@@ -18,22 +16,10 @@ import {PlanProgressBar} from '../shared/PlanProgressBar';
 import {StatusBadge} from '../shared/StatusBadge';
 import type {PlanCardProps} from './PlanCard';
 
-/** `89.0 h or 4 May 2027`. Omits hours that lie before the current meter's zero. */
-function describeDuePoint({progress, summary}: PlanCardProps, formatter: Formatter): string {
-  const {tenthsLeft = -Infinity, daysLeft} = progress;
-  const dueTenths = summary.ledger.latestEntry.meterTenths + tenthsLeft;
-  return [
-    dueTenths >= 0 && formatter.formatHours(toHours(dueTenths)).text,
-    daysLeft !== undefined && formatter.formatDate(addCalendarDays(summary.today, daysLeft)),
-  ]
-    .filter(Boolean)
-    .join(' or ');
-}
-
 export function PlanStatusCard({progress, summary}: PlanCardProps): ReactElement {
   const formatter = useFormatter();
   const {plan, lastDone} = progress;
-  const duePoint = describeDuePoint({progress, summary}, formatter);
+  const duePoint = describeDuePoint(progress, summary, formatter);
   const forecast = describeForecast(progress, summary, formatter);
   const isLastDoneKnown =
     lastDone.source === 'service' ||

@@ -1,4 +1,5 @@
 import {TASK_GUIDES, type TaskKey} from '@roostline/core/garage/guidance/taskGuides';
+import type {PlanValues} from '@roostline/core/garage/planForm';
 import {describeInterval} from '@roostline/core/garage/planText';
 import type {Formatter} from '@roostline/core/units/createFormatter';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -16,7 +17,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Fill, Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
 import {PlanFields} from './PlanFields';
-import {type PlanValues, usePlanForm} from './usePlanForm';
+import {usePlanForm} from './usePlanForm';
 import type {SuggestionDraft, Suggestions} from './useSuggestions';
 
 const USE_OPTIONS = [

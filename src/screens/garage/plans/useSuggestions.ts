@@ -5,10 +5,10 @@ import {
   suggestPlans,
 } from '@roostline/core/garage/guidance/suggestPlans';
 import type {TaskKey} from '@roostline/core/garage/guidance/taskGuides';
+import type {PlanValues} from '@roostline/core/garage/planForm';
 import {useState} from 'react';
 import {v4 as createId} from 'uuid';
 import type {RecordEdit} from '../../../store/records/edits';
-import type {PlanValues} from './usePlanForm';
 
 export type SuggestionDraft = PlanSuggestion & Partial<PlanValues>;
 

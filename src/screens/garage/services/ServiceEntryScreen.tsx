@@ -3,6 +3,7 @@ import type {CalendarDate} from '@roostline/core/calendar/calendarDate';
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
 import {type ServiceReading, getHoursAt} from '@roostline/core/garage/hourLedger';
 import {hoursTextSchema} from '@roostline/core/garage/readingRules';
+import type {ServiceValues} from '@roostline/core/garage/serviceForm';
 import {getServicePosition, previewService} from '@roostline/core/garage/serviceRules';
 import type {ServiceRecord} from '@roostline/core/records/garage';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -29,7 +30,7 @@ import {PhotoListField} from '../photos/PhotoListField';
 import {BikeRow} from '../shared/BikeRow';
 import {ServicePartsField} from './ServicePartsField';
 import {ServicePlansField} from './ServicePlansField';
-import {type ServiceValues, useServiceForm} from './useServiceForm';
+import {useServiceForm} from './useServiceForm';
 
 interface ServiceEditorProps {
   summary: BikeSummary;

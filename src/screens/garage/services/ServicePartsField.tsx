@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
+import {FieldListRow} from '../../../components/forms/FieldListRow';
 import {FormTextField} from '../../../components/forms/formFields';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/layout/Row';
@@ -19,7 +20,11 @@ export function ServicePartsField({control}: Pick<ServiceForm, 'control'>): Reac
     <View style={styles.field}>
       {fields.length === 0 && <Text variant="bodyMedium">Parts used</Text>}
       {fields.map((row, index) => (
-        <Row key={row.id} style={styles.row}>
+        <FieldListRow
+          key={row.id}
+          buttons={
+            <IconButton icon={X} label={`Remove part ${index + 1}`} onPress={() => remove(index)} />
+          }>
           <FormTextField
             control={control}
             name={`parts.${index}.name`}
@@ -35,10 +40,7 @@ export function ServicePartsField({control}: Pick<ServiceForm, 'control'>): Reac
             selectTextOnFocus
             style={styles.quantity}
           />
-          <View style={styles.removeButton}>
-            <IconButton icon={X} label={`Remove part ${index + 1}`} onPress={() => remove(index)} />
-          </View>
-        </Row>
+        </FieldListRow>
       ))}
       {fields.length < MAX_PARTS_PER_SERVICE && (
         <Row isWrapping>
@@ -59,9 +61,6 @@ export function ServicePartsField({control}: Pick<ServiceForm, 'control'>): Reac
 
 const styles = StyleSheet.create({
   field: {gap: spacing.sm},
-  row: {alignItems: 'flex-start'},
   name: {flex: 1},
   quantity: {width: 84},
-  // Centres the button on the input boxes, below their labels.
-  removeButton: {marginTop: 30},
 });

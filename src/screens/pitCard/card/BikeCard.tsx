@@ -3,6 +3,7 @@ import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
 import {describeRemaining} from '@roostline/core/garage/planText';
 import type {Bike} from '@roostline/core/records/garage';
 import type {BikeSpec} from '@roostline/core/records/pitCard';
+import type {WheelSummary} from '@roostline/core/tires/wheelSummary';
 import type {Formatter} from '@roostline/core/units/createFormatter';
 import {joinDetails} from '@roostline/core/text/joinDetails';
 import type {ReactElement} from 'react';
@@ -16,7 +17,7 @@ import {selectBikeSpec} from '../../../pitCard/selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {BikePicture} from '../../garage/shared/BikePicture';
 import {STATUS_TONES, StatusBadge} from '../../garage/shared/StatusBadge';
-import {type WheelSummary, useTireSummary} from '../../parts/tires/useTireSummary';
+import {useTireSummary} from '../../parts/tires/useTireSummary';
 import {ENGINE_OIL_LABELS} from '../engineOilLabels';
 import {type Fact, FactGrid} from './FactGrid';
 

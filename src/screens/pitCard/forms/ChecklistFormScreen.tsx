@@ -8,6 +8,7 @@ import {useFieldArray, useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 import {Button} from '../../../components/Button';
 import {FirstSyncGate} from '../../../components/feedback/FirstSyncGate';
+import {FieldListRow} from '../../../components/forms/FieldListRow';
 import {FormTextField} from '../../../components/forms/formFields';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {IconButton} from '../../../components/IconButton';
@@ -15,7 +16,6 @@ import {Fill} from '../../../components/layout/Row';
 import {useChecklist} from '../../../pitCard/hooks';
 import {useAppDispatch} from '../../../store/hooks';
 import {saveRecord} from '../../../store/records/edits';
-import {FieldListRow} from './FieldListRow';
 
 const TITLE = 'Edit checklist';
 const formSchema = checklistSchema.pick({items: true});

@@ -6,9 +6,9 @@ import type {ReactElement} from 'react';
 import {type Control, useFieldArray} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
+import {FieldListRow} from '../../../components/forms/FieldListRow';
 import {FormTextField} from '../../../components/forms/formFields';
 import {IconButton} from '../../../components/IconButton';
-import {FieldListRow} from './FieldListRow';
 
 export interface TorqueFieldsProps {
   control: Control<BikeSpecValues, unknown, BikeSpecFields>;

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Row} from '../../../components/layout/Row';
+import {Row} from '../layout/Row';
 
 /** Centres a button on the input below a one-line label. */
 const BUTTON_TOP_OFFSET = 30;
