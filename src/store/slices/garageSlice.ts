@@ -1,5 +1,6 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 import type {PlannedRide} from '@roostline/core/garage/nextRide';
+import {STATUS_SEVERITY} from '@roostline/core/garage/planStatus';
 import type {DueStatuses, Reminder} from '@roostline/core/garage/reminders';
 
 const MAX_INBOX_LENGTH = 30;
@@ -8,7 +9,7 @@ export interface InboxReminder extends Reminder {
   id: string;
   createdAtMs: number;
   isRead: boolean;
-  /** True once none of its plans is due. */
+  /** True once all of its plans have a better status than it announced. */
   isResolved: boolean;
 }
 
@@ -42,8 +43,9 @@ export const garageSlice = createSlice({
       {payload}: PayloadAction<{statuses: DueStatuses; reminders: InboxReminder[]}>,
     ) {
       for (const reminder of state.inbox) {
-        reminder.isResolved ||= Object.keys(reminder.statuses).every(
-          planId => !payload.statuses[planId],
+        reminder.isResolved ||= Object.entries(reminder.statuses).every(
+          ([planId, status]) =>
+            STATUS_SEVERITY[payload.statuses[planId] ?? 'ok'] < STATUS_SEVERITY[status],
         );
       }
       state.announcedStatuses = payload.statuses;

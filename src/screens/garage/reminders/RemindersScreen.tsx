@@ -31,6 +31,7 @@ function ReminderCard({reminder}: {reminder: InboxReminder}): ReactElement {
   const openReminder = useOpenReminder();
   const {title, body, createdAtMs, isRead, isResolved} = reminder;
   const status = isResolved ? 'ok' : reminder.kind;
+  const resolvedLabel = reminder.kind === 'overdue' ? 'No longer overdue' : 'No longer due';
   const Icon = STATUS_ICONS[status];
   const tone = STATUS_TONES[status];
   return (
@@ -48,7 +49,7 @@ function ReminderCard({reminder}: {reminder: InboxReminder}): ReactElement {
             <Text variant="caption" color="muted">
               {formatDate(toCalendarDate(createdAtMs), 'weekday')} · {formatTimeOfDay(createdAtMs)}
             </Text>
-            {isResolved && <Badge label="No longer due" tone="ok" />}
+            {isResolved && <Badge label={resolvedLabel} tone="ok" />}
             {!isResolved && !isRead && <Badge label="New" tone="info" />}
           </Row>
         </Fill>
