@@ -50,6 +50,29 @@ test('a double tap places one order and empties the cart', async ({phone, rider}
   await expect(phone.getText('Your cart is empty')).toBeVisible();
 });
 
+test('a country typed by name reaches the order as its code', async ({phone, rider}) => {
+  await checkOutGearOil(phone);
+  await phone.pressButton('Change address');
+  await phone.getField('Country').fill('usa');
+  await phone.pressButton('Use this address');
+  await expect(phone.getText(/United States/)).toBeVisible();
+  await phone.pressButton('Place order');
+  await expect(phone.getText('Order placed')).toBeVisible();
+  expect((await rider.http.get('/orders')).data.items).toMatchObject([{shipTo: {country: 'US'}}]);
+});
+
+test('"Place order" is disabled for the second tap of a double tap', async ({phone, page}) => {
+  await checkOutGearOil(phone);
+  await expect(phone.getButton('Place order')).toBeEnabled();
+  await phone.pressButton('Change address');
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await phone.pressButton('Use this address');
+  await page.clock.runFor(300);
+  await expect(phone.getButton('Place order')).toBeDisabled();
+  await page.clock.resume();
+  await expect(phone.getButton('Place order')).toBeEnabled();
+});
+
 test('paying on the partner’s page confirms the order', async ({phone, context}) => {
   await checkOutGearOil(phone);
   await phone.pressButton('Place order');

@@ -28,6 +28,10 @@ export function showToast(message: string, {tone = 'ok', action}: ToastOptions =
   );
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Returns text for the rider: an API error's own message, else a general one. */
 export function describeError(error: unknown): string {
   return error instanceof ApiError ? error.message : 'That did not work. Try again.';
