@@ -38,7 +38,7 @@ export type MapCamera =
 
 /** The view fills its parent. Later lines and markers are drawn over earlier ones. */
 export interface MapViewProps {
-  /** Undefined draws a plain background. */
+  /** Undefined draws the system's base map, or a plain background where there is none. */
   layer?: MapLayer;
   /** Holds tiles as `<z>/<x>/<y>` with no extension; a `FileDevice` path. */
   tileCacheDirectory?: string;

@@ -1,23 +1,27 @@
 import {clamp} from '@roostline/core/math/clamp';
-import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
+import {type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Polyline} from 'react-native-svg';
-import type {MapViewProps} from '../../mapView';
+import type {MapCamera, MapViewProps} from '../../mapView';
 import {PlainMarker} from './PlainMarker';
+import {PlainTileLayer} from './PlainTileLayer';
 import {
   type ViewSize,
   type Viewport,
-  fitViewport,
   fromScreenPoint,
+  resolveCamera,
   toScreenPoint,
 } from './viewport';
 
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 20;
 
-/** Lines and markers on a plain background, always north-up, for a phone with no map provider. */
+/** A map made of images and SVG, always north-up, for a build that cannot use the system's map view. */
 export function PlainMapView({
+  layer,
+  tileCacheDirectory,
+  isOffline = false,
   camera,
   size,
   lines = [],
@@ -28,12 +32,11 @@ export function PlainMapView({
   onViewportChange,
 }: MapViewProps & {size: ViewSize}): ReactElement {
   const [viewport, setViewport] = useState<Viewport>({center: {lat: 0, lon: 0}, zoom: MIN_ZOOM});
+  const pannedCamera = useRef<MapCamera>(undefined);
 
   useEffect(() => {
-    if (camera?.kind === 'center') {
-      setViewport(current => ({center: camera.point, zoom: camera.zoom ?? current.zoom}));
-    } else if (camera) {
-      setViewport(current => fitViewport(camera, size) ?? current);
+    if (camera && camera !== pannedCamera.current) {
+      setViewport(current => resolveCamera(camera, size, current.zoom) ?? current);
     }
   }, [camera, size]);
   const reportViewport = useEffectEvent(() => onViewportChange?.(viewport));
@@ -41,13 +44,18 @@ export function PlainMapView({
     reportViewport();
   }, [viewport]);
 
+  function startGesture(): void {
+    pannedCamera.current = camera;
+    onPan?.();
+  }
+
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart(event => onPress?.(fromScreenPoint(event, viewport, size)));
   const pan = Gesture.Pan()
     .runOnJS(true)
     .enabled(isInteractive)
-    .onStart(() => onPan?.())
+    .onStart(startGesture)
     .onChange(({changeX, changeY}) =>
       setViewport(current => ({
         ...current,
@@ -61,6 +69,7 @@ export function PlainMapView({
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .enabled(isInteractive)
+    .onStart(startGesture)
     .onChange(({scaleChange}) =>
       setViewport(current => ({
         ...current,
@@ -71,8 +80,19 @@ export function PlainMapView({
   return (
     <>
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
-        <View collapsable={false} pointerEvents="box-only" style={StyleSheet.absoluteFill}>
-          <Svg width={size.width} height={size.height}>
+        <View collapsable={false} style={[StyleSheet.absoluteFill, styles.surface]}>
+          {layer && tileCacheDirectory !== undefined && (
+            <PlainTileLayer
+              // Tiles that failed to load try again once the connection changes.
+              key={`${layer.id}-${isOffline}`}
+              layer={layer}
+              directory={tileCacheDirectory}
+              isOffline={isOffline}
+              viewport={viewport}
+              size={size}
+            />
+          )}
+          <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
             {lines.map(({id, points, color, width, isDashed}) => (
               <Polyline
                 key={id}
@@ -96,3 +116,5 @@ export function PlainMapView({
     </>
   );
 }
+
+const styles = StyleSheet.create({surface: {pointerEvents: 'box-only'}});

@@ -1,22 +1,30 @@
-import {SEC_PER_DAY} from '@roostline/core/calendar/durations';
 import {TILE_PIXELS, getMetresPerPixel} from '@roostline/core/geo/mercator';
 import type {GeoPoint} from '@roostline/core/geo/point';
-import {type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {
+  type ComponentPropsWithRef,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import {Platform, StyleSheet} from 'react-native';
-import MapView, {type Camera, type MapType, type Region, UrlTile} from 'react-native-maps';
+import MapView, {type Camera, type MapType, UrlTile} from 'react-native-maps';
 import type {MapCamera, MapViewProps} from '../../mapView';
 import {toAbsolutePath} from '../files';
 import {PlatformLine, PlatformMarker, toGeoPoint, toLatLng} from './PlatformOverlays';
-import {type ViewSize, fitViewport} from './viewport';
+import {type ViewSize, type Viewport, fitViewport, resolveCamera} from './viewport';
 
-// iOS also caches error responses as tiles, so entries must expire.
-const TILE_MAX_AGE_SEC = 7 * SEC_PER_DAY;
+// A refresh overwrites a downloaded tile unchecked, so none expires. Unset, Android refreshes on every read.
+const TILE_MAX_AGE_SEC = 2 ** 31 - 1;
+// React Native orders a map's children by zIndex, and would otherwise remount markers among the lines.
+const FIRST_MARKER_Z_INDEX = 100_000;
 /** Camera altitude per metre of visible ground, for Apple Maps' vertical field of view of 30°. */
 const APPLE_ALTITUDE_RATIO = 1.866;
 
 function getMapType({layer}: MapViewProps): MapType {
-  if (layer && !layer.urlTemplate) {
-    return layer.kind === 'satellite' ? 'satellite' : 'standard';
+  if (!layer?.urlTemplate) {
+    return layer?.kind === 'satellite' ? 'satellite' : 'standard';
   }
   // iOS has no `none`; there the tiles replace the base map instead.
   return Platform.OS === 'android' ? 'none' : 'standard';
@@ -28,8 +36,8 @@ function createNativeCamera(
   zoom: number | undefined,
   heading: number,
   size: ViewSize,
-): Partial<Camera> {
-  const position = {center: toLatLng(center), heading};
+): Camera {
+  const position = {center: toLatLng(center), heading, pitch: 0};
   if (zoom === undefined) {
     return position;
   }
@@ -40,12 +48,26 @@ function createNativeCamera(
   };
 }
 
-function toNativeCamera(camera: MapCamera, size: ViewSize): Partial<Camera> | undefined {
+function toNativeCamera(camera: MapCamera, size: ViewSize): Camera | undefined {
   if (camera.kind === 'center') {
     return createNativeCamera(camera.point, camera.zoom, camera.headingDeg ?? 0, size);
   }
   const viewport = fitViewport(camera, size);
   return viewport && createNativeCamera(viewport.center, viewport.zoom, 0, size);
+}
+
+/** Apple Maps ignores zIndex and draws the last line mounted on top, so lines remount when one is inserted under them. */
+function getLineKey(id: string, index: number): string {
+  return Platform.OS === 'ios' ? `${index}-${id}` : id;
+}
+
+/** Keeps the `initialCamera` given at mount. The library would apply one that arrives later, undoing any move since. */
+function MountedMapView({
+  initialCamera,
+  ...props
+}: ComponentPropsWithRef<typeof MapView>): ReactElement {
+  const [cameraAtMount] = useState(initialCamera);
+  return <MapView initialCamera={cameraAtMount} {...props} />;
 }
 
 export function PlatformMapView(props: MapViewProps & {size: ViewSize}): ReactElement {
@@ -60,7 +82,7 @@ export function PlatformMapView(props: MapViewProps & {size: ViewSize}): ReactEl
   } = props;
   const mapRef = useRef<MapView>(null);
   const pannedCamera = useRef<MapCamera>(undefined);
-  const [region, setRegion] = useState<Region>();
+  const [viewport, setViewport] = useState(() => camera && resolveCamera(camera, size));
   const [readyCount, setReadyCount] = useState(0);
 
   const applyCamera = useEffectEvent(() => {
@@ -72,11 +94,11 @@ export function PlatformMapView(props: MapViewProps & {size: ViewSize}): ReactEl
   useEffect(() => applyCamera(), [camera, size, readyCount]);
 
   return (
-    <MapView
-      // Changing a mounted map's tile layer is unreliable, so the map remounts at its last region.
+    <MountedMapView
+      // Changing a mounted map's tile layer is unreliable, so the map remounts at its last viewport.
       key={layer?.id}
       ref={mapRef}
-      initialRegion={region}
+      initialCamera={viewport && createNativeCamera(viewport.center, viewport.zoom, 0, size)}
       style={StyleSheet.absoluteFill}
       mapType={getMapType(props)}
       scrollEnabled={isInteractive}
@@ -95,12 +117,13 @@ export function PlatformMapView(props: MapViewProps & {size: ViewSize}): ReactEl
           props.onPan?.();
         }
       }}
-      onRegionChangeComplete={nextRegion => {
-        setRegion(nextRegion);
-        props.onViewportChange?.({
-          center: toGeoPoint(nextRegion),
-          zoom: Math.log2((360 * size.width) / (TILE_PIXELS * nextRegion.longitudeDelta)),
-        });
+      onRegionChangeComplete={region => {
+        const nextViewport: Viewport = {
+          center: toGeoPoint(region),
+          zoom: Math.log2((360 * size.width) / (TILE_PIXELS * Math.abs(region.longitudeDelta))),
+        };
+        setViewport(nextViewport);
+        props.onViewportChange?.(nextViewport);
       }}>
       {layer?.urlTemplate ? (
         <UrlTile
@@ -116,11 +139,11 @@ export function PlatformMapView(props: MapViewProps & {size: ViewSize}): ReactEl
         />
       ) : null}
       {lines.map((line, index) => (
-        <PlatformLine key={line.id} zIndex={index} {...line} />
+        <PlatformLine key={getLineKey(line.id, index)} zIndex={index} {...line} />
       ))}
       {markers.map((marker, index) => (
-        <PlatformMarker key={marker.id} zIndex={index} {...marker} />
+        <PlatformMarker key={marker.id} zIndex={FIRST_MARKER_Z_INDEX + index} {...marker} />
       ))}
-    </MapView>
+    </MountedMapView>
   );
 }

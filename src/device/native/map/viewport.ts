@@ -74,3 +74,16 @@ export function fitViewport(
   };
   return {center: fromScreenPoint(shiftedCenter, centered, size), zoom};
 }
+
+/** Returns undefined if the camera has no points to fit, or keeps a zoom that is not known yet. */
+export function resolveCamera(
+  camera: MapCamera,
+  size: ViewSize,
+  currentZoom?: number,
+): Viewport | undefined {
+  if (camera.kind === 'fit') {
+    return fitViewport(camera, size);
+  }
+  const zoom = camera.zoom ?? currentZoom;
+  return zoom === undefined ? undefined : {center: camera.point, zoom};
+}
