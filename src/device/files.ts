@@ -26,7 +26,7 @@ export interface FileDevice {
   /** Removes a file or a directory tree; resolves if `path` does not exist. */
   removePath(path: string): Promise<void>;
   /** Creates missing parents too. */
-  makeDirectory(path: string, options?: {excludeFromBackup: boolean}): Promise<void>;
+  makeDirectory(path: string): Promise<void>;
   /** Resolves to an empty list if `path` does not exist. */
   listDirectory(path: string): Promise<FileEntry[]>;
   getFreeBytes(): Promise<number>;

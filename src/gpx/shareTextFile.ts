@@ -24,7 +24,7 @@ export async function shareTextFile(
 ): Promise<void> {
   const shareDirectory = `${directory}/shared`;
   const path = `${shareDirectory}/latest.${extension}`;
-  await devices.files.makeDirectory(shareDirectory, {excludeFromBackup: true});
+  await devices.files.makeDirectory(shareDirectory);
   await devices.files.writeText(path, text);
   await devices.handoffs.shareFile({path, name: toFileName(title, extension), mimeType});
 }

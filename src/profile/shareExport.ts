@@ -6,7 +6,7 @@ export async function shareExport({api, devices, directory}: AccountContext): Pr
   const {files, handoffs, clock} = devices;
   const exportDirectory = `${directory}/export`;
   const path = `${exportDirectory}/archive.zip`;
-  await files.makeDirectory(exportDirectory, {excludeFromBackup: true});
+  await files.makeDirectory(exportDirectory);
   try {
     await api.downloadFile('/me/export', path);
     await handoffs.shareFile({

@@ -126,7 +126,9 @@ test('the geolocation patch is applied', () => {
 });
 
 test('the maps patch, which keeps error responses out of the tile cache, is applied', () => {
-  expect(readText('node_modules/react-native-maps/ios/AirMaps/AIRMapUrlTileCachedOverlay.m')).toContain('statusCode == 200');
+  expect(
+    readText('node_modules/react-native-maps/ios/AirMaps/AIRMapUrlTileCachedOverlay.m'),
+  ).toContain('statusCode == 200');
 });
 
 test.each([

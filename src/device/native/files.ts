@@ -18,6 +18,11 @@ export async function removeAbsolutePath(absolutePath: string): Promise<void> {
   }
 }
 
+/** Keeps tracks, photos and tiles out of iOS backups, like the records and the sign-in. Android's manifest does the same. */
+export function excludeFilesFromBackup(): Promise<void> {
+  return FileSystem.mkdir(FileSystem.DocumentDirectoryPath, {NSURLIsExcludedFromBackupKey: true});
+}
+
 export const files: FileDevice = {
   exists: path => FileSystem.exists(toAbsolutePath(path)),
   getSize: async path => (await FileSystem.stat(toAbsolutePath(path))).size,
@@ -37,11 +42,7 @@ export const files: FileDevice = {
   moveFile: (sourcePath, targetPath) =>
     FileSystem.moveFile(toAbsolutePath(sourcePath), toAbsolutePath(targetPath)),
   removePath: path => removeAbsolutePath(toAbsolutePath(path)),
-  makeDirectory: (path, options) =>
-    FileSystem.mkdir(
-      toAbsolutePath(path),
-      options && {NSURLIsExcludedFromBackupKey: options.excludeFromBackup},
-    ),
+  makeDirectory: path => FileSystem.mkdir(toAbsolutePath(path)),
   async listDirectory(path) {
     const entries = (await files.exists(path))
       ? await FileSystem.readDir(toAbsolutePath(path))

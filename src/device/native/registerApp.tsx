@@ -8,7 +8,7 @@ import type {Devices} from '../devices';
 import type {PushGateway} from '../pushGateway';
 import {alerts} from './alerts';
 import {isForeground, observeConnectivity} from './appConditions';
-import {files} from './files';
+import {excludeFilesFromBackup, files} from './files';
 import {handoffs, removeSharedFiles} from './handoffs';
 import {locale} from './locale';
 import {location} from './location';
@@ -46,6 +46,8 @@ export function registerApp({
     ImageView: NativeImageView,
     DatePicker: NativeDatePicker,
   };
+  // The next launch retries a failure.
+  excludeFilesFromBackup().catch(() => undefined);
   const session = createSession(devices, apiUrl);
   registerRootComponent(() => <App devices={devices} session={session} />);
 }

@@ -13,7 +13,7 @@ import {
 } from '../../store/slices/routesSlice';
 import {subscribeToValue} from '../../store/subscribeToValue';
 import {createTaskQueue} from '../createTaskQueue';
-import {getTileDirectory, getTileRoot, isDownloadable} from '../mapLayers';
+import {getTileDirectory, isDownloadable} from '../mapLayers';
 import {type DownloadFailure, downloadTiles} from './downloadTiles';
 import {MAX_CACHE_BYTES, MAX_DOWNLOAD_BYTES} from './limits';
 import {listMissingTiles, verifyManifest, writeManifest} from './manifests';
@@ -164,9 +164,6 @@ export function startOfflineMaps(account: AccountContext): OfflineMaps {
       }
     }),
   ];
-  queue
-    .enqueue(() => files.makeDirectory(getTileRoot(account), {excludeFromBackup: true}))
-    .catch(() => undefined);
   void refreshUsage();
 
   return {
