@@ -29,11 +29,11 @@ test('a due date that comes before the hours is given exactly', () => {
 });
 
 test('a corrected typo does not count as riding', () => {
-  const mistake = [
+  const correctedReadings = [
     readMeterOn('2026-05-31', 96),
     readMeterOn('2026-06-01', 6, {correction: 'wrongReading'}),
   ];
-  expect(getForecastText({readings: [...readings, ...mistake]})).toBe('about 16 Jul');
+  expect(getForecastText({readings: [...readings, ...correctedReadings]})).toBe('about 16 Jul');
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import {addRideOn, buildSummary, readMeterOn} from '../../test/support/garageRecords';
-import {countHoursSince, getHoursAt, stampReading} from './hourLedger';
+import {getHoursAt, stampReading, toLifetimeTenths} from './hourLedger';
 import {findReadingAfterRide, getRideHours} from './rideHours';
+import {toHours} from './tenths';
 
 const buildLedger = records => buildSummary(records).ledger;
 
@@ -65,7 +66,9 @@ describe('a meter replaced at 90 h', () => {
   });
 
   test('counts the hours since a record on the old meter', () => {
-    expect(countHoursSince(buildLedger({readings}), {hours: 80, date: '2026-02-01'})).toBe(14);
+    const ledger = buildLedger({readings});
+    const recordedTenths = toLifetimeTenths(ledger, {hours: 80, date: '2026-02-01'});
+    expect(ledger.lifetimeHours - toHours(recordedTenths)).toBe(14);
   });
 
   test('is not raised by a service read on the old meter that day', () => {

@@ -147,13 +147,6 @@ export function toLifetimeTenths(ledger: HourLedger, recorded: RecordedHours): n
   return toTenths(recorded.hours) + findMeterOf(ledger, recorded).offsetTenths;
 }
 
-/** Returns the hours ridden since `recorded`, across meter replacements. */
-export function countHoursSince(ledger: HourLedger, recorded: RecordedHours): number {
-  return toHours(
-    Math.max(0, ledger.latestEntry.lifetimeTenths - toLifetimeTenths(ledger, recorded)),
-  );
-}
-
 /** Returns the `readAt` for a reading taken now. It sorts last even if another phone's clock ran ahead. */
 export function stampReading(ledger: HourLedger, nowMs: number): string {
   return new Date(Math.max(nowMs, ledger.latestEntry.timeMs + 1)).toISOString();

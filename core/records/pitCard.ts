@@ -101,7 +101,6 @@ export const checklistSchema = recordSchema.extend({
     .max(MAX_CHECKLIST_ITEMS),
 });
 
-export type HealthNotes = z.output<typeof healthNotesSchema>;
 export type RacePapers = z.output<typeof racePapersSchema>;
 export type BikeSpec = z.output<typeof bikeSpecSchema>;
 export type BikeSetup = z.output<typeof bikeSetupSchema>;

@@ -16,7 +16,7 @@ function measureSweepDeg(points, center) {
     .reduce((sum, bearing, index) => sum + wrapDegrees(bearing - bearings[index]), 0);
 }
 
-function withHeights(heights) {
+function buildProfile(heights) {
   return heights.map((ele, index) => ({...buildPoint(0, index * 200), ele}));
 }
 
@@ -81,7 +81,7 @@ test.each([
   [[800, -32_768, 805], 5],
   [[undefined, undefined, undefined], undefined],
 ])('heights %j give an ascent of %s', (heights, expected) => {
-  expect(prepareRoute(withHeights(heights)).fields.ascentM).toBe(expected);
+  expect(prepareRoute(buildProfile(heights)).fields.ascentM).toBe(expected);
 });
 
 test('a position repeated while standing is stored once', () => {

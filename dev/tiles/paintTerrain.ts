@@ -51,13 +51,13 @@ class Pixel {
 
   constructor(readonly sizeM: number) {}
 
-  fill(color: Rgb): void {
+  setColor(color: Rgb): void {
     this.red = color[0];
     this.green = color[1];
     this.blue = color[2];
   }
 
-  blend(color: Rgb, opacity: number): void {
+  blendColor(color: Rgb, opacity: number): void {
     if (opacity > 0) {
       const share = opacity < 1 ? opacity : 1;
       this.red += (color[0] - this.red) * share;
@@ -75,19 +75,19 @@ function paintContours(pixel: Pixel): void {
   const opacity = level % 5 === 0 ? 0.48 * (1.15 - distancePixels) : 0.34 * (0.95 - distancePixels);
   if (opacity > 0) {
     // Lines fade where they crowd together.
-    pixel.blend(CONTOUR, opacity * Math.min(1, intervalM / riseM / 7));
+    pixel.blendColor(CONTOUR, opacity * Math.min(1, intervalM / riseM / 7));
   }
 }
 
 function paintHillshade(pixel: Pixel, strength: number): void {
-  pixel.blend(SHADOW, -pixel.light * strength);
-  pixel.blend(SUNLIGHT, pixel.light * strength * 1.5);
+  pixel.blendColor(SHADOW, -pixel.light * strength);
+  pixel.blendColor(SUNLIGHT, pixel.light * strength * 1.5);
 }
 
 function paintTopographic(pixel: Pixel): void {
-  pixel.fill(MEADOW);
-  pixel.blend(UPLAND, (pixel.heightM - 850) / 300);
-  pixel.blend(WOODLAND, Math.min(0.8, 0.4 + (pixel.woodedness * 60) / pixel.sizeM));
+  pixel.setColor(MEADOW);
+  pixel.blendColor(UPLAND, (pixel.heightM - 850) / 300);
+  pixel.blendColor(WOODLAND, Math.min(0.8, 0.4 + (pixel.woodedness * 60) / pixel.sizeM));
   paintHillshade(pixel, 0.5);
   paintContours(pixel);
 }
@@ -100,16 +100,16 @@ function paintSatellite(pixel: Pixel): void {
   const field = Math.floor((x * 0.9 - y * 0.4) / (170 + 260 * hashToUnit(strip, 0, 42)));
   const crop = CROPS[Math.floor(hashToUnit(strip, field, 43) * CROPS.length)]!;
   const canopyShare = clamp((pixel.woodedness + 0.07 * texture) * 22, 0, 1);
-  pixel.fill(PASTURE);
-  pixel.blend(crop, (0.16 - pixel.slope) * 20);
-  pixel.blend(ROCK, (pixel.heightM - 1000) / 1900 + 0.15 * texture);
-  pixel.blend(CANOPY, canopyShare);
+  pixel.setColor(PASTURE);
+  pixel.blendColor(crop, (0.16 - pixel.slope) * 20);
+  pixel.blendColor(ROCK, (pixel.heightM - 1000) / 1900 + 0.15 * texture);
+  pixel.blendColor(CANOPY, canopyShare);
   const textureDepth = (0.03 + 0.2 * canopyShare) * Math.min(1, 0.4 + 2 / pixel.sizeM);
-  pixel.blend(BLACK, 0.14 - 0.55 * pixel.light + textureDepth * texture);
+  pixel.blendColor(BLACK, 0.14 - 0.55 * pixel.light + textureDepth * texture);
 }
 
 function paintRelief(pixel: Pixel): void {
-  pixel.fill(PLAIN.relief);
+  pixel.setColor(PLAIN.relief);
   paintHillshade(pixel, 0.8);
 }
 
@@ -149,7 +149,7 @@ export function paintTerrain(tile: Tile, style: TerrainStyle, gridHeights: numbe
       const southSlope = (heights[index + RASTER_SIDE]! - heights[index]!) / pixel.sizeM;
       pixel.slope = Math.sqrt(eastSlope * eastSlope + southSlope * southSlope);
       if (Number.isNaN(pixel.slope)) {
-        pixel.fill(plainColor);
+        pixel.setColor(plainColor);
       } else {
         pixel.x = (tile.x * TILE_PIXELS + column) * mercatorPixelM;
         pixel.y = (tile.y * TILE_PIXELS + row) * mercatorPixelM;

@@ -1,7 +1,5 @@
 import {readFile, stat} from 'node:fs/promises';
-import {z} from 'zod';
-import {openDatabase} from '../database/openDatabase';
-import {parseEnvironment} from '../settings';
+import {runWithDatabase} from '../database/runWithDatabase';
 import {parseFeed} from './feed/parseFeed';
 import {importCatalogue} from './importCatalogue';
 
@@ -19,18 +17,12 @@ async function main(): Promise<void> {
   if (feedPath === undefined || extraArguments.length > 0) {
     throw new Error('Usage: DATABASE_URL=postgres://… npm run import:catalogue -- FEED.csv');
   }
-  const {DATABASE_URL} = parseEnvironment(z.object({DATABASE_URL: z.string()}), process.env);
   const feed = parseFeed(await readFeedFile(feedPath));
-  const database = await openDatabase(DATABASE_URL);
-  try {
-    const summary = await importCatalogue(database, feed, new Date());
-    console.log(
-      `Imported ${summary.tireCount} tires and ${summary.partCount} parts in ${feed.currency}: ` +
-        `${summary.changedCount} new or changed, ${summary.retiredCount} retired.`,
-    );
-  } finally {
-    await database.sequelize.close();
-  }
+  const summary = await runWithDatabase(database => importCatalogue(database, feed, new Date()));
+  console.log(
+    `Imported ${summary.tireCount} tires and ${summary.partCount} parts in ${feed.currency}: ` +
+      `${summary.changedCount} new or changed, ${summary.retiredCount} retired.`,
+  );
 }
 
 main().catch((error: Error) => {

@@ -49,8 +49,8 @@ test('a request without a file is refused', async () => {
 
 test('another rider cannot read, replace or attach a photo', async () => {
   const {id, url} = (await uploadPhoto(rider, photo)).data;
-  const stranger = await signInRider(stack);
-  expect((await stranger.http.get(url)).status).toBe(404);
-  expect((await uploadPhoto(stranger, photo, id)).status).toBe(404);
-  await expect(stranger.putRecord('bikes', buildBike({photoUrl: url}))).rejects.toThrow('404');
+  const otherRider = await signInRider(stack);
+  expect((await otherRider.http.get(url)).status).toBe(404);
+  expect((await uploadPhoto(otherRider, photo, id)).status).toBe(404);
+  await expect(otherRider.putRecord('bikes', buildBike({photoUrl: url}))).rejects.toThrow('404');
 });

@@ -12,13 +12,16 @@ const getStamp = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString()
 describe('every kind', () => {
   let owner;
   let drafts;
-  let stranger;
-  let strangerDrafts;
+  let otherRider;
+  let otherRiderDrafts;
   const getPath = kind => `${recordKinds[kind].path}/${drafts[kind].id}`;
 
   beforeAll(async () => {
-    [owner, stranger] = [await signInRider(stack), await signInRider(stack)];
-    [drafts, strangerDrafts] = [await putOneOfEachKind(owner), await putOneOfEachKind(stranger)];
+    [owner, otherRider] = [await signInRider(stack), await signInRider(stack)];
+    [drafts, otherRiderDrafts] = [
+      await putOneOfEachKind(owner),
+      await putOneOfEachKind(otherRider),
+    ];
   });
 
   test.each(RECORD_KINDS)('%s: a stored record is returned unchanged', async kind => {
@@ -27,24 +30,24 @@ describe('every kind', () => {
 
   test.each(RECORD_KINDS)('%s: another rider cannot read, overwrite or delete it', async kind => {
     const responses = [
-      await stranger.http.get(getPath(kind)),
-      await stranger.http.put(getPath(kind), {...strangerDrafts[kind], updatedAt: getStamp()}),
-      await stranger.http.delete(getPath(kind)),
+      await otherRider.http.get(getPath(kind)),
+      await otherRider.http.put(getPath(kind), {...otherRiderDrafts[kind], updatedAt: getStamp()}),
+      await otherRider.http.delete(getPath(kind)),
     ];
     expect(responses.map(response => response.status)).toEqual([404, 404, 404]);
   });
 
   test.each(RECORD_KINDS)('%s: a list holds only the rider’s own', async kind => {
-    expect((await stranger.http.get(recordKinds[kind].path)).data).toMatchObject({
-      items: [{id: strangerDrafts[kind].id}],
+    expect((await otherRider.http.get(recordKinds[kind].path)).data).toMatchObject({
+      items: [{id: otherRiderDrafts[kind].id}],
       next: null,
     });
   });
 
   test('changes hold only the rider’s own', async () => {
-    const {changes} = (await stranger.http.get('/changes')).data;
+    const {changes} = (await otherRider.http.get('/changes')).data;
     expect(changes.map(change => change.id)).toEqual(
-      RECORD_KINDS.map(kind => strangerDrafts[kind].id),
+      RECORD_KINDS.map(kind => otherRiderDrafts[kind].id),
     );
   });
 
@@ -54,8 +57,8 @@ describe('every kind', () => {
   test.each(references)(
     '%s: %s cannot refer to another rider’s record',
     async (kind, field, parentKind) => {
-      const draft = {...strangerDrafts[kind], id: randomUUID(), [field]: drafts[parentKind].id};
-      await expect(stranger.putRecord(kind, draft)).rejects.toThrow(new RegExp(`404.*${field}`));
+      const draft = {...otherRiderDrafts[kind], id: randomUUID(), [field]: drafts[parentKind].id};
+      await expect(otherRider.putRecord(kind, draft)).rejects.toThrow(new RegExp(`404.*${field}`));
     },
   );
 

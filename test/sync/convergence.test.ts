@@ -4,7 +4,7 @@ import {loadRoutePoints} from '../../src/sync/routeFiles';
 import {loadTrack} from '../../src/sync/trackFiles';
 import {setUpStack} from '../support/setUpStack';
 import {stopTestPhones} from '../support/testPhone';
-import {SyncWorld, TRACK, getOwningParentId} from './SyncWorld';
+import {SyncSimulation, TRACK, getOwningParentId} from './SyncSimulation';
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULES ?? 12);
 const stack = setUpStack();
@@ -55,9 +55,9 @@ function describeVersion(kind, record) {
   );
 }
 
-function expectIdenticalPhones(world, serverRecords) {
+function expectIdenticalPhones(simulation, serverRecords) {
   const expected = Object.fromEntries(serverRecords.map(({id, record}) => [id, record]));
-  for (const phone of world.phones) {
+  for (const phone of simulation.phones) {
     const {tables, queue} = phone.getState().records;
     expect(queue).toEqual({});
     expect(Object.assign({}, ...Object.values(tables))).toEqual(expected);
@@ -65,12 +65,12 @@ function expectIdenticalPhones(world, serverRecords) {
 }
 
 function expectOnlyDeletedRecordsMissing({edits, deletedIds}, serverRecords) {
-  const survivors = edits.filter(
+  const undeletedEdits = edits.filter(
     ({kind, record}) =>
       !deletedIds.has(record.id) && !deletedIds.has(getOwningParentId(kind, record)),
   );
   expect(serverRecords.map(({id}) => id).sort()).toEqual(
-    [...new Set(survivors.map(({record}) => record.id))].sort(),
+    [...new Set(undeletedEdits.map(({record}) => record.id))].sort(),
   );
 }
 
@@ -99,20 +99,20 @@ async function expectPointsOnEveryPhone({phones}, {kind, record}) {
 }
 
 async function runSchedule(steps) {
-  const world = new SyncWorld();
+  const simulation = new SyncSimulation();
   stack.clock.offsetMs.setValue(0);
-  await world.start(stack);
+  await simulation.start(stack);
   for (const step of steps) {
-    await world[step.action](world.phones[step.phoneIndex], step);
+    await simulation[step.action](simulation.phones[step.phoneIndex], step);
   }
-  await world.settle();
+  await simulation.settle();
 
-  const serverRecords = await world.readServerRecords();
-  expectIdenticalPhones(world, serverRecords);
-  expectOnlyDeletedRecordsMissing(world, serverRecords);
+  const serverRecords = await simulation.readServerRecords();
+  expectIdenticalPhones(simulation, serverRecords);
+  expectOnlyDeletedRecordsMissing(simulation, serverRecords);
   for (const serverRecord of serverRecords) {
-    expectNewestEditToWin(world, serverRecord);
-    await expectPointsOnEveryPhone(world, serverRecord);
+    expectNewestEditToWin(simulation, serverRecord);
+    await expectPointsOnEveryPhone(simulation, serverRecord);
   }
 }
 

@@ -1,9 +1,9 @@
 import type {MapLayer} from '@roostline/core/api/config';
+import {TILE_PIXELS} from '@roostline/core/geo/mercator';
 import L from 'leaflet';
 import type {FileDevice} from '../../../src/device/files';
 import {readFileUrl} from '../readFileUrl';
 
-const TILE_PIXELS = 256;
 /** Offline, the phone's map enlarges a missing tile from up to three zoom levels above. */
 const MAX_PARENT_LEVELS = 3;
 

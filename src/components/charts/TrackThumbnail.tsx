@@ -1,9 +1,9 @@
 import {OUTLINE_SIZE} from '@roostline/core/geo/outline';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {colors, radii} from '../../theme';
+import {colors} from '../../theme';
+import {ThumbnailFrame} from '../ThumbnailFrame';
 
 const MARGIN = 18;
 const VIEW_BOX_SIZE = OUTLINE_SIZE + 2 * MARGIN;
@@ -16,7 +16,7 @@ export interface TrackThumbnailProps {
 
 export function TrackThumbnail({outline, size = 76}: TrackThumbnailProps): ReactElement {
   return (
-    <View aria-hidden testID="track-thumbnail" style={[styles.frame, {width: size, height: size}]}>
+    <ThumbnailFrame aria-hidden testID="track-thumbnail" size={size}>
       {outline === '' ? (
         <RouteIcon size={size / 2.5} strokeWidth={1.6} color={colors.outline} />
       ) : (
@@ -34,15 +34,6 @@ export function TrackThumbnail({outline, size = 76}: TrackThumbnailProps): React
           />
         </Svg>
       )}
-    </View>
+    </ThumbnailFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.small,
-    backgroundColor: colors.inset,
-  },
-});

@@ -16,14 +16,14 @@ export function useAsyncValue<Value>(
 
   useEffect(() => {
     const controller = new AbortController();
-    function settle(result: AsyncResult<Value>): void {
+    function storeResult(result: AsyncResult<Value>): void {
       if (!controller.signal.aborted) {
         setSettled({loadValue, attempt, result});
       }
     }
     loadValue(controller.signal).then(
-      value => settle({status: 'loaded', value}),
-      (error: unknown) => settle({status: 'failed', error}),
+      value => storeResult({status: 'loaded', value}),
+      (error: unknown) => storeResult({status: 'failed', error}),
     );
     return () => controller.abort();
   }, [loadValue, attempt]);

@@ -34,7 +34,7 @@ export const PlanCard = memo(function PlanCardView({
   const navigation = useNavigation();
   const formatter = useFormatter();
   const {plan} = progress;
-  const outlook = joinDetails(
+  const dueText = joinDetails(
     describeRemaining(progress, formatter),
     describeForecast(progress, summary, formatter),
   );
@@ -58,7 +58,7 @@ export const PlanCard = memo(function PlanCardView({
       <Row gap="md">
         <Fill style={styles.progress}>
           <PlanProgressBar progress={progress} />
-          <Text variant="caption">{outlook}</Text>
+          <Text variant="caption">{dueText}</Text>
         </Fill>
         <Button
           variant="pill"

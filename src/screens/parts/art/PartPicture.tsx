@@ -1,9 +1,8 @@
 import type {Category} from '@roostline/core/catalogue/categories';
 import type {Terrain} from '@roostline/core/tires/tireModel';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {colors, radii} from '../../../theme';
+import {ThumbnailFrame} from '../../../components/ThumbnailFrame';
 import {CATEGORY_SHAPES} from './categoryShapes';
 import {findPartShapes} from './partShapes';
 import {TreadArt} from './TreadArt';
@@ -24,7 +23,7 @@ export function PartPicture({
   size,
 }: PartPictureProps): ReactElement {
   return (
-    <View style={[styles.frame, {width: size, height: size}]}>
+    <ThumbnailFrame size={size}>
       {category === 'tires' ? (
         <TreadArt terrain={terrain} size={size * 0.88} />
       ) : (
@@ -34,15 +33,6 @@ export function PartPicture({
           ))}
         </Svg>
       )}
-    </View>
+    </ThumbnailFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.small,
-    backgroundColor: colors.inset,
-  },
-});

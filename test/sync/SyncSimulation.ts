@@ -25,7 +25,7 @@ export function getOwningParentId(kind, record) {
 }
 
 /** Three phones of one rider, two with clocks a day off, and a log of what was done on them. */
-export class SyncWorld {
+export class SyncSimulation {
   /** Each entry is `{kind, record, replacedRecord, serverTime}`. */
   edits = [];
   deletedIds = new Set();
