@@ -92,16 +92,23 @@ test('under 50 MB free, Record warns first', async ({phone}) => {
   await expect(phone.getButton('Pause')).toBeVisible();
 });
 
-test('a killed ride can be resumed', async ({phone, rider}) => {
+test('a killed ride can be resumed, also with a double tap', async ({phone, rider}) => {
   await startRecording(phone);
   await phone.emitFixes(fixes.slice(0, 300));
   // The most that a kill may lose.
   await phone.page.waitForTimeout(2000);
   await phone.restart();
-  await phone.pressDialogButton('Resume ride');
+  await phone.getButton('Resume ride').dblclick();
   await phone.emitFixes(fixes.slice(300));
   await finishRecording(phone);
   await expectSyncedRide(rider, {pointCount: 600});
+});
+
+test('a double tap on Resume does not pause the ride again', async ({phone}) => {
+  await startRecording(phone);
+  await phone.pressButton('Pause');
+  await phone.getButton('Resume').dblclick();
+  await expect(phone.getButton('Pause')).toBeVisible();
 });
 
 test('the touch lock leaves only the Pit card, until it is held', async ({phone, page}) => {

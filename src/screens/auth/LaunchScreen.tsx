@@ -46,14 +46,13 @@ export function LaunchScreen({state}: {state: SessionState}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  centered: {justifyContent: 'center'},
+  centered: {alignItems: 'center', justifyContent: 'center'},
   // Out of the layout flow, so that the logo stays where the splash screen drew it.
   recovery: {
     position: 'absolute',
     top: '50%',
     marginTop: 84,
     width: 240,
-    alignSelf: 'center',
     gap: spacing.md,
   },
 });

@@ -5,6 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAccount} from '../../account/useAccount';
+import {DoubleTapGuard} from '../../components/DoubleTapGuard';
 import {DeletedRecordScreen} from '../../components/feedback/DeletedRecordScreen';
 import {Notice} from '../../components/feedback/Notice';
 import {Row} from '../../components/layout/Row';
@@ -52,11 +53,13 @@ function NavigationStart({route}: {route: Route}): ReactElement {
       }
       controls={<LayerButton />}
       footer={
-        <RecordButton
-          label="Start"
-          options={{routeId: route.id, direction, bikeId}}
-          isDisabled={routeLine.status !== 'loaded'}
-        />
+        <DoubleTapGuard actionKey="start">
+          <RecordButton
+            label="Start"
+            options={{routeId: route.id, direction, bikeId}}
+            isDisabled={routeLine.status !== 'loaded'}
+          />
+        </DoubleTapGuard>
       }>
       <Text role="heading" variant="heading">
         {route.isLoop ? 'Which way round?' : 'Ready to ride?'}

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../account/useAccount';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
@@ -7,6 +7,7 @@ import {FollowButton} from '../../components/map/FollowButton';
 import {MapLayout, type MapLayoutProps} from '../../components/map/MapLayout';
 import {createPositionMarkers} from '../../components/map/positionMarker';
 import {useFollowCamera} from '../../components/map/useFollowCamera';
+import type {MapCamera} from '../../device/mapView';
 import type {RideDraft} from '../../recording/rideDrafts';
 import {useObservableWhileVisible, usePosition} from '../../recording/usePosition';
 import {spacing} from '../../theme';
@@ -40,6 +41,11 @@ export function LiveRideLayout({
   const follow = useFollowCamera(position);
   const guidance = useGuidance();
   const routeOverlay = useGuidanceOverlay(guidance);
+  const routeLine = guidance?.line;
+  const routeCamera = useMemo(
+    (): MapCamera | undefined => routeLine && {kind: 'fit', points: routeLine},
+    [routeLine],
+  );
   // Guidance gets no points during a pause, so its distance to the route would be stale.
   const isOffRoute = ride?.status === 'recording' && guidance?.isOffRoute;
   // A locked map has no button to centre it.
@@ -52,7 +58,7 @@ export function LiveRideLayout({
       map={
         <AppMap
           routeId={ride?.routeId}
-          camera={follow.camera}
+          camera={position ? follow.camera : routeCamera}
           lines={[...routeOverlay.lines, ...buildTrackLines(progress)]}
           markers={[...routeOverlay.markers, ...createPositionMarkers(position)]}
           isInteractive={isInteractive}

@@ -61,7 +61,7 @@ export function RecordButton({
     <View style={style}>
       <Button
         label={isRiding ? 'Back to ride' : label}
-        icon={CircleDot}
+        icon={isRiding ? undefined : CircleDot}
         isLarge
         isDisabled={!isRiding && (isBlocked || isDisabled)}
         onPress={isRiding ? openRide : checkAndOpenRide.run}

@@ -7,6 +7,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../account/useAccount';
 import {Button} from '../../components/Button';
+import {DoubleTapGuard} from '../../components/DoubleTapGuard';
 import {ConfirmDialog} from '../../components/feedback/ConfirmDialog';
 import {useActionAfterClose} from '../../components/hooks/useActionAfterClose';
 import {IconButton} from '../../components/IconButton';
@@ -44,24 +45,26 @@ export function RideControls({isRecording, onLock}: RideControlsProps): ReactEle
           <ProgressBar label="Saving your ride" fraction={finishRide.fraction} trackColor="card" />
         </View>
       ) : (
-        <Row>
-          <Button
-            label={isRecording ? 'Pause' : 'Resume'}
-            icon={isRecording ? Pause : Play}
-            isLarge
-            onPress={togglePause}
-            style={styles.button}
-          />
-          <Button
-            label="Stop"
-            icon={Square}
-            variant="outline"
-            isLarge
-            onPress={() => setIsConfirming(true)}
-            style={styles.button}
-          />
-          <IconButton icon={LockOpen} label="Lock touch" isLarge onPress={onLock} />
-        </Row>
+        <DoubleTapGuard actionKey={isRecording ? 'pause' : 'resume'}>
+          <Row>
+            <Button
+              label={isRecording ? 'Pause' : 'Resume'}
+              icon={isRecording ? Pause : Play}
+              isLarge
+              onPress={togglePause}
+              style={styles.button}
+            />
+            <Button
+              label="Stop"
+              icon={Square}
+              variant="outline"
+              isLarge
+              onPress={() => setIsConfirming(true)}
+              style={styles.button}
+            />
+            <IconButton icon={LockOpen} label="Lock touch" isLarge onPress={onLock} />
+          </Row>
+        </DoubleTapGuard>
       )}
       <ConfirmDialog
         isVisible={isConfirming}
