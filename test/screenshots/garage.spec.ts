@@ -59,6 +59,32 @@ test('bike with long names, offline', async ({phone, page, rider}) => {
   await captureScreen(page, 'bike-deleted');
 });
 
+test('plan errors, dialogs and an archived bike', async ({phone, page, rider}) => {
+  await putBikeWithPlans(rider);
+  await phone.signIn(rider);
+  await phone.getText('Before your next ride').click();
+  await captureScreen(page, 'next-ride-ready');
+  await phone.pressButton('Back');
+  await openBike(phone);
+  await phone.pressButton('Add plan');
+  await phone.getField('Last done at (optional)').fill('40');
+  await phone.pressButton('Save plan');
+  await captureScreen(page, 'plan-form-errors');
+  await phone.pressButton('Back');
+  await captureScreen(page, 'discard-changes');
+  await phone.pressDialogButton('Discard');
+  await phone.getText(/^Read /).click();
+  await captureScreen(page, 'hour-log-empty');
+  await phone.pressButton('Edit starting hours');
+  await phone.pressButton('Delete bike');
+  await captureScreen(page, 'bike-delete');
+  await phone.pressDialogButton('Cancel');
+  await page.getByRole('switch', {name: 'Archive this bike'}).click();
+  await phone.pressButton('Save bike');
+  await phone.getText('KTM 300 EXC').click();
+  await captureScreen(page, 'bike-archived');
+});
+
 test.describe('demo garage', () => {
   test.beforeEach(async ({phone, rider, stack}) => {
     await seedGarage(stack, rider);
@@ -100,6 +126,9 @@ test.describe('demo garage', () => {
     await openBike(phone);
     await phone.openTab('History');
     await captureScreen(page, 'history');
+    await phone.getField('Search jobs, parts and notes').fill('sidecar');
+    await captureScreen(page, 'history-no-match');
+    await phone.pressButton('Clear search');
     await phone.getText('All years').click();
     await getCard(phone, 'service-card').nth(1).scrollIntoViewIfNeeded();
     await captureScreen(page, 'history-years');
@@ -143,5 +172,12 @@ test.describe('demo garage', () => {
     await phone.pressButton('Back');
     await phone.pressButton('Reminders, 2');
     await captureScreen(page, 'reminders');
+    await phone.getText('Fork service: overdue').click();
+    await phone.pressButton('Mark done');
+    await phone.pressButton('Save service');
+    await expect(phone.getText('Service saved')).toBeVisible();
+    await expect(phone.getText('Service saved')).toHaveCount(0);
+    await phone.pressButton('Back');
+    await captureScreen(page, 'reminders-resolved');
   });
 });

@@ -59,6 +59,9 @@ test('shop states', async ({phone, page, stack, rider}) => {
   await phone.pressButton('Back');
   await phone.setOnline(false);
   await captureScreen(page, 'parts-offline');
+  await phone.pressButton('Orders');
+  await captureScreen(page, 'parts-orders-offline');
+  await phone.pressButton('Back');
   await page.route('**/api/catalogue', route => route.fulfill({json: {catalogue: null}}));
   await phone.setOnline(true);
   await expect(phone.getText('No catalogue yet')).toBeVisible();
@@ -86,6 +89,9 @@ test('matcher', async ({phone, page, stack, rider}) => {
   await pressMatchingButton(phone, /^Set as fitted/);
   await captureScreen(page, 'tires-fit');
   await phone.pressButton('Back');
+  await phone.getField('Size').fill('2.00-23');
+  await phone.getText('No tires match').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tires-matcher-no-match');
   await phone.getField('Size').fill('110/100');
   await captureScreen(page, 'tires-matcher-bad-size');
   await phone.pressButton('My tire is not listed');
@@ -112,6 +118,7 @@ test('ordering', async ({phone, page, stack, rider}) => {
   await phone.pressButton('Use this address');
   await captureScreen(page, 'parts-address');
   await fillAddress(phone);
+  await expect(phone.getButton('Place order')).toBeEnabled();
   await captureScreen(page, 'parts-checkout');
 
   await controlRetailer(stack, 'refuse');

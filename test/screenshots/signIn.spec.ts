@@ -10,6 +10,11 @@ test('sign-in', async ({phone, page, stack}) => {
   }
   await captureScreen(page, 'sign-in-email');
   await phone.getField('E-mail').fill(email);
+  await phone.setOnline(false);
+  await phone.pressButton('Send code');
+  await expect(phone.getText(/^No connection/)).toBeVisible();
+  await captureScreen(page, 'sign-in-offline');
+  await phone.setOnline(true);
   await phone.pressButton('Send code');
   await expect(phone.getText('Check your e-mail')).toBeVisible();
   await phone
