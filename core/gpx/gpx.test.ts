@@ -94,6 +94,10 @@ describe('track points', () => {
     ]);
   });
 
+  test('are kept after a run of times from the future', () => {
+    expect(readSeconds(formatPoints(20, 58, 59, 21, 22))).toEqual(['0:20', '0:21', '0:22']);
+  });
+
   test('are dropped where a time repeats, goes back or leaps ahead', () => {
     expect(readSeconds(formatPoints(20, 20, 21, 10, 22, 59, 23))).toEqual([
       '0:20',

@@ -1,6 +1,7 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import type {TrackPoint} from '../geo/point';
 import {isPlausibleElevation} from '../geo/elevation';
+import {findSortedIndex} from '../rides/findSortedIndex';
 import type {Steps} from '../steps/steps';
 import {GpxError, checkGpxSize} from './gpxError';
 import type {GpxItem, GpxRide, GpxRoute} from './gpxItem';
@@ -18,17 +19,35 @@ function hasRideTime({t}: TrackPoint): boolean {
   return t >= MIN_RIDE_T && t < MAX_RIDE_T;
 }
 
+/** Keeps the points whose times advance. Where time steps back, the shorter side is the wrong one. */
+function dropOutOfOrder(points: readonly TrackPoint[]): TrackPoint[] {
+  const ordered: TrackPoint[] = [];
+  let latest: TrackPoint | undefined;
+  points.forEach((point, index) => {
+    if (latest && point.t <= latest.t) {
+      const firstAheadIndex = findSortedIndex(ordered, 't', point.t);
+      const aheadCount = ordered.length - firstAheadIndex;
+      const laterT = points[index + aheadCount - 1]?.t ?? Infinity;
+      const hasAsManyBehind = laterT >= point.t && laterT < latest.t;
+      if (!hasAsManyBehind) {
+        return;
+      }
+      ordered.length = firstAheadIndex;
+    }
+    ordered.push(point);
+    latest = point;
+  });
+  return ordered;
+}
+
 /** Numbers the segments in time order and keeps the points whose times advance. */
 function orderByTime(segments: TrackPoint[][]): TrackPoint[] {
   const points: TrackPoint[] = [];
   let previousT = -Infinity;
-  for (const segmentPoints of [...segments].sort((a, b) => a[0]!.t - b[0]!.t)) {
+  for (const segmentPoints of segments.map(dropOutOfOrder).sort((a, b) => a[0]!.t - b[0]!.t)) {
     let segment = (points.at(-1)?.segment ?? -1) + 1;
-    segmentPoints.forEach((point, index) => {
-      const nextT = segmentPoints[index + 1]?.t ?? Infinity;
-      // Keeping one time from the future would discard every point after it.
-      const isAheadOfNext = nextT > previousT && nextT < point.t;
-      if (point.t > previousT && !isAheadOfNext) {
+    segmentPoints.forEach(point => {
+      if (point.t > previousT) {
         if (point.t - previousT > MAX_STOP_MS && points.at(-1)?.segment === segment) {
           segment += 1;
         }

@@ -177,6 +177,27 @@ test('a ride gives nearly the same figures from 10 Hz to one fix in 5 s', () => 
   );
 });
 
+describe.each([3, 5])('with a fix every %i s', intervalSec => {
+  function computeMeanError(field, overrides) {
+    const errors = [1, 2, 3, 4, 5, 6].map(seed => {
+      const {points, truth} = simulateTrailRide(seed, {intervalSec, ...overrides});
+      return analysePoints(points).totals[field] / truth[field] - 1;
+    });
+    return computeMean(errors);
+  }
+
+  test.each([
+    [true, 0.01],
+    [false, 0.015],
+  ])('with hasSpeed %s, the bias of distance is within %f', (hasSpeed, maxBias) => {
+    expectWithin(computeMeanError('distanceM', {hasSpeed}), 0, maxBias);
+  });
+
+  test('drift adds little ascent to a crawl', () => {
+    expectWithin(computeMeanError('ascentM', {style: 'crawl'}), 0, 0.1);
+  });
+});
+
 test('splits add up to the totals', () => {
   fc.assert(
     fc.property(seeds, fc.constantFrom(1000, 1609.344), (seed, splitLengthM) => {

@@ -1,9 +1,13 @@
 import {createAscentCounter} from '../geo/ascent';
 import type {Leg} from './filter/estimateMotion';
 import {createRunningMean} from './runningMean';
+import {MAX_FIX_INTERVAL_SEC} from './thresholds';
 
 const NOISE_FIX_COUNT = 120;
 const MAX_NOISE_INTERVAL_SEC = 3;
+const MAX_NOISE_LEG_M = 20;
+// Past this interval, the change that drift causes between two fixes grows little.
+const MAX_NOISE_GROWTH_SEC = 4;
 const MIN_DEAD_BAND_M = 2;
 const MAX_DEAD_BAND_M = 10;
 const DEAD_BAND_PER_NOISE = 6;
@@ -18,6 +22,14 @@ export interface ClimbMeter {
   getAscentM(): number | undefined;
   /** Net height gained while moving, which leaves out the drift during halts. */
   getHeightM(): number;
+}
+
+/** Whether a leg is too brief or too short for the terrain to change its gradient much. */
+function showsNoise(intervalSec: number, lengthM: number): boolean {
+  return (
+    intervalSec <= MAX_NOISE_INTERVAL_SEC ||
+    (intervalSec <= MAX_FIX_INTERVAL_SEC && lengthM <= MAX_NOISE_LEG_M)
+  );
 }
 
 /** Sums ascent while moving, with smoothing and a dead band that follow the altimeter's noise. */
@@ -43,9 +55,10 @@ export function createClimbMeter(): ClimbMeter {
       }
       const riseM = rawEle - (previousEle ?? rawEle);
       if (Math.abs(riseM) <= movedM + MAX_ELEVATION_STEP_M) {
-        if (previousRiseM !== undefined && intervalSec <= MAX_NOISE_INTERVAL_SEC) {
+        if (previousRiseM !== undefined && showsNoise(intervalSec, movedM)) {
           noiseM = meanRiseChange.addValue(
-            Math.abs(riseM - previousRiseM) / Math.max(1, intervalSec),
+            Math.abs(riseM - previousRiseM) /
+              Math.min(Math.max(1, intervalSec), MAX_NOISE_GROWTH_SEC),
           );
         }
         previousRiseM = riseM;

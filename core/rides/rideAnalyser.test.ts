@@ -86,6 +86,18 @@ describe('bad fixes at a steady 40 km/h', () => {
     expectWithin(totals.distanceM, 2000, 25);
   });
 
+  test('a stored first fix, 20 s old and 800 m away, is dropped', () => {
+    const staleFix = {...points[0], ...movePoint(points[0], 800, 90), t: points[0].t - 20_000};
+    expect(analysePoints([staleFix, ...points]).totals).toEqual(analysePoints(points).totals);
+  });
+
+  test("a spike among sparse fixes leaves the top speed near the receiver's", () => {
+    const sparsePoints = displacePoints(points, 70, index => index === 90)
+      .filter((_, index) => index % 5 === 0)
+      .map(point => ({...point, speedMps: 40 / 3.6}));
+    expectWithin(analysePoints(sparsePoints).totals.maxKph, 40, 2);
+  });
+
   test.each([
     [30, 181],
     [31, 1],

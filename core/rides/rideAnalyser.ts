@@ -54,6 +54,7 @@ export function createRideAnalyser(): RideAnalyser {
   function endSegment(): void {
     filter?.input.flush();
     filter = undefined;
+    log.endSegment();
   }
 
   return {
@@ -79,8 +80,8 @@ export function createRideAnalyser(): RideAnalyser {
     *finish() {
       endSegment();
       const stops = yield* scaleProgress(findStops(samples), 0, 0.2);
-      const laps = yield* scaleProgress(findLaps(path, samples, stops), 0.2, 0.7);
-      const turnarounds = yield* scaleProgress(findTurnarounds(path, samples, laps), 0.7, 1);
+      const {laps, loops} = yield* scaleProgress(findLaps(path, samples), 0.2, 0.7);
+      const turnarounds = yield* scaleProgress(findTurnarounds(path, samples, loops), 0.7, 1);
       return {totals: log.getTotals(), samples, gaps: findGaps(samples), stops, turnarounds, laps};
     },
   };

@@ -1,14 +1,16 @@
 import {toGeoPoint} from '../geo/vector';
 import type {RideSample, RideTotals} from './analysis';
 import {createClimbMeter} from './climbMeter';
-import {type PathNode, createPathBuilder} from './events/path';
+import type {Path} from './events/path';
+import {createPathBuilder} from './events/pathBuilder';
 import type {Leg} from './filter/estimateMotion';
 import {KPH_PER_MPS} from './thresholds';
 
 export interface RideLog {
   readonly samples: readonly RideSample[];
-  readonly path: readonly PathNode[];
+  readonly path: Path;
   addLeg(leg: Leg, segment: number): void;
+  endSegment(): void;
   getTotals(): RideTotals;
 }
 
@@ -32,6 +34,7 @@ export function createRideLog(): RideLog {
   return {
     samples,
     path: pathBuilder.path,
+    endSegment: pathBuilder.endSection,
     addLeg(leg, segment) {
       const {end, motion} = leg;
       const intervalMs = previous ? end.t - previous.t : 0;

@@ -1,7 +1,13 @@
-import {computeDotProduct, measureChordM} from '../../geo/vector';
-import type {Lap} from '../analysis';
+import {computeDotProduct} from '../../geo/vector';
 import {findSortedIndex} from '../findSortedIndex';
-import {NODE_SPACING_M, type Path, findNodeNear, measureDirection} from './path';
+import {
+  NODE_SPACING_M,
+  type Path,
+  type PathRange,
+  findNodeNear,
+  measureDirection,
+  measureSeparationM,
+} from './path';
 
 const MAX_REVERSAL_COSINE = Math.cos((150 * Math.PI) / 180);
 const REVERSAL_NODES = 40 / NODE_SPACING_M;
@@ -11,9 +17,9 @@ const SAME_BEND_RADIUS_M = 30;
 
 /** Distance between the points 30 m before and after `index`: 60 m on a straight, 0 at a reversal. */
 function measureOpeningM(path: Path, index: number): number {
-  const before = path[index - BEND_ARM_NODES];
-  const after = path[index + BEND_ARM_NODES];
-  return before && after ? measureChordM(before, after) : Infinity;
+  return index >= BEND_ARM_NODES && index + BEND_ARM_NODES < path.nodeCount
+    ? measureSeparationM(path, index - BEND_ARM_NODES, index + BEND_ARM_NODES)
+    : Infinity;
 }
 
 /** Whether the node at `index` is the tightest point of a hairpin. */
@@ -30,7 +36,7 @@ export function isApex(path: Path, index: number): boolean {
 export function reversesHeading(path: Path, apexIndex: number): boolean {
   for (let inIndex = apexIndex - BEND_ARM_NODES; inIndex <= apexIndex; inIndex += 1) {
     const headingIn = measureDirection(path, inIndex - 1, inIndex);
-    const lastOutIndex = Math.min(inIndex + REVERSAL_NODES, path.length - 2);
+    const lastOutIndex = Math.min(inIndex + REVERSAL_NODES, path.nodeCount - 2);
     for (let outIndex = apexIndex; outIndex <= lastOutIndex; outIndex += 1) {
       const headingOut = measureDirection(path, outIndex, outIndex + 1);
       if (computeDotProduct(headingIn, headingOut) <= MAX_REVERSAL_COSINE) {
@@ -41,22 +47,23 @@ export function reversesHeading(path: Path, apexIndex: number): boolean {
   return false;
 }
 
-function takesSameBend(path: Path, apexIndex: number, lap: Lap): boolean {
-  const apex = path[apexIndex]!;
-  const firstIndex = findSortedIndex(path, 't', lap.startT);
-  const lastIndex = findSortedIndex(path, 't', lap.endT);
-  let index = findNodeNear(path, apex, SAME_BEND_RADIUS_M, firstIndex, lastIndex);
+function takesSameBend(path: Path, apexIndex: number, {firstIndex, lastIndex}: PathRange): boolean {
+  let index = findNodeNear(path, apexIndex, SAME_BEND_RADIUS_M, firstIndex, lastIndex);
   while (index !== undefined && measureOpeningM(path, index) > MAX_HAIRPIN_OPENING_M) {
-    index = findNodeNear(path, apex, SAME_BEND_RADIUS_M, index + 1, lastIndex);
+    index = findNodeNear(path, apexIndex, SAME_BEND_RADIUS_M, index + 1, lastIndex);
   }
   return index !== undefined;
 }
 
-/** Whether a lap just before or after the hairpin at `apexIndex` takes it too. */
-export function isCircuitCorner(path: Path, apexIndex: number, laps: readonly Lap[]): boolean {
-  const {t} = path[apexIndex]!;
-  const lapIndex = findSortedIndex(laps, 'endT', t);
-  return laps
-    .slice(Math.max(0, lapIndex - 1), lapIndex + 2)
-    .some(lap => (t < lap.startT || t > lap.endT) && takesSameBend(path, apexIndex, lap));
+/** Whether one of `loops` just before or after the hairpin at `apexIndex` takes it too. */
+export function isCircuitCorner(
+  path: Path,
+  apexIndex: number,
+  loops: readonly PathRange[],
+): boolean {
+  const loopIndex = findSortedIndex(loops, 'lastIndex', apexIndex);
+  return loops
+    .slice(Math.max(0, loopIndex - 1), loopIndex + 2)
+    .filter(loop => apexIndex <= loop.firstIndex || apexIndex > loop.lastIndex)
+    .some(loop => takesSameBend(path, apexIndex, loop));
 }

@@ -3,18 +3,21 @@ import {
   NODE_SPACING_M,
   type Path,
   type PathRange,
+  countLegs,
   findClosestApproach,
   findNodeNear,
   measureDirection,
+  measureSeparationM,
 } from './path';
 
 const MIN_LOOP_NODES = 150 / NODE_SPACING_M;
 const MAX_LOOP_NODES = 100_000 / NODE_SPACING_M;
+export const MAX_LENGTH_DIFFERENCE_RATIO = 0.2;
 // Track width plus the drift between two passes under tree cover.
-const PASS_RADIUS_M = 25;
+export const PASS_RADIUS_M = 25;
 const MIN_SAME_DIRECTION_COSINE = Math.cos(Math.PI / 3);
 // Narrower than the spacing of a motocross track's lanes.
-export const SAME_LINE_RADIUS_M = 12;
+const SAME_LINE_RADIUS_M = 12;
 const SAME_PASS_NODES = 40 / NODE_SPACING_M;
 const PROBE_COUNT = 20;
 const MAX_MISSED_PROBES = 5;
@@ -27,8 +30,7 @@ function findPass(
   firstIndex: number,
   lastIndex: number,
 ): number | undefined {
-  const target = path[targetIndex]!;
-  let index = findClosestApproach(path, target, PASS_RADIUS_M, firstIndex, lastIndex);
+  let index = findClosestApproach(path, targetIndex, PASS_RADIUS_M, firstIndex, lastIndex);
   while (index !== undefined) {
     const cosine = computeDotProduct(
       measureDirection(path, targetIndex - 1, targetIndex + 1),
@@ -37,25 +39,38 @@ function findPass(
     if (cosine >= MIN_SAME_DIRECTION_COSINE) {
       return index;
     }
-    index = findClosestApproach(path, target, PASS_RADIUS_M, index + 1, lastIndex);
+    index = findClosestApproach(path, targetIndex, PASS_RADIUS_M, index + 1, lastIndex);
   }
   return undefined;
 }
 
-/** The loop from `firstIndex` to the next pass of the node at `lineIndex`, up to `lastIndex`. */
-export function findLoop(
-  path: Path,
-  lineIndex: number,
-  firstIndex: number,
-  lastIndex: number,
-): PathRange | undefined {
+/**
+ * The loop from `firstIndex` to the next pass of that node, up to `lastIndex`. Undefined if the pass
+ * is wide enough to be on another lane: a real circuit closes tightly at some later node.
+ */
+export function findLoop(path: Path, firstIndex: number, lastIndex: number): PathRange | undefined {
   const passIndex = findPass(
     path,
-    lineIndex,
+    firstIndex,
     firstIndex + MIN_LOOP_NODES,
     Math.min(lastIndex, firstIndex + MAX_LOOP_NODES),
   );
-  return passIndex === undefined ? undefined : {firstIndex, lastIndex: passIndex};
+  return passIndex !== undefined &&
+    measureSeparationM(path, firstIndex, passIndex) <= SAME_LINE_RADIUS_M
+    ? {firstIndex, lastIndex: passIndex}
+    : undefined;
+}
+
+/** Walks back from the start of `circuit`, down to `minIndex`, to where the rider joined it. */
+export function findJoinIndex(path: Path, circuit: PathRange, minIndex: number): number {
+  const minLegCount = Math.ceil(countLegs(circuit) * (1 - MAX_LENGTH_DIFFERENCE_RATIO));
+  const isOnCircuit = (index: number): boolean =>
+    findNodeNear(path, index, PASS_RADIUS_M, index + minLegCount, circuit.lastIndex) !== undefined;
+  let joinIndex = circuit.firstIndex;
+  while (joinIndex > minIndex && isOnCircuit(joinIndex - 1)) {
+    joinIndex -= 1;
+  }
+  return joinIndex;
 }
 
 /** Whether `predicate` holds at no more than `maxCount` of the evenly spaced probes of `loop`. */
@@ -86,16 +101,21 @@ export function coversLoop(path: Path, loop: PathRange, range: PathRange): boole
 /** False for a line ridden out and back, and for several laps between two visits to the paddock. */
 function isSimpleLoop(path: Path, loop: PathRange): boolean {
   return holdsAtMost(loop, MAX_REPEATED_PROBES, probeIndex => {
-    const probe = path[probeIndex]!;
     const otherPassIndex =
       findNodeNear(
         path,
-        probe,
+        probeIndex,
         SAME_LINE_RADIUS_M,
         loop.firstIndex,
         probeIndex - SAME_PASS_NODES,
       ) ??
-      findNodeNear(path, probe, SAME_LINE_RADIUS_M, probeIndex + SAME_PASS_NODES, loop.lastIndex);
+      findNodeNear(
+        path,
+        probeIndex,
+        SAME_LINE_RADIUS_M,
+        probeIndex + SAME_PASS_NODES,
+        loop.lastIndex,
+      );
     return otherPassIndex !== undefined;
   });
 }

@@ -1,18 +1,27 @@
 import type {Steps} from '../../steps/steps';
-import type {Lap, RideSample, Stop} from '../analysis';
+import type {Lap, RideSample} from '../analysis';
 import {toRoundedKph} from '../rideLog';
 import {findSampleIndex, interpolateSample} from '../samples';
-import {coversLoop, findLoop, isCircuit} from './circuits';
+import {coversLoop, findJoinIndex, findLoop, isCircuit} from './circuits';
 import {NODE_SPACING_M, type Path, type PathRange, countLegs} from './path';
 import {type TimingLine, chooseTimingLine, measurePastLineM} from './timingLine';
 
 const SEARCH_STRIDE_NODES = 50 / NODE_SPACING_M;
+const LINE_CANDIDATE_NODES = 150 / NODE_SPACING_M;
 const SEARCHES_PER_STEP = 50;
 const SAME_LOOP_LENGTH_RATIO = 0.03;
 const SAME_LOOP_SHIFT_RATIO = 0.2;
 const MIN_LAP_COUNT = 2;
-// A stop this close to the line, as a share of the lap, is a rest between two laps.
+// Standing this close to the line, as a share of the lap, is resting or waiting to start.
 const REST_ZONE_RATIO = 0.03;
+const MIN_REST_ZONE_M = 30;
+const MAX_REST_ZONE_M = 150;
+
+export interface FoundLaps {
+  laps: Lap[];
+  /** Where each lap is on the path, those that a pause or a long halt left untimed included. */
+  loops: PathRange[];
+}
 
 /** Whether `loop` is `earlier` again, seen from a little further along. */
 function isSameLoop(earlier: PathRange, loop: PathRange): boolean {
@@ -30,9 +39,9 @@ function* findFirstTimingLine(path: Path, range: PathRange): Steps<TimingLine | 
   for (let index = range.firstIndex; index < range.lastIndex; index += SEARCH_STRIDE_NODES) {
     searchCount += 1;
     if (searchCount % SEARCHES_PER_STEP === 0) {
-      yield index / path.length;
+      yield index / path.nodeCount;
     }
-    const loop = findLoop(path, index, index, range.lastIndex);
+    const loop = findLoop(path, index, range.lastIndex);
     if (!loop || (testedLoop && isSameLoop(testedLoop, loop))) {
       continue;
     }
@@ -41,8 +50,8 @@ function* findFirstTimingLine(path: Path, range: PathRange): Steps<TimingLine | 
       continue;
     }
     const candidates = {
-      firstIndex: Math.max(range.firstIndex, index - SEARCH_STRIDE_NODES),
-      lastIndex: index + SEARCH_STRIDE_NODES,
+      firstIndex: findJoinIndex(path, loop, range.firstIndex),
+      lastIndex: index + LINE_CANDIDATE_NODES,
     };
     const {lineIndex, loops} = yield* chooseTimingLine(path, loop, candidates, range.lastIndex);
     const lapLoops = loops.filter(lapLoop => coversLoop(path, loop, lapLoop));
@@ -60,31 +69,45 @@ function interpolateCrossing(
   lineIndex: number,
   index: number,
 ): RideSample {
-  const atNode = interpolateSample(samples, 't', path[index]!.t);
+  const atNode = interpolateSample(samples, 't', path.t[index]!);
   const crossingM = atNode.distanceM - measurePastLineM(path, lineIndex, index);
   const crossing = interpolateSample(samples, 'distanceM', crossingM);
   return index === lineIndex || crossing.segment !== atNode.segment ? atNode : crossing;
 }
 
+function sumStandingSec(
+  samples: readonly RideSample[],
+  isIncluded: (sample: RideSample) => boolean,
+): number {
+  let standingSec = 0;
+  for (let index = 1; index < samples.length; index += 1) {
+    const sample = samples[index]!;
+    if (sample.motion === 'standing' && isIncluded(sample)) {
+      standingSec += sample.totalSec - samples[index - 1]!.totalSec;
+    }
+  }
+  return standingSec;
+}
+
 /** Returns undefined if the rider paused, or stood for longer than they rode, away from the line. */
 function measureLap(
   samples: readonly RideSample[],
-  stops: readonly Stop[],
   start: RideSample,
   end: RideSample,
 ): Lap | undefined {
   const distanceM = end.distanceM - start.distanceM;
-  const isAtLine = (position: {distanceM: number}): boolean =>
-    Math.min(position.distanceM - start.distanceM, end.distanceM - position.distanceM) <=
-    distanceM * REST_ZONE_RATIO;
-  const restSec = stops
-    .filter(stop => stop.t >= start.t && stop.t < end.t && isAtLine(stop))
-    .reduce((sum, stop) => sum + stop.durationSec, 0);
-  const durationSec = end.totalSec - start.totalSec - restSec;
+  const restZoneM = Math.min(
+    Math.max(distanceM * REST_ZONE_RATIO, MIN_REST_ZONE_M),
+    MAX_REST_ZONE_M,
+  );
+  const isAtLine = (sample: RideSample): boolean =>
+    Math.min(sample.distanceM - start.distanceM, end.distanceM - sample.distanceM) <= restZoneM;
   const lapSamples = samples.slice(
     findSampleIndex(samples, 't', start.t),
-    findSampleIndex(samples, 't', end.t),
+    findSampleIndex(samples, 't', end.t + 1),
   );
+  const restSec = sumStandingSec([start, ...lapSamples, end], isAtLine);
+  const durationSec = end.totalSec - start.totalSec - restSec;
   const wasPaused = lapSamples.some(sample => sample.motion === 'start' && !isAtLine(sample));
   if (wasPaused || end.movingSec - start.movingSec < durationSec / 2) {
     return undefined;
@@ -99,13 +122,10 @@ function measureLap(
 }
 
 /** Finds the laps of every closed line that is ridden at least twice in the same direction. */
-export function* findLaps(
-  path: Path,
-  samples: readonly RideSample[],
-  stops: readonly Stop[],
-): Steps<Lap[]> {
+export function* findLaps(path: Path, samples: readonly RideSample[]): Steps<FoundLaps> {
   const laps: Lap[] = [];
-  const unsearchedRanges: PathRange[] = [{firstIndex: 0, lastIndex: path.length - 1}];
+  const loops: PathRange[] = [];
+  const unsearchedRanges: PathRange[] = [{firstIndex: 0, lastIndex: path.nodeCount - 1}];
   while (unsearchedRanges.length > 0) {
     const range = unsearchedRanges.pop()!;
     const line = yield* findFirstTimingLine(path, range);
@@ -114,13 +134,17 @@ export function* findLaps(
     line?.loops.reverse().forEach(loop => {
       const start = interpolateCrossing(path, samples, line.lineIndex, loop.firstIndex);
       const end = interpolateCrossing(path, samples, line.lineIndex, loop.lastIndex);
-      const lap = measureLap(samples, stops, start, end);
+      const lap = measureLap(samples, start, end);
       if (lap) {
         laps.push(lap);
       }
+      loops.push(loop);
       unsearchedRanges.push({firstIndex: loop.lastIndex, lastIndex});
       lastIndex = loop.firstIndex;
     });
   }
-  return laps.sort((a, b) => a.startT - b.startT);
+  return {
+    laps: laps.sort((a, b) => a.startT - b.startT),
+    loops: loops.sort((a, b) => a.firstIndex - b.firstIndex),
+  };
 }

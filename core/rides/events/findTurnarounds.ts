@@ -1,9 +1,8 @@
-import {measureChordM} from '../../geo/vector';
 import type {Steps} from '../../steps/steps';
-import type {Lap, RideSample, Turnaround} from '../analysis';
+import type {RideSample, Turnaround} from '../analysis';
 import {interpolateSample} from '../samples';
 import {isApex, isCircuitCorner, reversesHeading} from './bends';
-import {NODE_SPACING_M, type Path} from './path';
+import {NODE_SPACING_M, type Path, type PathRange, measureSeparationM} from './path';
 
 const RETRACE_RADIUS_M = 30;
 const MIN_RETRACE_NODES = 100 / NODE_SPACING_M;
@@ -11,8 +10,9 @@ const MATCH_LOOKBEHIND_NODES = 40 / NODE_SPACING_M;
 const SWITCHBACK_EVIDENCE_NODES = 300 / NODE_SPACING_M;
 // Closer than this, two legs are one line seen through GPS drift, whatever the altimeter says.
 const MIN_SWITCHBACK_SEPARATION_M = 9;
-// Separation times divergence in height: 7% is needed at 10 m apart, and 3.5% at 20 m.
-const MIN_SWITCHBACK_EVIDENCE_M = 0.7;
+const DRIFT_SEPARATION_M = 5;
+// Separation beyond drift times divergence in height: 8% is needed at 10 m apart, and 2.7% at 20 m.
+const MIN_SWITCHBACK_EVIDENCE_M = 0.4;
 const NODES_PER_STEP = 2000;
 
 /** A node on the way back, and the nearest node on the way out. */
@@ -28,14 +28,14 @@ function matchRetrace(path: Path, apexIndex: number, minIndex: number): Match[] 
   let outIndex = apexIndex;
   for (
     let backIndex = apexIndex + 1;
-    backIndex < path.length && outIndex > minIndex;
+    backIndex < path.nodeCount && outIndex > minIndex;
     backIndex += 1
   ) {
     const previousOutIndex = outIndex;
     const searchEndIndex = Math.max(minIndex, outIndex - MATCH_LOOKBEHIND_NODES);
     let separationM = Infinity;
     for (let index = previousOutIndex; index >= searchEndIndex; index -= 1) {
-      const distanceM = measureChordM(path[index]!, path[backIndex]!);
+      const distanceM = measureSeparationM(path, index, backIndex);
       if (distanceM < separationM) {
         separationM = distanceM;
         outIndex = index;
@@ -59,14 +59,14 @@ function isSwitchback(path: Path, apexIndex: number, matches: Match[]): boolean 
   let distanceSumM = 0;
   for (const {outIndex, backIndex, separationM} of evidence) {
     separationSumM += separationM;
-    heightDifferenceSumM += path[backIndex]!.heightM - path[outIndex]!.heightM;
+    heightDifferenceSumM += path.heightM[backIndex]! - path.heightM[outIndex]!;
     distanceSumM += (backIndex - apexIndex) * NODE_SPACING_M;
   }
   const separationM = separationSumM / evidence.length;
   const divergence = Math.abs(heightDifferenceSumM) / distanceSumM;
   return (
     separationM >= MIN_SWITCHBACK_SEPARATION_M &&
-    separationM * divergence >= MIN_SWITCHBACK_EVIDENCE_M
+    (separationM - DRIFT_SEPARATION_M) * divergence >= MIN_SWITCHBACK_EVIDENCE_M
   );
 }
 
@@ -74,15 +74,19 @@ function isSwitchback(path: Path, apexIndex: number, matches: Match[]): boolean 
 export function* findTurnarounds(
   path: Path,
   samples: readonly RideSample[],
-  laps: readonly Lap[],
+  lapLoops: readonly PathRange[],
 ): Steps<Turnaround[]> {
   const turnarounds: Turnaround[] = [];
   let previousApexIndex = 0;
-  for (let apexIndex = MIN_RETRACE_NODES; apexIndex < path.length; apexIndex += 1) {
+  for (let apexIndex = MIN_RETRACE_NODES; apexIndex < path.nodeCount; apexIndex += 1) {
     if (apexIndex % NODES_PER_STEP === 0) {
-      yield apexIndex / path.length;
+      yield apexIndex / path.nodeCount;
     }
-    if (!isApex(path, apexIndex) || !reversesHeading(path, apexIndex)) {
+    if (
+      !isApex(path, apexIndex) ||
+      isCircuitCorner(path, apexIndex, lapLoops) ||
+      !reversesHeading(path, apexIndex)
+    ) {
       continue;
     }
     const matches = matchRetrace(path, apexIndex, previousApexIndex);
@@ -90,12 +94,11 @@ export function* findTurnarounds(
     if (
       !end ||
       Math.min(apexIndex - end.outIndex, end.backIndex - apexIndex) < MIN_RETRACE_NODES ||
-      isCircuitCorner(path, apexIndex, laps) ||
       isSwitchback(path, apexIndex, matches)
     ) {
       continue;
     }
-    const {t, lat, lon, distanceM} = interpolateSample(samples, 't', path[apexIndex]!.t);
+    const {t, lat, lon, distanceM} = interpolateSample(samples, 't', path.t[apexIndex]!);
     turnarounds.push({
       t,
       lat,
@@ -103,8 +106,8 @@ export function* findTurnarounds(
       distanceM: Math.round(distanceM),
       retracedM: (apexIndex - end.outIndex) * NODE_SPACING_M,
       durationSec: Math.round(
-        interpolateSample(samples, 't', path[end.backIndex]!.t).totalSec -
-          interpolateSample(samples, 't', path[end.outIndex]!.t).totalSec,
+        interpolateSample(samples, 't', path.t[end.backIndex]!).totalSec -
+          interpolateSample(samples, 't', path.t[end.outIndex]!).totalSec,
       ),
     });
     previousApexIndex = apexIndex;

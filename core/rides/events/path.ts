@@ -1,19 +1,22 @@
-import {type Vector, divideDifference, measureChordM} from '../../geo/vector';
-import type {Leg} from '../filter/estimateMotion';
-import type {SmoothedFix} from '../filter/smoothPositions';
+import type {Vector} from '../../geo/vector';
 
 export const NODE_SPACING_M = 10;
 
-/** A point of the ridden line resampled by distance, which makes shape independent of speed. */
-export interface PathNode extends Vector {
-  t: number;
+/**
+ * The ridden line resampled by distance, which makes shape independent of speed. Each array holds one
+ * value per node, because a day's ride has too many nodes for an object each.
+ */
+export interface Path {
+  nodeCount: number;
+  x: Float64Array;
+  y: Float64Array;
+  z: Float64Array;
+  t: Float64Array;
   /** Relative to the start of the ride; 0 throughout when elevation is unknown. */
-  heightM: number;
-  /** Shared by the nodes between two pauses, gaps or position jumps. */
-  section: {lastIndex: number};
+  heightM: Float32Array;
+  /** The last node before the next pause, gap or position jump. */
+  sectionEndIndex: Int32Array;
 }
-
-export type Path = readonly PathNode[];
 
 /** Consecutive nodes of a path, both ends included. */
 export interface PathRange {
@@ -21,96 +24,63 @@ export interface PathRange {
   lastIndex: number;
 }
 
-export interface PathBuilder {
-  readonly path: Path;
-  addLeg(leg: Leg, heightM: number): void;
-}
-
-export function createPathBuilder(): PathBuilder {
-  const path: PathNode[] = [];
-  let section = {lastIndex: 0};
-  let previous: SmoothedFix | undefined;
-  let previousHeightM = 0;
-  let nextNodeOffsetM = 0;
-
-  function addNodes(start: SmoothedFix, end: SmoothedFix, endHeightM: number): void {
-    const lengthM = measureChordM(start, end);
-    for (; nextNodeOffsetM < lengthM; nextNodeOffsetM += NODE_SPACING_M) {
-      const fraction = nextNodeOffsetM / lengthM;
-      section.lastIndex = path.length;
-      path.push({
-        x: start.x + (end.x - start.x) * fraction,
-        y: start.y + (end.y - start.y) * fraction,
-        z: start.z + (end.z - start.z) * fraction,
-        t: start.t + (end.t - start.t) * fraction,
-        heightM: previousHeightM + (endHeightM - previousHeightM) * fraction,
-        section,
-      });
-    }
-    nextNodeOffsetM -= lengthM;
-  }
-
-  return {
-    path,
-    addLeg({end, motion, lengthM}, heightM) {
-      const hasJumped = previous && measureChordM(previous, end) > lengthM + NODE_SPACING_M;
-      if (motion === 'start' || motion === 'gap' || hasJumped) {
-        section = {lastIndex: path.length};
-        nextNodeOffsetM = 0;
-      } else if (previous && motion === 'moving') {
-        addNodes(previous, end, heightM);
-      }
-      previous = end;
-      previousHeightM = heightM;
-    },
-  };
-}
-
 export function countLegs(range: PathRange): number {
   return range.lastIndex - range.firstIndex;
 }
 
-/** Unit vector from the node at `fromIndex` to that at `toIndex`, both clamped to the path. */
-export function measureDirection(path: Path, fromIndex: number, toIndex: number): Vector {
-  const from = path[Math.max(fromIndex, 0)]!;
-  const to = path[Math.min(toIndex, path.length - 1)]!;
-  return divideDifference(from, to, measureChordM(from, to) || 1);
+/** Straight-line distance between two nodes. */
+export function measureSeparationM(path: Path, fromIndex: number, toIndex: number): number {
+  const x = path.x[toIndex]! - path.x[fromIndex]!;
+  const y = path.y[toIndex]! - path.y[fromIndex]!;
+  const z = path.z[toIndex]! - path.z[fromIndex]!;
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
-/** Index of the first node from `firstIndex` to `lastIndex` within `radiusM` of `target`. */
+/** Unit vector from the node at `fromIndex` to that at `toIndex`, both clamped to the path. */
+export function measureDirection(path: Path, fromIndex: number, toIndex: number): Vector {
+  const from = Math.max(fromIndex, 0);
+  const to = Math.min(toIndex, path.nodeCount - 1);
+  const lengthM = measureSeparationM(path, from, to) || 1;
+  return {
+    x: (path.x[to]! - path.x[from]!) / lengthM,
+    y: (path.y[to]! - path.y[from]!) / lengthM,
+    z: (path.z[to]! - path.z[from]!) / lengthM,
+  };
+}
+
+/** Index of the first node from `firstIndex` to `lastIndex` within `radiusM` of the target node. */
 export function findNodeNear(
   path: Path,
-  target: Vector,
+  targetIndex: number,
   radiusM: number,
   firstIndex: number,
   lastIndex: number,
 ): number | undefined {
   let index = firstIndex;
   while (index <= lastIndex) {
-    const node = path[index]!;
-    const excessM = measureChordM(node, target) - radiusM;
+    const excessM = measureSeparationM(path, index, targetIndex) - radiusM;
     if (excessM <= 0) {
       return index;
     }
     // Within a section each node is at most one spacing closer, so the search can skip ahead.
-    index = Math.min(index + Math.ceil(excessM / NODE_SPACING_M), node.section.lastIndex + 1);
+    index = Math.min(index + Math.ceil(excessM / NODE_SPACING_M), path.sectionEndIndex[index]! + 1);
   }
   return undefined;
 }
 
-/** Like `findNodeNear`, but follows the path on for as long as it gets closer to `target`. */
+/** Like `findNodeNear`, but follows the path on for as long as it gets closer to the target node. */
 export function findClosestApproach(
   path: Path,
-  target: Vector,
+  targetIndex: number,
   radiusM: number,
   firstIndex: number,
   lastIndex: number,
 ): number | undefined {
-  let index = findNodeNear(path, target, radiusM, firstIndex, lastIndex);
+  let index = findNodeNear(path, targetIndex, radiusM, firstIndex, lastIndex);
   while (
     index !== undefined &&
     index < lastIndex &&
-    measureChordM(path[index + 1]!, target) < measureChordM(path[index]!, target)
+    measureSeparationM(path, index + 1, targetIndex) < measureSeparationM(path, index, targetIndex)
   ) {
     index += 1;
   }

@@ -11,12 +11,17 @@ const WINDOW_RADIUS_M = 12;
 const MIN_SPARSE_INTERVAL_MS = 2000;
 const MAX_SIDE_DIFFERENCE_MPS = 1.5;
 // The receiver's speed is instantaneous, so it says little about a longer leg.
-const MAX_RECEIVER_INTERVAL_SEC = 2.5;
+const MAX_RECEIVER_INTERVAL_SEC = 5.5;
 // A small bias is less than the noise of a derived speed, but would add up in the distance.
 const MAX_RECEIVER_SPEED_ERROR_RATIO = 0.2;
 const MAX_RECEIVER_DISTANCE_ERROR_RATIO = 0.02;
 // On a shorter leg, the change of heading is mostly noise.
 const MIN_CURVED_LEG_M = 10;
+// A longer leg can span a whole corner, or both riding and standing.
+const MAX_DENSE_INTERVAL_SEC = 2.5;
+// Below walking pace, and above what drift sustains.
+const MIN_EDGE_PROGRESS_MPS = 0.9;
+const MIN_EDGE_LEG_SPEED_MPS = 0.55;
 
 /** A fix with the leg that leads to it. */
 export interface Leg {
@@ -85,16 +90,25 @@ function derivePositionSpeedMps(window: readonly SmoothedFix[], index: number): 
  * adds length without progress, and one-sided windows keep the edges of a halt sharp.
  */
 function makesProgress(window: readonly SmoothedFix[], index: number): boolean {
+  const [start, end] = [window[index - 1]!, window[index]!];
+  const earlierMps = measureSpeedMps(findWindowEdge(window, index, -1), end);
+  const laterMps = measureSpeedMps(start, findWindowEdge(window, index - 1, 1));
+  // The last steps before a halt and the first after it make progress on one side only.
   return (
-    measureSpeedMps(findWindowEdge(window, index, -1), window[index]!) >= MIN_MOVING_SPEED_MPS &&
-    measureSpeedMps(window[index - 1]!, findWindowEdge(window, index - 1, 1)) >=
-      MIN_MOVING_SPEED_MPS
+    Math.min(earlierMps, laterMps) >= MIN_MOVING_SPEED_MPS ||
+    (Math.max(earlierMps, laterMps) >= MIN_EDGE_PROGRESS_MPS &&
+      measureSpeedMps(start, end) >= MIN_EDGE_LEG_SPEED_MPS)
   );
 }
 
+function changesPosition(window: readonly SmoothedFix[], index: number): boolean {
+  const legSpeedMps = measureLineSpeedMps(window[index - 1]!, window[index]!);
+  return legSpeedMps > MAX_DRIFT_SPEED_MPS || makesProgress(window, index);
+}
+
 /**
- * Restores what the straight leg cuts off a bend. Halving the fix rate quadruples that loss, so it
- * is a third of the further loss from skipping the fix at the leg's start.
+ * Restores what the straight leg cuts off a bend, from the further loss of skipping the fix at its
+ * start. On a smooth bend that quadruples the loss; sparse legs span whole corners, and triple it.
  */
 function estimateArcM(window: readonly SmoothedFix[], index: number, chordM: number): number {
   if (index < 2 || chordM < MIN_CURVED_LEG_M) {
@@ -103,7 +117,8 @@ function estimateArcM(window: readonly SmoothedFix[], index: number, chordM: num
   const first = window[index - 2]!;
   const last = window[index]!;
   const lossRatio = 1 - measureChordM(first, last) / (last.lineLengthM - first.lineLengthM);
-  return chordM * (1 + Math.max(0, lossRatio) / 3);
+  const lossGrowth = last.t - window[index - 1]!.t > MAX_DENSE_INTERVAL_SEC * 1000 ? 3 : 4;
+  return chordM * (1 + Math.max(0, lossRatio) / (lossGrowth - 1));
 }
 
 /** Measures and classifies each leg, by the receiver's speed where plausible, else by positions. */
@@ -122,24 +137,34 @@ export function estimateMotion(next: Stage<Leg>): Stage<SmoothedFix> {
     const intervalSec = (end.t - start.t) / 1000;
     const startReadingMps = previousReadingMps;
     const receiverErrorRatio = receiverCheck.checkLeg(start, end);
+    const readingMps =
+      receiverErrorRatio <= MAX_RECEIVER_SPEED_ERROR_RATIO ? end.receiverSpeedMps : undefined;
     const endReadingMps =
-      end.receiverSpeedMps !== undefined &&
-      receiverErrorRatio <= MAX_RECEIVER_SPEED_ERROR_RATIO &&
-      isPlausibleReading(end.receiverSpeedMps, positionSpeedMps)
-        ? end.receiverSpeedMps
+      readingMps !== undefined && isPlausibleReading(readingMps, positionSpeedMps)
+        ? readingMps
         : undefined;
     previousReadingMps = endReadingMps;
-    const speedMps = endReadingMps ?? positionSpeedMps;
+    // A spike in either source makes it read high.
+    const speedMps = endReadingMps ?? Math.min(readingMps ?? Infinity, positionSpeedMps);
 
+    // Sparse positions cut corners, which widens their disagreement with a correct receiver.
+    const maxErrorRatio = MAX_RECEIVER_DISTANCE_ERROR_RATIO * Math.max(1, intervalSec / 2);
     if (
       startReadingMps !== undefined &&
       endReadingMps !== undefined &&
       intervalSec <= MAX_RECEIVER_INTERVAL_SEC &&
-      receiverErrorRatio <= MAX_RECEIVER_DISTANCE_ERROR_RATIO
+      receiverErrorRatio <= maxErrorRatio
     ) {
       const meanReadingMps = (startReadingMps + endReadingMps) / 2;
-      const motion = meanReadingMps >= MIN_MOVING_SPEED_MPS ? 'moving' : 'standing';
-      return {end, motion, lengthM: meanReadingMps * intervalSec, speedMps};
+      const isMoving =
+        meanReadingMps >= MIN_MOVING_SPEED_MPS &&
+        (intervalSec <= MAX_DENSE_INTERVAL_SEC || changesPosition(window, index));
+      return {
+        end,
+        motion: isMoving ? 'moving' : 'standing',
+        lengthM: meanReadingMps * intervalSec,
+        speedMps,
+      };
     }
 
     const lengthM = end.lineLengthM - start.lineLengthM;
@@ -148,10 +173,9 @@ export function estimateMotion(next: Stage<Leg>): Stage<SmoothedFix> {
       const motion = legSpeedMps >= MIN_MOVING_SPEED_MPS ? 'gap' : 'standing';
       return {end, motion, lengthM, speedMps: legSpeedMps};
     }
-    const isMoving = legSpeedMps > MAX_DRIFT_SPEED_MPS || makesProgress(window, index);
     return {
       end,
-      motion: isMoving ? 'moving' : 'standing',
+      motion: changesPosition(window, index) ? 'moving' : 'standing',
       lengthM: estimateArcM(window, index, lengthM),
       speedMps,
     };

@@ -18,6 +18,8 @@ const MAX_LOOKAHEAD_FIX_COUNT = MAX_SPIKE_FIX_COUNT + 1;
 const MIN_DETOUR_M = 20;
 const SPEED_MARGIN_RATIO = 1.1;
 const SPEED_MARGIN_MPS = 4;
+const MIN_STALE_INTERVAL_RATIO = 3;
+const STALE_SPEED_MARGIN_MPS = 10;
 
 /** Whether the leg is too long to lie next to one ridden at `adjacentSpeedMps`. */
 function isJump(from: ScreenedFix, to: ScreenedFix, adjacentSpeedMps: number): boolean {
@@ -40,6 +42,17 @@ function startsBeforeJump(fixes: readonly ScreenedFix[]): boolean {
     laterSpeedMps = Math.max(laterSpeedMps ?? 0, measureSpeedMps(from, to));
   }
   return false;
+}
+
+/** Whether the first fix is a stored position: long before the others, and too far for their speed. */
+function startsWithStaleFix([first, second, third]: readonly ScreenedFix[]): boolean {
+  if (!first || !second || !third) {
+    return false;
+  }
+  return (
+    second.t - first.t > MIN_STALE_INTERVAL_RATIO * (third.t - second.t) &&
+    measureSpeedMps(first, second) > measureSpeedMps(second, third) + STALE_SPEED_MARGIN_MPS
+  );
 }
 
 /** Counts the leading `fixes` that form a detour too long for the speed before and after it. */
@@ -134,7 +147,7 @@ export function rejectOutliers(next: Stage<ScreenedFix>): Stage<ScreenedFix> {
 
   function countOutliers(): number {
     if (!last) {
-      return startsBeforeJump(pending) ? 1 : 0;
+      return startsBeforeJump(pending) || startsWithStaleFix(pending) ? 1 : 0;
     }
     if (pending.length === 1) {
       return isJump(last, pending[0]!, lastSpeedMps) ? 1 : 0;
