@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {createTaskQueue} from '../account/createTaskQueue';
 import type {Devices} from '../device/devices';
 import {sendRequest} from './sendRequest';
 
@@ -16,7 +17,7 @@ export function startRevocationQueue(
   apiUrl: string,
   {secrets, isOnline, isForeground}: Devices,
 ): RevocationQueue {
-  let lastUpdate = Promise.resolve();
+  const updateQueue = createTaskQueue();
 
   async function readTokens(): Promise<string[]> {
     return tokenListSchema.parse(JSON.parse((await secrets.getSecret(SECRET_KEY)) ?? '[]'));
@@ -24,14 +25,12 @@ export function startRevocationQueue(
 
   /** Updates run in sequence, so that none overwrites another. */
   function updateTokens(getNewTokens: (tokens: string[]) => string[]): Promise<void> {
-    const update = lastUpdate.then(async () => {
+    return updateQueue.enqueue(async () => {
       const tokens = getNewTokens(await readTokens());
       await (tokens.length > 0
         ? secrets.setSecret(SECRET_KEY, JSON.stringify(tokens))
         : secrets.removeSecret(SECRET_KEY));
     });
-    lastUpdate = update.catch(() => undefined);
-    return update;
   }
 
   async function revokeTokens(): Promise<void> {

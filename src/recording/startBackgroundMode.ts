@@ -1,3 +1,4 @@
+import {createTaskQueue} from '../account/createTaskQueue';
 import type {Devices} from '../device/devices';
 import type {LocationPermission} from '../device/location';
 import type {Observable} from '../device/system';
@@ -19,7 +20,7 @@ export function startBackgroundMode(
   const hasFailed = createObservable(false);
   let isRunning = false;
   let isStopped = false;
-  let lastUpdate = Promise.resolve();
+  const updateQueue = createTaskQueue();
 
   async function updateService(): Promise<void> {
     const status = ride.getSnapshot()?.status;
@@ -37,7 +38,7 @@ export function startBackgroundMode(
   }
 
   function scheduleUpdate(): void {
-    lastUpdate = lastUpdate.then(updateService).catch(() => hasFailed.setValue(true));
+    updateQueue.enqueue(updateService).catch(() => hasFailed.setValue(true));
   }
 
   const subscriptions = [permission, ride, isForeground].map(({subscribe}) =>
@@ -49,7 +50,7 @@ export function startBackgroundMode(
       subscriptions.forEach(unsubscribe => unsubscribe());
       isStopped = true;
       scheduleUpdate();
-      await lastUpdate;
+      await updateQueue.waitUntilIdle();
     },
   };
 }

@@ -3,6 +3,7 @@ import {MAX_RIDE_MS} from '@roostline/core/records/rides';
 import {quantizePoint} from '@roostline/core/tracks/fixedPoint';
 import {v4 as createId} from 'uuid';
 import type {AccountContext, AccountService} from '../account/accountContext';
+import {createTaskQueue} from '../account/createTaskQueue';
 import type {Unsubscribe} from '../device/subscription';
 import type {Observable} from '../device/system';
 import {selectLastUsedBike} from '../garage/selectors';
@@ -73,7 +74,7 @@ export async function startRecorder(
   let segmentUpdatedAt: number | undefined;
   let unsubscribeFromFixes: Unsubscribe | undefined;
   let releaseGps: Unsubscribe | undefined;
-  let lastSave: Promise<unknown> = Promise.resolve();
+  const saveQueue = createTaskQueue();
 
   function setDraft(draft: RideDraft): void {
     writer.enqueueDraft(draft);
@@ -110,13 +111,6 @@ export async function startRecorder(
     return draft;
   }
 
-  /** Saves run one at a time, and `stop` waits for them. */
-  function serializeSave<Result>(save: () => Promise<Result>): Promise<Result> {
-    const result = lastSave.then(save);
-    lastSave = result.catch(() => undefined);
-    return result;
-  }
-
   /** A ride that cannot be saved yet stays in `unsaved`, and its draft on disk. */
   async function saveUnsavedRides(): Promise<void> {
     for (const recording of unsaved.splice(0)) {
@@ -127,7 +121,7 @@ export async function startRecorder(
   function splitRide(draft: RideDraft): RideDraft {
     writer.enqueueDraft({...draft, status: 'finished'});
     unsaved.push({draft, live});
-    void serializeSave(saveUnsavedRides);
+    void saveQueue.enqueue(saveUnsavedRides);
     return beginRide(draft);
   }
 
@@ -183,7 +177,7 @@ export async function startRecorder(
     releaseGps = writer.isFailing.getSnapshot()
       ? position.subscribeToFixes(() => undefined)
       : undefined;
-    void serializeSave(saveUnsavedRides);
+    void saveQueue.enqueue(saveUnsavedRides);
   }
 
   const subscriptions = [
@@ -231,7 +225,7 @@ export async function startRecorder(
       }
       setDraft({...draft, status: 'finished'});
       try {
-        const isSaved = await serializeSave(() =>
+        const isSaved = await saveQueue.enqueue(() =>
           saveRecording(account, writer, {draft, live}, onProgress),
         );
         resetLiveRide();
@@ -246,7 +240,7 @@ export async function startRecorder(
       subscriptions.forEach(unsubscribe => unsubscribe());
       position.stop();
       wakeLock.stop();
-      await lastSave;
+      await saveQueue.waitUntilIdle();
       await Promise.all([writer.stop(), background.stop()]);
     },
   };

@@ -3,6 +3,7 @@ import {toLocalMidnight} from '@roostline/core/calendar/calendarDate';
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
 import {type Reminder, listUpcomingReminders} from '@roostline/core/garage/reminders';
 import type {AccountContext} from '../account/accountContext';
+import {createTaskQueue} from '../account/createTaskQueue';
 import type {PushGateway} from '../device/pushGateway';
 import {type ScheduledReminder, remindersScheduled} from '../store/slices/garageSlice';
 
@@ -33,14 +34,14 @@ export function createPushScheduler(
   {store, devices}: AccountContext,
   gateway: PushGateway,
 ): PushScheduler {
-  let pendingCalls = Promise.resolve();
+  const callQueue = createTaskQueue();
   let isRegistered = false;
   // False at launch and after a failure, because the system may then hold a different schedule.
   let isScheduleCurrent = false;
 
   /** Calls run in order. A failure loses no reminder, since the inbox does not depend on the gateway. */
   function enqueueCall(call: () => Promise<void>): void {
-    pendingCalls = pendingCalls.then(call).catch(() => {
+    callQueue.enqueue(call).catch(() => {
       isScheduleCurrent = false;
     });
   }
@@ -70,6 +71,6 @@ export function createPushScheduler(
       const firedReminders = previousSchedule.filter(({fireAt}) => fireAt <= devices.clock.now());
       newReminders.filter(reminder => !isCoveredBy(reminder, firedReminders)).forEach(sendReminder);
     },
-    waitUntilIdle: () => pendingCalls,
+    waitUntilIdle: callQueue.waitUntilIdle,
   };
 }

@@ -4,6 +4,7 @@ import {measureRoute} from '@roostline/core/geo/measureRoute';
 import type {RoutePoint} from '@roostline/core/geo/point';
 import {v4 as createId} from 'uuid';
 import type {AccountContext, AccountService} from '../account/accountContext';
+import {createTaskQueue} from '../account/createTaskQueue';
 import {ApiError} from '../api/ApiError';
 import {saveRecord} from '../store/records/edits';
 import {selectRecord} from '../store/records/selectors';
@@ -18,7 +19,7 @@ const BATCH_POINT_COUNT = 2000;
 export function startHeightBackfill(account: AccountContext): AccountService {
   const {store, api, devices} = account;
   const abortController = new AbortController();
-  let lastRun = Promise.resolve();
+  const queue = createTaskQueue();
 
   async function fetchHeights(points: RoutePoint[]): Promise<Map<RoutePoint, number>> {
     const heightsByPoint = new Map<RoutePoint, number>();
@@ -77,14 +78,14 @@ export function startHeightBackfill(account: AccountContext): AccountService {
   }
 
   const unsubscribe = subscribeToSyncs(store, () => {
-    lastRun = lastRun.then(backfillPendingRoutes);
+    void queue.enqueue(backfillPendingRoutes);
   });
 
   return {
     async stop() {
       unsubscribe();
       abortController.abort();
-      await lastRun;
+      await queue.close();
     },
   };
 }

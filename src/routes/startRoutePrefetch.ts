@@ -1,9 +1,9 @@
 import type {Route} from '@roostline/core/records/routes';
 import type {AccountContext, AccountService} from '../account/accountContext';
+import {createTaskQueue} from '../account/createTaskQueue';
 import {ApiError} from '../api/ApiError';
 import {downloadRoutePoints, getRoutePath, writeRoutePoints} from '../sync/routeFiles';
 import {subscribeToSyncs} from '../sync/subscribeToSyncs';
-import {createTaskQueue} from './createTaskQueue';
 import {selectRoutes} from './selectors';
 
 /** After each successful sync, stores the points of routes from other phones, so that they can be ridden offline. */

@@ -2,6 +2,7 @@ import type {MapLayer} from '@roostline/core/api/config';
 import {MS_PER_HOUR} from '@roostline/core/calendar/durations';
 import type {Route} from '@roostline/core/records/routes';
 import type {AccountContext} from '../../account/accountContext';
+import {createTaskQueue} from '../../account/createTaskQueue';
 import {ApiError} from '../../api/ApiError';
 import type {Observable} from '../../device/system';
 import {createObservable} from '../../store/createObservable';
@@ -12,7 +13,6 @@ import {
   offlineMapUpdated,
 } from '../../store/slices/routesSlice';
 import {subscribeToValue} from '../../store/subscribeToValue';
-import {createTaskQueue} from '../createTaskQueue';
 import {getTileDirectory, isDownloadable} from '../mapLayers';
 import {type DownloadFailure, downloadTiles} from './downloadTiles';
 import {MAX_CACHE_BYTES, MAX_DOWNLOAD_BYTES} from './limits';

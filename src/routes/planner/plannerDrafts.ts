@@ -1,8 +1,8 @@
 import type {Plan} from '@roostline/core/routes/planner/resolvePlan';
 import type {AccountContext} from '../../account/accountContext';
 import {readJsonFile, writeJsonFile} from '../../account/atomicFiles';
+import {createTaskQueue} from '../../account/createTaskQueue';
 import {selectRecord} from '../../store/records/selectors';
-import {createTaskQueue} from '../createTaskQueue';
 
 const NEW_ROUTE_NAME = 'new';
 

@@ -1,3 +1,4 @@
+import {createTaskQueue} from '../../account/createTaskQueue';
 import type {StateStorage, StoredState} from './stateStorage';
 
 const RETRY_DELAY_MS = 3000;
@@ -15,7 +16,7 @@ export function createStateWriter(
   onResult: (isStored: boolean) => void,
 ): StateWriter {
   let pendingState: StoredState | undefined;
-  let lastWrite: Promise<void> = Promise.resolve();
+  const writeQueue = createTaskQueue();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
@@ -38,9 +39,7 @@ export function createStateWriter(
   }
 
   function flushWrites(): Promise<void> {
-    const write = lastWrite.then(writePendingState);
-    lastWrite = write.catch(() => undefined);
-    return write;
+    return writeQueue.enqueue(writePendingState);
   }
 
   return {
@@ -51,7 +50,7 @@ export function createStateWriter(
     flushWrites,
     async stopWrites() {
       isStopped = true;
-      await lastWrite;
+      await writeQueue.waitUntilIdle();
       clearTimeout(retryTimer);
     },
   };

@@ -1,7 +1,9 @@
 /** Runs asynchronous tasks one at a time, in order. */
 export interface TaskQueue {
   enqueue<Result>(task: () => Promise<Result>): Promise<Result>;
-  /** Resolves when the queued tasks have settled. Later tasks are rejected. */
+  /** Resolves when the tasks queued so far have settled. */
+  waitUntilIdle: () => Promise<void>;
+  /** As `waitUntilIdle`, and rejects later tasks. */
   close: () => Promise<void>;
 }
 
@@ -16,6 +18,9 @@ export function createTaskQueue(): TaskQueue {
       const result = lastTask.then(task);
       lastTask = result.catch(() => undefined);
       return result;
+    },
+    async waitUntilIdle() {
+      await lastTask;
     },
     async close() {
       isClosed = true;
