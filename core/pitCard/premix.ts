@@ -9,7 +9,7 @@ export function computeOilMl(fuelL: number, ratio: number): number {
 }
 
 /** Reduces `50:1`, `1:50` and `2%` to `50`. Other text is returned unchanged. */
-function normaliseRatioText(input: string): string {
+function normalizeRatioText(input: string): string {
   const text = input.trim();
   if (!text.endsWith('%')) {
     return text.replace(/^1\s*:(?=.)|:\s*1$/, '');
@@ -21,7 +21,7 @@ function normaliseRatioText(input: string): string {
 /** Blank text yields undefined. */
 export const premixRatioTextSchema = z
   .string()
-  .transform(normaliseRatioText)
+  .transform(normalizeRatioText)
   .pipe(acceptOptionalDecimalText(bikeSpecSchema.shape.premixRatio));
 
 /** In litres or gallons. Blank text yields undefined. */

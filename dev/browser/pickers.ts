@@ -1,8 +1,6 @@
 import {v4 as createId} from 'uuid';
 import type {FileDevice} from '../../src/device/files';
-import type {PickedFile, PickerDevice} from '../../src/device/pickers';
-
-const PICKED_DIRECTORY = 'picked';
+import {PICKED_DIRECTORY, type PickedFile, type PickerDevice} from '../../src/device/pickers';
 
 export interface BrowserPickers extends PickerDevice {
   /** Stands for "open with" from another app. */

@@ -48,19 +48,19 @@ function traceRiverReaches(): PlanePoint[][] {
 }
 
 function placeBuildings(
-  centre: PlanePoint,
+  center: PlanePoint,
   count: number,
   wayPoints: PlanePoint[],
 ): PlanePoint[][] {
   const radiusM = 40 * Math.sqrt(count);
-  const obstacles = wayPoints.filter(point => getPlaneDistance(point, centre) < 2 * radiusM);
+  const obstacles = wayPoints.filter(point => getPlaneDistance(point, center) < 2 * radiusM);
   const buildings: PlanePoint[][] = [];
   for (let index = 0; index < count; index += 1) {
-    const drawUnit = (seed: number): number => hashToUnit(index, centre.x, seed);
+    const drawUnit = (seed: number): number => hashToUnit(index, center.x, seed);
     const bearing = 2 * Math.PI * drawUnit(33);
-    const x = centre.x + radiusM * drawUnit(34) ** 0.7 * Math.cos(bearing);
+    const x = center.x + radiusM * drawUnit(34) ** 0.7 * Math.cos(bearing);
     const y =
-      centre.y +
+      center.y +
       radiusM * drawUnit(34) ** 0.7 * (0.45 * Math.sin(bearing) + 0.3 * Math.cos(bearing));
     if (obstacles.every(point => getPlaneDistance(point, {x, y}) > BUILDING_CLEARANCE_M)) {
       const angle = 0.3 + 0.3 * drawUnit(35) + (drawUnit(36) < 0.3 ? Math.PI / 2 : 0);

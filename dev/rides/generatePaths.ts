@@ -29,7 +29,7 @@ export function generateTrail(origin: GeoPoint, lengthM: number, seed: number): 
 }
 
 /** A closed motocross track of about 1.5 km, with hairpins and two hills. */
-export function generateCircuit(centre: GeoPoint, seed: number): RoutePoint[] {
+export function generateCircuit(center: GeoPoint, seed: number): RoutePoint[] {
   const random = createRandom(seed);
   const lobeCount = Math.floor(random.drawUniform(4, 7));
   const phase = random.drawUniform(0, 2 * Math.PI);
@@ -37,7 +37,7 @@ export function generateCircuit(centre: GeoPoint, seed: number): RoutePoint[] {
     const angle = (2 * Math.PI * index) / CIRCUIT_POINT_COUNT;
     const radiusM = 120 + 60 * Math.sin(lobeCount * angle) + 20 * Math.sin(2 * angle + phase);
     return {
-      ...movePoint(centre, radiusM, (360 * index) / CIRCUIT_POINT_COUNT),
+      ...movePoint(center, radiusM, (360 * index) / CIRCUIT_POINT_COUNT),
       ele: 400 + 8 * Math.sin(2 * angle - phase),
     };
   });

@@ -8,7 +8,7 @@ export type PartRow = Omit<Part, 'tire'> & {tire: Part['tire'] | null};
 export const PART_COLUMNS = `sku, category, brand, name, price, currency,
   availability, is_universal AS "isUniversal", tire`;
 
-export function toPart<Row extends PartRow>(row: Row): Omit<Row, 'tire'> & Pick<Part, 'tire'> {
+function toPart<Row extends PartRow>(row: Row): Omit<Row, 'tire'> & Pick<Part, 'tire'> {
   return {...row, tire: row.tire ?? undefined};
 }
 

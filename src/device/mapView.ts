@@ -31,6 +31,10 @@ export interface MapPadding {
   left: number;
 }
 
+export const NO_PADDING: MapPadding = {top: 0, right: 0, bottom: 0, left: 0};
+/** Keeps a `fit` camera on a very short line from zooming past the map's detail. */
+export const MAX_FIT_ZOOM = 17;
+
 export type MapCamera =
   | {kind: 'fit'; points: readonly GeoPoint[]; padding?: MapPadding}
   /** An undefined `zoom` keeps the current one. `headingDeg` is the bearing that points up, 0 by default. */

@@ -1,6 +1,8 @@
 import type {CalendarDate} from '@roostline/core/calendar/calendarDate';
 import type {Unsubscribe} from './subscription';
 
+export const PICKED_DIRECTORY = 'picked';
+
 /** A temporary copy at a `FileDevice` path. The caller moves or removes it. */
 export interface PickedFile {
   path: string;

@@ -9,15 +9,17 @@ import {
   useState,
 } from 'react';
 import {useDevices} from '../../../src/device/devices';
-import type {MapCamera, MapViewProps} from '../../../src/device/mapView';
+import {
+  MAX_FIT_ZOOM,
+  type MapCamera,
+  type MapViewProps,
+  NO_PADDING,
+} from '../../../src/device/mapView';
 import {useObservable} from '../../../src/store/useObservable';
 import {mapColors} from '../../../src/theme/map';
 import {PADDOCK} from '../../practiceArea/plane';
 import {createTileLayer} from './createTileLayer';
 import {LeafletLine, LeafletMarker, toGeoPoint, toLatLng} from './LeafletOverlays';
-
-const MAX_FIT_ZOOM = 17;
-const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
 
 const frameStyle: CSSProperties = {
   position: 'absolute',

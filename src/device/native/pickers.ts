@@ -3,10 +3,8 @@ import {errorCodes, isErrorWithCode, pick, types} from '@react-native-documents/
 import {Linking, Platform} from 'react-native';
 import {type CameraOptions, launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {v4 as createId} from 'uuid';
-import type {PickedFile, PickerDevice} from '../pickers';
+import {PICKED_DIRECTORY, type PickedFile, type PickerDevice} from '../pickers';
 import {files, toAbsolutePath} from './files';
-
-const PICKED_DIRECTORY = 'picked';
 
 // Resizing makes iOS re-encode HEIC, which the server cannot read, as JPEG.
 const PHOTO_OPTIONS: CameraOptions = {

@@ -39,7 +39,7 @@ export async function buildManifest(
   );
 }
 
-export function summariseManifest({layerId, pointsVersion, sizes}: Manifest): OfflineMap {
+export function summarizeManifest({layerId, pointsVersion, sizes}: Manifest): OfflineMap {
   const tileSizes = Object.values(sizes);
   return {
     layerId,

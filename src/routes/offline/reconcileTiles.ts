@@ -10,7 +10,7 @@ import {
   verifyManifest,
   writeManifest,
 } from './manifests';
-import {buildManifest, summariseManifest} from './planDownload';
+import {buildManifest, summarizeManifest} from './planDownload';
 import {type TileSizes, listStoredTiles, listSubdirectories, sumSizes} from './tileFiles';
 
 export interface TileUsage {
@@ -52,7 +52,7 @@ async function refreshOfflineMap(
     manifest,
     tilesByLayer.get(manifest.layerId) ?? new Map(),
   );
-  store.dispatch(offlineMapUpdated({routeId, map: summariseManifest(manifest)}));
+  store.dispatch(offlineMapUpdated({routeId, map: summarizeManifest(manifest)}));
   if (hasChanged || manifest !== stored) {
     // Eviction must go on when the disk is full; the next run verifies again.
     await writeManifest(account, routeId, manifest).catch(() => undefined);

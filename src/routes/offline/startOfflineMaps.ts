@@ -17,7 +17,7 @@ import {getTileDirectory, isDownloadable} from '../mapLayers';
 import {type DownloadFailure, downloadTiles} from './downloadTiles';
 import {MAX_CACHE_BYTES, MAX_DOWNLOAD_BYTES} from './limits';
 import {listMissingTiles, verifyManifest, writeManifest} from './manifests';
-import {type DownloadPlan, planDownload, summariseManifest} from './planDownload';
+import {type DownloadPlan, planDownload, summarizeManifest} from './planDownload';
 import {type TileUsage, reconcileTiles} from './reconcileTiles';
 import {listStoredTiles} from './tileFiles';
 
@@ -88,7 +88,7 @@ export function startOfflineMaps(account: AccountContext): OfflineMaps {
     if (signal.aborted) {
       return undefined;
     }
-    const map = summariseManifest(manifest);
+    const map = summarizeManifest(manifest);
     store.dispatch(offlineMapAdded({routeId: route.id, map}));
     await account.flushStore();
 
@@ -111,7 +111,7 @@ export function startOfflineMaps(account: AccountContext): OfflineMaps {
         }
       },
     });
-    store.dispatch(offlineMapUpdated({routeId: route.id, map: summariseManifest(manifest)}));
+    store.dispatch(offlineMapUpdated({routeId: route.id, map: summarizeManifest(manifest)}));
     await writeManifest(account, route.id, manifest);
     return failure;
   }

@@ -1,10 +1,7 @@
 import {TILE_PIXELS, fromMercator, toMercator} from '@roostline/core/geo/mercator';
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {type PlanePoint, wrapDegrees} from '@roostline/core/geo/projection';
-import type {MapCamera} from '../../mapView';
-
-const MAX_FIT_ZOOM = 17;
-const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
+import {MAX_FIT_ZOOM, type MapCamera, NO_PADDING} from '../../mapView';
 
 export interface ViewSize {
   width: number;
