@@ -24,9 +24,3 @@ export const tirePageSchema = z.object({
 export const partPageSchema = z.object({items: z.array(partSchema), next: z.string().nullable()});
 
 export type CatalogueInfo = z.output<typeof catalogueInfoSchema>;
-
-/** `next` is the `after` parameter of the following page, or null on the last. */
-export interface Page<Item> {
-  items: Item[];
-  next: string | null;
-}

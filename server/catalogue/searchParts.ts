@@ -1,4 +1,4 @@
-import type {Page} from '@roostline/core/api/catalogue';
+import type {Page} from '@roostline/core/api/page';
 import {createBikeKey} from '@roostline/core/catalogue/bikeKey';
 import type {Category} from '@roostline/core/catalogue/categories';
 import type {Part} from '@roostline/core/catalogue/part';
@@ -9,7 +9,7 @@ import {getBikeTireSize} from '@roostline/core/tires/tireHistory';
 import {TIRE_POSITIONS} from '@roostline/core/tires/tireModel';
 import {parseTireSize} from '@roostline/core/tires/tireSize';
 import type {Database} from '../database/openDatabase';
-import {createPage} from './createPage';
+import {createPage} from '../http/createPage';
 import {findPartsBySku} from './findParts';
 import {type IndexEntry, type PartIndex, createTireKey} from './partIndex';
 

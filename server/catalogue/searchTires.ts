@@ -1,8 +1,8 @@
-import type {Page} from '@roostline/core/api/catalogue';
+import type {Page} from '@roostline/core/api/page';
 import {listSearchSubstrings} from '@roostline/core/catalogue/searchTerms';
 import type {Terrain, TireModel, TirePosition, TireUse} from '@roostline/core/tires/tireModel';
 import type {Database} from '../database/openDatabase';
-import {createPage} from './createPage';
+import {createPage} from '../http/createPage';
 import {PART_COLUMNS, type PartRow} from './findParts';
 
 export interface TireSearch {

@@ -1,9 +1,9 @@
-import type {Page} from '@roostline/core/api/catalogue';
+import type {Page} from '@roostline/core/api/page';
 import {calculateTotal} from '@roostline/core/orders/cartItems';
 import type {Order} from '@roostline/core/orders/order';
 import {DataTypes, type FindOptions, type Model, type ModelStatic, Op} from 'sequelize';
-import {createPage} from '../catalogue/createPage';
 import type {Database} from '../database/openDatabase';
+import {createPage} from '../http/createPage';
 
 export interface OrderAttributes extends Pick<
   Order,

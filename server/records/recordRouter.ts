@@ -9,6 +9,7 @@ import {type Request, Router} from 'express';
 import {Op} from 'sequelize';
 import {z} from 'zod';
 import type {ServerContext} from '../context';
+import {createPage} from '../http/createPage';
 import {createNotFoundError} from '../http/HttpError';
 import {parseIdParameter} from '../http/parseIdParameter';
 import {parseInput} from '../http/parseInput';
@@ -48,8 +49,8 @@ function createKindRouter(context: ServerContext, kind: RecordKind): Router {
       const {after, limit} = parseInput(listQuerySchema, request.query);
       const where = after ? {ownerId, id: {[Op.gt]: after}} : {ownerId};
       const records = await findRecords(database, kind, {where, order: ['id'], limit: limit + 1});
-      const items = await addDerivedFields(context, ownerId, kind, records.slice(0, limit));
-      response.json({items, next: records.length > limit ? items.at(-1)?.id : null});
+      const {items, next} = createPage(records, limit, record => record.id);
+      response.json({items: await addDerivedFields(context, ownerId, kind, items), next});
     })
     .get('/:id', async (request, response) => {
       const ownerId = response.locals.userId;

@@ -7,6 +7,7 @@ import {
 } from '@roostline/core/api/routing';
 import type {GeoPoint, RoutePoint} from '@roostline/core/geo/point';
 import {estimateDistanceM} from '@roostline/core/geo/projection';
+import {roundTo} from '@roostline/core/math/roundTo';
 import {MAX_ROUTE_POINTS} from '@roostline/core/records/routes';
 import {sampleStraightLine} from '@roostline/core/routes/sampleStraightLine';
 import type {Database} from '../database/openDatabase';
@@ -28,7 +29,7 @@ export interface RoutingService {
 function toRoutePoints(points: GeoPoint[], heights: Heights): RoutePoint[] {
   return points.map(({lat, lon}, index) => {
     const height = heights[index];
-    return height === undefined ? {lat, lon} : {lat, lon, ele: Math.round(height * 10) / 10};
+    return height === undefined ? {lat, lon} : {lat, lon, ele: roundTo(height, 1)};
   });
 }
 

@@ -1,7 +1,5 @@
 import {parseArgs} from 'node:util';
-import {z} from 'zod';
-import {openDatabase} from '../database/openDatabase';
-import {parseEnvironment} from '../settings';
+import {runWithDatabase} from '../database/runWithDatabase';
 import {type ImportSummary, importRegion} from './import/importRegion';
 import type {ProgressReporter} from './import/readOsmWays';
 
@@ -41,16 +39,11 @@ async function main(): Promise<void> {
     process.exitCode = values.help ? 0 : 2;
     return;
   }
-  const {DATABASE_URL} = parseEnvironment(z.object({DATABASE_URL: z.string()}), process.env);
-  const database = await openDatabase(DATABASE_URL);
-  try {
-    const reportProgress = createProgressPrinter();
-    printSummary(
-      await importRegion(database, {osmFile, elevationFiles, name: values.name, reportProgress}),
-    );
-  } finally {
-    await database.sequelize.close();
-  }
+  const reportProgress = createProgressPrinter();
+  const summary = await runWithDatabase(database =>
+    importRegion(database, {osmFile, elevationFiles, name: values.name, reportProgress}),
+  );
+  printSummary(summary);
 }
 
 main().catch((error: Error) => {

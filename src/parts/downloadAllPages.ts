@@ -1,4 +1,4 @@
-import type {Page} from '@roostline/core/api/catalogue';
+import type {Page} from '@roostline/core/api/page';
 import type {ApiClient} from '../api/createApiClient';
 import type {ApiRequest} from '../api/sendRequest';
 

@@ -1,4 +1,5 @@
-import {type Page, partPageSchema} from '@roostline/core/api/catalogue';
+import {partPageSchema} from '@roostline/core/api/catalogue';
+import type {Page} from '@roostline/core/api/page';
 import type {Category} from '@roostline/core/catalogue/categories';
 import type {Part} from '@roostline/core/catalogue/part';
 import {useCallback, useState} from 'react';

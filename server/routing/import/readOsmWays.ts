@@ -1,3 +1,4 @@
+import {sumBy} from '@roostline/core/arrays/sumBy';
 import {interpolatePoint} from '@roostline/core/geo/distance';
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {estimateDistanceM} from '@roostline/core/geo/projection';
@@ -24,7 +25,7 @@ class NodeTable {
   private readonly barrierIds = new Set<number>();
 
   constructor(idLists: number[][]) {
-    this.ids = new Float64Array(idLists.reduce((total, ids) => total + ids.length, 0));
+    this.ids = new Float64Array(sumBy(idLists, ids => ids.length));
     let offset = 0;
     for (const ids of idLists) {
       this.ids.set(ids, offset);

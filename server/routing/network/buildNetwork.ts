@@ -1,3 +1,4 @@
+import {sumBy} from '@roostline/core/arrays/sumBy';
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {estimateDistanceM} from '@roostline/core/geo/projection';
 import Flatbush from 'flatbush';
@@ -55,7 +56,7 @@ function indexRuns(network: Network): Flatbush {
 }
 
 export function buildNetwork(sourceWays: Way[]): Network {
-  const pointCount = sourceWays.reduce((total, way) => total + way.coordinates.length / 2, 0);
+  const pointCount = sumBy(sourceWays, way => way.coordinates.length / 2);
   const coordinates = new Int32Array(pointCount * 2);
   const costs = new Float64Array(pointCount);
   const wayIndexes = new Uint32Array(pointCount);

@@ -1,4 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
+import {MS_PER_MINUTE} from '@roostline/core/calendar/durations';
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {estimateDistanceM} from '@roostline/core/geo/projection';
 import {LRUCache} from 'lru-cache';
@@ -18,7 +19,7 @@ const MAX_POINTS_PER_RIDER = 1_000_000;
 const MAX_CACHED_POINTS = 4_000_000;
 const MAX_CACHED_RIDERS = 500;
 /** A graph refers to the shared network, so expiry also frees one that an import has replaced. */
-const CACHE_TTL_MS = 30 * 60_000;
+const CACHE_TTL_MS = 30 * MS_PER_MINUTE;
 
 /** Splits `line` into pieces of bounded length, leaving out legs longer than `MAX_LEG_M`. */
 function* splitIntoPieces(line: GeoPoint[]): Generator<GeoPoint[]> {

@@ -1,4 +1,4 @@
-import type {Page} from '@roostline/core/api/catalogue';
+import type {Page} from '@roostline/core/api/page';
 
 /** Builds a page from the result of a query for `limit + 1` rows. */
 export function createPage<Item>(
