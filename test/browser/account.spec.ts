@@ -2,8 +2,9 @@ import {readFile} from 'node:fs/promises';
 import {unzipSync} from 'fflate';
 import {LANDSCAPE, expect, test} from '../support/browserTest';
 import {buildTrackPoints} from '../support/builders';
-import {chooseOption, openProfile, startRecording} from '../support/pitCardDriver';
+import {openProfile} from '../support/pitCardDriver';
 import {countTraces, createPopulatedRider} from '../support/populatedAccount';
+import {startRecording} from '../support/recordRide';
 
 test.use({viewport: LANDSCAPE});
 
@@ -47,7 +48,7 @@ test('sign-out warns of a running ride and unsynced work, then clears the phone'
 }) => {
   await openProfile(phone, rider);
   await phone.setOnline(false);
-  await chooseOption(phone, 'Imperial');
+  await phone.chooseOption('Imperial');
   await startRecording(phone);
   await phone.emitFixes(buildTrackPoints(30));
   await phone.pressButton('Back');
@@ -88,7 +89,7 @@ test('offline, the export names what it would leave out and fails plainly', asyn
 }) => {
   await openProfile(phone, rider);
   await phone.setOnline(false);
-  await chooseOption(phone, 'Imperial');
+  await phone.chooseOption('Imperial');
   await phone.pressButton('Export your data');
   await expect(phone.getText('The archive will leave out 1 unsynced change.')).toBeVisible();
   await phone.pressButton('Export everything');

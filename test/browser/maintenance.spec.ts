@@ -5,7 +5,6 @@ import {buildReading} from '../support/builders';
 import {buildService, putBikeWithPlans, readMeterOn} from '../support/garageRecords';
 import {
   addPhoto,
-  fillFields,
   getCard,
   openBike,
   openPlan,
@@ -23,7 +22,7 @@ test('check 03: a 15 h plan is Due soon at 13.6 h and a push arrives', async ({
   await phone.signIn(rider);
   await openBike(phone);
   await phone.pressButton('Add plan');
-  await fillFields(phone, {Job: 'Oil change', 'Every (hours)': '15'});
+  await phone.fillFields({Job: 'Oil change', 'Every (hours)': '15'});
   await phone.pressButton('Save plan');
   await submitReading(phone, '13.6');
 
@@ -46,7 +45,7 @@ test('check 04: marking an overdue plan done returns it to OK and adds to the hi
   await phone.pressButton('Mark done: Oil change');
   await expect(phone.getField('Hours')).toHaveValue('16.2');
   await phone.pressButton('Add part');
-  await fillFields(phone, {'Part 1': 'Engine oil', 'Qty of part 1': '2', Cost: '572,69'});
+  await phone.fillFields({'Part 1': 'Engine oil', 'Qty of part 1': '2', Cost: '572,69'});
   await phone.pressButton('Save service');
 
   await expect(getCard(phone, 'plan-card')).toContainText(/OK.*15\.0 h left/);

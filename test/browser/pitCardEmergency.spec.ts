@@ -3,15 +3,13 @@ import {MS_PER_DAY} from '@roostline/core/calendar/durations';
 import {LANDSCAPE, PORTRAIT, SMALL_PORTRAIT, expect, test} from '../support/browserTest';
 import {buildBike, buildTrackPoints} from '../support/builders';
 import {
-  chooseOption,
   expectFact,
-  fillFields,
   openCardOffline,
   putRiderRecord,
   putSettings,
   putSetup,
-  startRecording,
 } from '../support/pitCardDriver';
+import {startRecording} from '../support/recordRide';
 
 const FIX = {t: 0, lat: 42.546123, lon: 1.518734, accuracyM: 4};
 
@@ -87,12 +85,12 @@ test.describe('offline, in landscape', () => {
     await openCardOffline(phone, rider);
     await expect(phone.getText(/not crash detection.*medical ID/)).toBeVisible();
     await phone.pressButton('Add your details');
-    await fillFields(phone, {
+    await phone.fillFields({
       Name: 'Alex',
       'Emergency contact': 'Mum 087 123 4567',
       Allergies: ' Wasps ',
     });
-    await chooseOption(phone, 'AB-');
+    await phone.chooseOption('AB-');
     await phone.pressButton('Save');
     await expectFact(phone, 'Rider', 'Alex');
 
@@ -152,7 +150,7 @@ test.describe('offline, in landscape', () => {
     await openCardOffline(phone, rider);
     const today = await page.evaluate(() => new Date().toLocaleDateString('sv'));
     await phone.pressButton('Add race sign-on');
-    await fillFields(phone, {'Race number': '007', Licence: 'EN-20418'});
+    await phone.fillFields({'Race number': '007', Licence: 'EN-20418'});
     await phone.pressButton('Licence expires: Choose a date');
     await phone.getField('Date picker').fill(addCalendarDays(today, 40));
     await phone.pressDialogButton('Done');

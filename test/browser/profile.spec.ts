@@ -1,14 +1,7 @@
 import {getBikeSpecId} from '@roostline/core/records/pitCard';
 import {LANDSCAPE, expect, test} from '../support/browserTest';
 import {buildBike} from '../support/builders';
-import {
-  chooseOption,
-  expectFact,
-  fillFields,
-  openProfile,
-  putSettings,
-  putSetup,
-} from '../support/pitCardDriver';
+import {expectFact, openProfile, putSettings, putSetup} from '../support/pitCardDriver';
 
 test.use({viewport: LANDSCAPE});
 
@@ -25,7 +18,7 @@ async function openRefusedChange(phone, rider) {
       }),
     {times: 1},
   );
-  await chooseOption(phone, 'Imperial');
+  await phone.chooseOption('Imperial');
   await phone.getText('1 change failed').click();
   await expect(phone.getText('Sync failed: Not accepted.')).toBeVisible();
 }
@@ -34,7 +27,7 @@ test('profile changes wait offline and sync on reconnecting', async ({phone, pag
   await openProfile(phone, rider);
   await phone.setOnline(false);
   await phone.pressButton('Edit details');
-  await fillFields(phone, {
+  await phone.fillFields({
     Name: ' Alex ',
     'Emergency contact': 'Sam +1 202 555 0142',
     'Currency code': ' nok ',
@@ -65,7 +58,7 @@ test('units apply at once, and saving in other units alters no stored value', as
   await putSetup(rider, bike, setupFields);
   await rider.putRecord('bikeSpecs', {id: getBikeSpecId(bike.id), bikeId: bike.id, ...specFields});
   await openProfile(phone, rider);
-  await chooseOption(phone, 'Imperial');
+  await phone.chooseOption('Imperial');
   await phone.pressButton('Pit card');
   await expectFact(phone, 'Rider sag', '4.25 in');
   await expect(phone.getText('59 lb-ft')).toBeVisible();

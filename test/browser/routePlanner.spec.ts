@@ -125,9 +125,7 @@ test('a GPX route imported on the Map tab opens as a route', async ({phone, page
   const buffer = Buffer.from(`<gpx><rte><name>Club loop</name>${routePoints.join('')}</rte></gpx>`);
   await phone.signIn(rider);
   await phone.openTab('Map');
-  const fileChooser = page.waitForEvent('filechooser');
-  await phone.pressButton('Import GPX');
-  await (await fileChooser).setFiles({name: 'club.gpx', mimeType: 'application/gpx+xml', buffer});
+  await phone.pickFile('Import GPX', {name: 'club.gpx', mimeType: 'application/gpx+xml', buffer});
 
   await expect(page.getByRole('heading', {name: 'Club loop'})).toBeVisible();
   await expectDistance(page, '4.0 km');

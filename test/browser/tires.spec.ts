@@ -1,6 +1,6 @@
 import {expect, test} from '../support/browserTest';
 import {getCard, openBike, submitReading} from '../support/garageScreens';
-import {chooseOption, prepareShop, pressMatchingButton} from '../support/partsSteps';
+import {prepareShop, pressMatchingButton} from '../support/partsSteps';
 
 test.beforeEach(async ({phone, stack, rider}) => {
   await prepareShop(stack, rider, {startingHours: 12});
@@ -19,8 +19,8 @@ test('check 05: the matcher lists only that size and terrain, and a fitting upda
   await openRearMatcher(phone);
   await expect(phone.getField('Size')).toHaveValue('140/80-18');
   await phone.getField('Size').fill('110/100-18');
-  await chooseOption(phone, 'Soft');
-  await chooseOption(phone, 'Any');
+  await phone.chooseOption('Soft');
+  await phone.chooseOption('Any');
   // The sample feed also has this size for hard terrain and sand, and soft tires in other sizes.
   await expect(getCard(phone, 'tire-match')).toHaveText(
     ['Loam 2', 'Holeshot S', 'Allround MX', 'Crossline XC', 'Bog Claw'].map(
@@ -38,7 +38,7 @@ test('check 05: the matcher lists only that size and terrain, and a fitting upda
 test('Bike detail and the Pit card show the same fitted tire', async ({phone}) => {
   await openRearMatcher(phone);
   await pressMatchingButton(phone, /^Set as fitted/);
-  await chooseOption(phone, 'Mousse');
+  await phone.chooseOption('Mousse');
   await phone.pressButton('Set as fitted');
   await expect(phone.getText('R 140/80-18 · mousse')).toBeVisible();
   await phone.pressButton('Back');

@@ -6,7 +6,6 @@ import {
   addPhoto,
   drawPhoto,
   fillBikeForm,
-  fillFields,
   getCard,
   openBike,
   openPlan,
@@ -151,7 +150,7 @@ test.describe('demo garage', () => {
     await phone.getField('Hours').fill('87');
     await captureScreen(page, 'service-entry');
     await phone.pressButton('Add part');
-    await fillFields(phone, {'Part 1': 'Gear oil', Cost: '16,90'});
+    await phone.fillFields({'Part 1': 'Gear oil', Cost: '16,90'});
     await addPhoto(phone, await drawPhoto());
     await captureScreen(page, 'service-entry-parts');
     await phone.pressButton('View photo 1');

@@ -3,20 +3,10 @@ import {seedGarage} from '../../dev/seed/seedGarage';
 import {seedPitCard} from '../../dev/seed/seedPitCard';
 import {expect, test} from '../support/browserTest';
 import {buildBike} from '../support/builders';
-import {captureScreen} from '../support/captureScreen';
-import {
-  fillFields,
-  openCardOffline,
-  putRiderRecord,
-  putSettings,
-  putSetup,
-} from '../support/pitCardDriver';
+import {captureScreen, scrollToTop} from '../support/captureScreen';
+import {openCardOffline, putRiderRecord, putSettings, putSetup} from '../support/pitCardDriver';
 
 const FIX = {t: 0, lat: 45.50612, lon: 3.51873, accuracyM: 4};
-
-function scrollToTop(locator) {
-  return locator.evaluate(element => element.scrollIntoView());
-}
 
 async function captureAndReturn(phone, buttonName, screenshotName) {
   await phone.pressButton(buttonName);
@@ -59,7 +49,7 @@ test('filled Pit card', async ({phone, page, rider, stack}) => {
 
   await phone.pressButton('Sag');
   await captureScreen(page, 'pit-card-sag');
-  await fillFields(phone, {'On the stand': '610', 'Bike alone': '575', 'With rider': '494'});
+  await phone.fillFields({'On the stand': '610', 'Bike alone': '575', 'With rider': '494'});
   await captureScreen(page, 'pit-card-sag-result');
   await phone.getField('With rider').fill('590');
   await phone.pressButton(/^Save to/);

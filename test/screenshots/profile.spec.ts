@@ -3,7 +3,7 @@ import {seedGarage} from '../../dev/seed/seedGarage';
 import {seedPitCard} from '../../dev/seed/seedPitCard';
 import {expect, test} from '../support/browserTest';
 import {captureScreen} from '../support/captureScreen';
-import {chooseOption, openProfile} from '../support/pitCardDriver';
+import {openProfile} from '../support/pitCardDriver';
 
 test('profile', async ({phone, page, rider, stack}) => {
   await seedGarage(stack, rider);
@@ -35,7 +35,7 @@ test('profile', async ({phone, page, rider, stack}) => {
   }
   await expect(phone.getText('1 change failed')).toBeVisible();
   await phone.setOnline(false);
-  await chooseOption(phone, 'Imperial');
+  await phone.chooseOption('Imperial');
   await phone.pressButton('Export your data');
   await captureScreen(page, 'profile-export-offline');
   await phone.pressButton('Review');

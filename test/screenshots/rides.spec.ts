@@ -4,7 +4,7 @@ import {seedPitCard} from '../../dev/seed/seedPitCard';
 import {seedRides} from '../../dev/seed/seedRides';
 import {seedRoutes} from '../../dev/seed/seedRoutes';
 import {expect, test} from '../support/browserTest';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, scrollToTop} from '../support/captureScreen';
 import {recordPoints} from '../support/recordPoints';
 import {
   buildGpx,
@@ -14,10 +14,6 @@ import {
   seedRide,
 } from '../support/rideFixtures';
 import {dragChart, getRideCard, openRide, pickGpxFile, waitForTrack} from '../support/rideScreens';
-
-function scrollToTop(locator) {
-  return locator.evaluate(element => element.scrollIntoView({block: 'start'}));
-}
 
 test('a season of rides', async ({phone, page, rider, stack}) => {
   for (const seedArea of [seedGarage, seedPitCard, seedRoutes, seedRides]) {

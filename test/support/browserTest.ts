@@ -24,6 +24,11 @@ function createPhoneDriver(page) {
   async function evaluate(operation, argument) {
     return (await page.evaluateHandle(() => window.phone)).evaluate(operation, argument);
   }
+  // Screens below the top one stay in the document, so lookups match visible elements only.
+  const getText = text => page.getByText(text, {exact: true}).filter({visible: true});
+  const getField = label => page.getByLabel(label, {exact: true}).filter({visible: true});
+  const getButton = name => page.getByRole('button', {name, exact: true});
+
   return {
     page,
     evaluate,
@@ -52,13 +57,23 @@ function createPhoneDriver(page) {
     listActions: () => evaluate(phone => phone.simulator.actions.getSnapshot()),
     listNotifications: () =>
       evaluate(phone => phone.simulator.notifications.delivered.getSnapshot()),
-    // Screens below the top one stay in the document, so text and field lookups match visible elements only.
-    getText: text => page.getByText(text, {exact: true}).filter({visible: true}),
-    getField: label => page.getByLabel(label, {exact: true}).filter({visible: true}),
-    getButton: name => page.getByRole('button', {name, exact: true}),
-    pressButton: name => page.getByRole('button', {name, exact: true}).click(),
+    getText,
+    getField,
+    getButton,
+    pressButton: name => getButton(name).click(),
     pressDialogButton: name =>
       page.getByRole('dialog').getByRole('button', {name, exact: true}).click(),
+    chooseOption: name => page.getByRole('radio', {name, exact: true}).click(),
+    async fillFields(textByLabel) {
+      for (const [label, text] of Object.entries(textByLabel)) {
+        await getField(label).fill(text);
+      }
+    },
+    async pickFile(buttonName, file) {
+      const chooser = page.waitForEvent('filechooser');
+      await getButton(buttonName).click();
+      await (await chooser).setFiles(file);
+    },
     openTab: name => page.getByRole('tab', {name, exact: true}).click(),
   };
 }

@@ -14,6 +14,10 @@ async function captureViewport(page, viewport) {
   return page.screenshot();
 }
 
+export function scrollToTop(locator) {
+  return locator.evaluate(element => element.scrollIntoView({block: 'start'}));
+}
+
 /** Writes `screenshots/<name>.png` with the screen at all three sizes, and reports serious axe findings. */
 export async function captureScreen(page, name) {
   const landscape = await captureViewport(page, LANDSCAPE);

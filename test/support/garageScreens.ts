@@ -19,7 +19,7 @@ export async function fillFields(phone, textByLabel) {
 }
 
 export async function fillBikeForm(phone, overrides = {}) {
-  await fillFields(phone, {
+  await phone.fillFields({
     Make: 'Yamaha',
     Model: 'YZ250F',
     Year: '2023',
@@ -56,7 +56,5 @@ export function drawPhoto() {
 
 export async function addPhoto(phone, buffer) {
   await phone.pressButton('Add photo');
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Choose from library');
-  await (await chooser).setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
+  await phone.pickFile('Choose from library', {name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
 }

@@ -26,7 +26,7 @@ export function putSetup(rider, bike, fields) {
   });
 }
 
-export function getFact({page}, label, value) {
+function getFact({page}, label, value) {
   return page.getByRole('group', {name: `${label}: ${value}`, exact: true});
 }
 

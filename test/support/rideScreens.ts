@@ -25,11 +25,11 @@ export async function waitForTrack(phone) {
 }
 
 export async function pickGpxFile(phone, text) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Import GPX');
-  await (
-    await chooser
-  ).setFiles({name: 'ride.gpx', mimeType: 'application/gpx+xml', buffer: Buffer.from(text)});
+  await phone.pickFile('Import GPX', {
+    name: 'ride.gpx',
+    mimeType: 'application/gpx+xml',
+    buffer: Buffer.from(text),
+  });
 }
 
 /** Drags across the chart named `name`; positions are fractions of its width. */
