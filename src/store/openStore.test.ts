@@ -33,11 +33,13 @@ function createPulledReadings(count, cursor) {
   const readings = Array.from({length: count}, () =>
     buildReading(bike.id, {updatedAt: '2026-05-09T08:00:00.000Z'}),
   );
-  return changesPulled({
-    changes: readings.map(record => ({kind: 'hourReadings', id: record.id, record})),
-    cursor,
-    hasMore: false,
-  });
+  return changesPulled([
+    {
+      changes: readings.map(record => ({kind: 'hourReadings', id: record.id, record})),
+      cursor,
+      hasMore: false,
+    },
+  ]);
 }
 
 async function createStoredValues() {

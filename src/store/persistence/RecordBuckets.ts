@@ -3,7 +3,8 @@ import {type QueueEntry, type RecordsState, createEmptyRecordsState} from '../re
 
 // A bucket accepts new records up to both limits. The count bounds it when its records grow later.
 const MAX_BUCKET_RECORDS = 50;
-const MAX_BUCKET_CHARACTERS = 16_000;
+// Until an edit is synced its bucket is written up to six times, which must stay under 100 KB.
+const MAX_BUCKET_CHARACTERS = 14_000;
 
 /** A record and its queue entry share one value, so a kill cannot store one without the other. */
 interface BucketItem {
@@ -17,6 +18,8 @@ interface Bucket {
   key: string;
   kind: RecordKind;
   items: BucketValue;
+  /** Caches the length of `items` as JSON, so that filling a bucket does not serialise it for each record. */
+  characterCount?: number;
 }
 
 function listChangedIds(previous: Record<string, object>, next: Record<string, object>): string[] {
@@ -29,10 +32,14 @@ function listChangedIds(previous: Record<string, object>, next: Record<string, o
   ];
 }
 
-function hasCapacity({items}: Bucket): boolean {
+function getCharacterCount(bucket: Bucket): number {
+  return bucket.characterCount ?? JSON.stringify(bucket.items).length;
+}
+
+function hasCapacity(bucket: Bucket): boolean {
   return (
-    Object.keys(items).length < MAX_BUCKET_RECORDS &&
-    JSON.stringify(items).length < MAX_BUCKET_CHARACTERS
+    Object.keys(bucket.items).length < MAX_BUCKET_RECORDS &&
+    getCharacterCount(bucket) < MAX_BUCKET_CHARACTERS
   );
 }
 
@@ -100,8 +107,14 @@ export class RecordBuckets {
   }
 
   private setItem(kind: RecordKind, id: string, item: BucketItem): void {
-    const bucket = this.bucketsByRecordId.get(id) ?? this.findBucketWithCapacity(kind);
-    this.bucketsByRecordId.set(id, bucket);
+    let bucket = this.bucketsByRecordId.get(id);
+    if (bucket) {
+      bucket.characterCount = undefined;
+    } else {
+      bucket = this.findBucketWithCapacity(kind);
+      bucket.characterCount = getCharacterCount(bucket) + JSON.stringify([id, item]).length;
+      this.bucketsByRecordId.set(id, bucket);
+    }
     if (item.record || item.queueEntry) {
       bucket.items[id] = item;
     } else {

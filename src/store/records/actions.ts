@@ -11,7 +11,7 @@ export interface LocalChange {
 }
 
 export const recordsEdited = createAction<LocalChange[]>('records/edited');
-export const changesPulled = createAction<ChangePage>('records/changesPulled');
+export const changesPulled = createAction<ChangePage[]>('records/changesPulled');
 
 /** `serverRecord` is the version that stands on the server; undefined if it has none. */
 export const entryAcknowledged = createAction<{entry: QueueEntry; serverRecord?: AnyRecord}>(

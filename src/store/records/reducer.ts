@@ -102,7 +102,7 @@ export function recordsReducer(
   if (recordsEdited.match(action)) {
     applyLocalChanges(editor, action.payload);
   } else if (changesPulled.match(action)) {
-    applyPulledChanges(editor, action.payload);
+    action.payload.forEach(page => applyPulledChanges(editor, page));
   } else if (entryAcknowledged.match(action) && isCurrentEntry(editor, action.payload.entry)) {
     acknowledgeEntry(editor, action.payload.entry, action.payload.serverRecord);
   } else if (entryUploaded.match(action) && isCurrentEntry(editor, action.payload)) {
