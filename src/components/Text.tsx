@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {Text as NativeText, StyleSheet, type TextProps as NativeTextProps} from 'react-native';
 import {type ColorName, type TextVariant, colors, typography} from '../theme';
+import {createTokenStyles} from './createTokenStyles';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,8 +24,11 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[typography[variant], {color: colors[color], textAlign: align}, style]}
+      style={[variantStyles[variant], colorStyles[color], align && {textAlign: align}, style]}
       {...props}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+const colorStyles = createTokenStyles(colors, color => ({color}));

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {spacing} from '../../theme';
+import {createTokenStyles} from '../createTokenStyles';
 
 export interface RowProps extends ViewProps {
   gap?: keyof typeof spacing;
@@ -9,10 +10,7 @@ export interface RowProps extends ViewProps {
 
 export function Row({gap = 'sm', isWrapping, style, ...props}: RowProps): ReactElement {
   return (
-    <View
-      style={[styles.row, {gap: spacing[gap]}, isWrapping && styles.wrapping, style]}
-      {...props}
-    />
+    <View style={[styles.row, gapStyles[gap], isWrapping && styles.wrapping, style]} {...props} />
   );
 }
 
@@ -20,6 +18,8 @@ export function Row({gap = 'sm', isWrapping, style, ...props}: RowProps): ReactE
 export function Fill({style, ...props}: ViewProps): ReactElement {
   return <View style={[styles.fill, style]} {...props} />;
 }
+
+const gapStyles = createTokenStyles(spacing, gap => ({gap}));
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},

@@ -6,6 +6,7 @@ import {useSettings} from '../../account/useSettings';
 import {useNow} from '../../components/hooks/useClock';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {IconButton} from '../../components/IconButton';
+import {cardListProps} from '../../components/layout/cardListProps';
 import {Screen, screenContentStyle} from '../../components/layout/Screen';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {useActiveSummaries} from '../../garage/hooks';
@@ -61,6 +62,7 @@ export function GarageScreen(): ReactElement {
         data={summaries}
         keyExtractor={summary => summary.bike.id}
         numColumns={columnCount}
+        {...cardListProps}
         initialNumToRender={4}
         columnWrapperStyle={isLandscape ? styles.columns : undefined}
         contentContainerStyle={screenContentStyle}

@@ -10,6 +10,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {SearchField} from '../../components/forms/SearchField';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {IconButton} from '../../components/IconButton';
+import {cardListProps} from '../../components/layout/cardListProps';
 import {Screen, screenContentStyle} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import type {ScreenProps} from '../../navigation/params';
@@ -59,6 +60,7 @@ export function RouteListScreen({navigation}: ScreenProps<'RouteList'>): ReactEl
         key={columnCount}
         numColumns={columnCount}
         columnWrapperStyle={columnCount > 1 && styles.columns}
+        {...cardListProps}
         data={matches}
         renderItem={({item}) => (
           <RouteCard route={item} style={columnCount > 1 && styles.halfWidth} />

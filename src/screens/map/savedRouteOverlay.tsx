@@ -1,6 +1,8 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {estimateDistanceM} from '@roostline/core/geo/projection';
 import type {Route} from '@roostline/core/records/routes';
+import {readOverview} from '@roostline/core/routes/overview';
 import RouteIcon from 'lucide-react-native/icons/route';
 import {createCasedLine, lineStyles, mergeCasedLines} from '../../components/map/mapLines';
 import {MapPin} from '../../components/map/MapPin';
@@ -13,23 +15,13 @@ import {LOCAL_ZOOM, type Viewport} from './shared/useMapCamera';
 const NEARBY_DISTANCE_M = 12_000;
 // Each line is a native view, so only the routes nearest to the middle of the map are drawn.
 const MAX_DRAWN_ROUTES = 30;
+const SAMPLE_STRIDE = 8;
 const routePin = <MapPin icon={RouteIcon} />;
 
-/** Shows the rider with the routes nearby; with no position, the area where the first route starts. */
-export function createHomeCamera(
-  routes: readonly Route[],
-  position: GeoPoint | undefined,
-): MapCamera | undefined {
-  const allPoints = routes.flatMap(route => getOverviewPoints(route.overview));
-  const home = position ?? allPoints[0];
-  if (!home) {
-    return undefined;
-  }
-  const points = allPoints.filter(point => estimateDistanceM(home, point) <= NEARBY_DISTANCE_M);
-  return points.length > 1
-    ? {kind: 'fit', points: [home, ...points]}
-    : {kind: 'center', point: home, zoom: LOCAL_ZOOM};
-}
+/** Enough points to rank routes by distance, which happens each time the map moves. */
+const sampleOverview = weakMapMemoize((overview: Route['overview']) =>
+  readOverview(overview.filter((_point, index) => index % SAMPLE_STRIDE === 0)),
+);
 
 function selectNearestRoutes(routes: readonly Route[], center: GeoPoint): Route[] {
   return routes
@@ -37,12 +29,30 @@ function selectNearestRoutes(routes: readonly Route[], center: GeoPoint): Route[
     .map(route => ({
       route,
       distanceM: Math.min(
-        ...getOverviewPoints(route.overview).map(point => estimateDistanceM(center, point)),
+        ...sampleOverview(route.overview).map(point => estimateDistanceM(center, point)),
       ),
     }))
     .sort((a, b) => a.distanceM - b.distanceM)
     .slice(0, MAX_DRAWN_ROUTES)
     .map(({route}) => route);
+}
+
+/** Shows the rider with the routes nearby; with no position, the area where the first route starts. */
+export function createHomeCamera(
+  routes: readonly Route[],
+  position: GeoPoint | undefined,
+): MapCamera | undefined {
+  const firstRoute = routes.find(route => route.overview.length > 0);
+  const home = position ?? (firstRoute && getOverviewPoints(firstRoute.overview)[0]);
+  if (!home) {
+    return undefined;
+  }
+  const points = selectNearestRoutes(routes, home)
+    .flatMap(route => getOverviewPoints(route.overview))
+    .filter(point => estimateDistanceM(home, point) <= NEARBY_DISTANCE_M);
+  return points.length > 1
+    ? {kind: 'fit', points: [home, ...points]}
+    : {kind: 'center', point: home, zoom: LOCAL_ZOOM};
 }
 
 /** A route's pin is halfway along it, because many routes share a start. */

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {FlatList, type FlatListProps, StyleSheet, View} from 'react-native';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
+import {cardListProps} from '../../components/layout/cardListProps';
 import {screenContentStyle} from '../../components/layout/Screen';
 import {spacing} from '../../theme';
 
@@ -16,6 +17,7 @@ export function CardGrid<Item>({renderCard, ...listProps}: CardGridProps<Item>):
     <FlatList
       // FlatList cannot change its column count while mounted.
       key={columnCount}
+      {...cardListProps}
       numColumns={columnCount}
       columnWrapperStyle={isLandscape ? styles.row : undefined}
       contentContainerStyle={screenContentStyle}

@@ -1,8 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {FlatList, type FlatListProps, ScrollView, StyleSheet, View} from 'react-native';
 import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
+import {cardListProps} from '../../../components/layout/cardListProps';
 import {screenContentStyle} from '../../../components/layout/Screen';
 import {spacing} from '../../../theme';
+
+// The overview and the list header leave room for no more.
+const INITIAL_ITEM_COUNT = 2;
 
 interface OverviewListProps<Item> extends Pick<
   FlatListProps<Item>,
@@ -44,6 +48,8 @@ export function OverviewList<Item>({
         style={styles.pane}
         contentContainerStyle={screenContentStyle}
         ListHeaderComponent={isLandscape && !listHeader ? null : header}
+        {...cardListProps}
+        initialNumToRender={INITIAL_ITEM_COUNT}
         {...listProps}
       />
     </View>

@@ -13,6 +13,7 @@ import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {LoadingState} from '../../../components/feedback/LoadingState';
 import {Notice} from '../../../components/feedback/Notice';
+import {cardListProps} from '../../../components/layout/cardListProps';
 import {screenContentStyle} from '../../../components/layout/Screen';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {useRefresh, useTireCatalogue} from '../../../parts/hooks';
@@ -82,6 +83,7 @@ export function TireMatchList({
 
   return (
     <FlatList
+      {...cardListProps}
       data={matches}
       keyExtractor={match => match.offer.sku}
       keyboardShouldPersistTaps="handled"

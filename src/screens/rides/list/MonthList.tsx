@@ -5,6 +5,7 @@ import {type ReactElement, useCallback, useMemo, useRef} from 'react';
 import {SectionList, StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {cardListProps} from '../../../components/layout/cardListProps';
 import {Row} from '../../../components/layout/Row';
 import {screenContentStyle} from '../../../components/layout/Screen';
 import {Text} from '../../../components/Text';
@@ -65,7 +66,7 @@ export function MonthList({rides, today, header}: MonthListProps): ReactElement 
         />
       }
       stickySectionHeadersEnabled={false}
-      windowSize={7}
+      {...cardListProps}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
