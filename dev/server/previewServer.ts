@@ -54,7 +54,7 @@ function createViteConfig(isDevelopment: boolean): InlineConfig {
     build: {
       outDir: path.resolve(__dirname, '../../build/preview'),
       emptyOutDir: true,
-      minify: false,
+      minify: !isDevelopment,
       reportCompressedSize: false,
       rolldownOptions: {
         input: ['index.html', 'phone.html'].map(page => path.join(BROWSER_DIRECTORY, page)),
