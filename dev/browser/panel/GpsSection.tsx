@@ -32,6 +32,7 @@ export function GpsSection({phone, player}: {phone: PhoneHandle; player: GpsPlay
   const rideName = ride?.name ?? AUTOMATIC;
   const rideNames = [...new Set([AUTOMATIC, ...BUILT_IN_RIDE_NAMES, rideName])];
 
+  const isRecording = account?.recorder.ride.getSnapshot()?.status === 'recording';
   useAutoplay(player, account);
 
   function chooseRide(chosen: PlayableRide | undefined): void {
@@ -68,6 +69,7 @@ export function GpsSection({phone, player}: {phone: PhoneHandle; player: GpsPlay
               ? `${formatStopwatch(positionMs / 1000)} of ${formatStopwatch(ride.durationMs / 1000)}`
               : 'Press Record on the Map tab, or start a route, and the phone rides it.'}
             {ride && positionMs === 0 && ' · plays when you record'}
+            {isRecording && positionMs === ride?.durationMs && ' · press Stop in the app'}
           </p>
         </div>
       </div>

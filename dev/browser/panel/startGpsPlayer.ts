@@ -1,17 +1,14 @@
-import {measureBearingDeg, movePoint} from '@roostline/core/geo/distance';
+import {movePoint} from '@roostline/core/geo/distance';
 import type {Fix, RoutePoint} from '@roostline/core/geo/point';
-import {clamp} from '@roostline/core/math/clamp';
 import type {Observable} from '../../../src/device/system';
 import {createObservable} from '../../../src/store/createObservable';
 import type {Simulator} from '../../devices/createSimulator';
 import {getJunction} from '../../practiceArea/trails';
+import {NO_DETOUR, extendDetour, shortenDetour} from './detour';
 import type {PlayableRide} from './playableRides';
 
 const TICK_MS = 100;
 const FIX_INTERVAL_MS = 1000;
-// Twice the distance at which the app reports being off route.
-const MAX_DETOUR_M = 150;
-const DETOUR_STEP_M = 4;
 
 export interface PlayerSettings {
   isPlaying: boolean;
@@ -52,19 +49,15 @@ export function startGpsPlayer(): GpsPlayer {
   let nextFixIndex = 0;
   let lastFixT = 0;
   let lastTickAt = Date.now();
-  let detour = {distanceM: 0, bearingDeg: 0};
+  let detour = NO_DETOUR;
 
   function updateState(changes: Partial<PlayerState>): void {
     state.setValue({...state.getSnapshot(), ...changes});
   }
 
   function emitFix({gps, clock}: Simulator, fix: Fix): void {
-    const {isSignalLost, isOffCourse} = state.getSnapshot();
-    const distanceM = detour.distanceM + (isOffCourse ? DETOUR_STEP_M : -DETOUR_STEP_M);
-    detour = {
-      distanceM: clamp(distanceM, 0, MAX_DETOUR_M),
-      bearingDeg: detour.distanceM > 0 ? detour.bearingDeg : measureBearingDeg(location, fix) + 90,
-    };
+    const {ride, isSignalLost, isOffCourse} = state.getSnapshot();
+    detour = isOffCourse ? extendDetour(detour, fix, ride?.fixes ?? [fix]) : shortenDetour(detour);
     location = fix;
     lastFixT = fix.t;
     clock.advanceTo(fix.t);
@@ -107,6 +100,7 @@ export function startGpsPlayer(): GpsPlayer {
     loadRide(ride) {
       location = ride?.fixes[0] ?? paddock;
       nextFixIndex = 0;
+      detour = NO_DETOUR;
       updateState({ride, positionMs: 0, isPlaying: false, isOffCourse: false});
     },
     updateSettings: updateState,
