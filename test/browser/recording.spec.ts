@@ -111,6 +111,14 @@ test('a double tap on Resume does not pause the ride again', async ({phone}) => 
   await expect(phone.getButton('Pause')).toBeVisible();
 });
 
+test('a ride that passes 12 hours says why its figures restart', async ({phone}) => {
+  await startRecording(phone);
+  await phone.emitFixes(fixes.slice(0, 30));
+  await phone.advanceClock(12 * 3_600_000);
+  await phone.emitFixes(fixes.slice(30, 40));
+  await expect(phone.getText(/^A ride lasts 12 hours at most/)).toBeVisible();
+});
+
 test('the touch lock leaves only the Pit card, until it is held', async ({phone, page}) => {
   await startRecording(phone);
   await phone.pressButton('Lock touch');

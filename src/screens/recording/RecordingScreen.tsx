@@ -14,11 +14,13 @@ import {RideControls} from './RideControls';
 import {RideNotice} from './RideNotice';
 import {UnlockButton} from './UnlockButton';
 import {useScreenLocks} from './useScreenLocks';
+import {useSplitToast} from './useSplitToast';
 
 export function RecordingScreen(): ReactElement {
   const ride = useObservable(useAccount().recorder.ride);
   const {isTouchLocked, isOrientationLocked, toggleTouchLock, toggleOrientationLock} =
     useScreenLocks();
+  useSplitToast(ride?.id);
 
   return (
     <LiveRideLayout

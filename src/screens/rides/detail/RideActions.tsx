@@ -6,6 +6,7 @@ import {type ReactElement, useState} from 'react';
 import {Card} from '../../../components/Card';
 import {ConfirmDialog} from '../../../components/feedback/ConfirmDialog';
 import {showToast} from '../../../components/feedback/toast';
+import {useActionAfterClose} from '../../../components/hooks/useActionAfterClose';
 import {Divider} from '../../../components/layout/Divider';
 import {ListRow} from '../../../components/ListRow';
 import {selectRideReading} from '../../../garage/rideReadings';
@@ -21,11 +22,11 @@ export function RideActions({view: {ride, status, track}}: {view: RideView}): Re
   const dispatch = useAppDispatch();
   const hasAddedHours = useAppSelector(state => selectRideReading(state, ride.id) !== undefined);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const {closeAndRun, runPendingAction} = useActionAfterClose(() => setIsConfirmingDeletion(false));
   const completeTrack = status === 'complete' ? track : undefined;
   const params = {rideId: ride.id};
 
   function deleteRide(): void {
-    setIsConfirmingDeletion(false);
     navigation.goBack();
     dispatch(deleteRecord('rides', ride.id));
     showToast('Ride deleted');
@@ -65,7 +66,8 @@ export function RideActions({view: {ride, status, track}}: {view: RideView}): Re
         message={`Its track, stops and notes go for good, on all your phones.${hasAddedHours ? ' The hours it added stay on the bike.' : ''}`}
         confirmLabel="Delete"
         isDestructive
-        onConfirm={deleteRide}
+        onConfirm={() => closeAndRun(deleteRide)}
+        onClosed={runPendingAction}
         onCancel={() => setIsConfirmingDeletion(false)}
       />
     </Card>
