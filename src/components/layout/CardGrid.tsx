@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {FlatList, type FlatListProps, StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
 import {useIsLandscape} from '../hooks/useIsLandscape';
+import {cardListProps} from './cardListProps';
 import {screenContentStyle} from './Screen';
 
 interface CardGridProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'> {
@@ -14,6 +15,7 @@ export function CardGrid<Item>({renderCard, ...listProps}: CardGridProps<Item>):
   const columnCount = isLandscape ? 2 : 1;
   return (
     <FlatList
+      {...cardListProps}
       // FlatList cannot change its column count while mounted.
       key={columnCount}
       numColumns={columnCount}

@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSettings} from '../../account/useSettings';
 import {useNow} from '../../components/hooks/useClock';
-import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {IconButton} from '../../components/IconButton';
-import {cardListProps} from '../../components/layout/cardListProps';
-import {Screen, screenContentStyle} from '../../components/layout/Screen';
+import {CardGrid} from '../../components/layout/CardGrid';
+import {Screen} from '../../components/layout/Screen';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {useActiveSummaries} from '../../garage/hooks';
 import {ArchivedBikes} from './home/ArchivedBikes';
@@ -50,28 +49,17 @@ function GarageHeader(): ReactElement {
 
 export function GarageScreen(): ReactElement {
   const summaries = useActiveSummaries();
-  const isLandscape = useIsLandscape();
   const logHours = useLogHoursSheet();
-  const columnCount = isLandscape ? 2 : 1;
   return (
     <Screen header={<GarageHeader />} isScrollable={false}>
-      <FlatList
-        // A FlatList cannot change its column count while mounted.
-        key={columnCount}
+      <CardGrid
         tabIndex={0}
         data={summaries}
         keyExtractor={summary => summary.bike.id}
-        numColumns={columnCount}
-        {...cardListProps}
+
         initialNumToRender={4}
-        columnWrapperStyle={isLandscape ? styles.columns : undefined}
-        contentContainerStyle={screenContentStyle}
-        renderItem={({item}) => (
-          <BikeCard
-            summary={item}
-            onLogHours={logHours.open}
-            style={isLandscape && styles.halfWidth}
-          />
+        renderCard={summary => (
+          <BikeCard summary={summary} onLogHours={logHours.open} style={styles.card} />
         )}
         ListHeaderComponent={summaries.length > 0 ? <NextRideBanner summaries={summaries} /> : null}
         ListEmptyComponent={<EmptyGarage />}
@@ -82,7 +70,4 @@ export function GarageScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  columns: {justifyContent: 'space-between'},
-  halfWidth: {width: '49.2%'},
-});
+const styles = StyleSheet.create({card: {flexGrow: 1}});

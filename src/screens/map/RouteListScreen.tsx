@@ -4,19 +4,17 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import {type ReactElement, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {SearchField} from '../../components/forms/SearchField';
-import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {IconButton} from '../../components/IconButton';
-import {cardListProps} from '../../components/layout/cardListProps';
-import {Screen, screenContentStyle} from '../../components/layout/Screen';
+import {CardGrid} from '../../components/layout/CardGrid';
+import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import type {ScreenProps} from '../../navigation/params';
 import {selectRoutes} from '../../routes/selectors';
 import {useAppSelector} from '../../store/hooks';
-import {spacing} from '../../theme';
 import {useImportGpx} from '../rides/import/useImportGpx';
 import {RouteCard} from './shared/RouteCard';
 
@@ -24,7 +22,6 @@ export function RouteListScreen({navigation}: ScreenProps<'RouteList'>): ReactEl
   const routes = useAppSelector(selectRoutes);
   const importGpx = useImportGpx();
   const [query, setQuery] = useState('');
-  const columnCount = useIsLandscape() ? 2 : 1;
   const words = query.toLowerCase().split(/\s+/);
   const matches = routes.filter(route =>
     words.every(word => route.name.toLowerCase().includes(word)),
@@ -55,18 +52,9 @@ export function RouteListScreen({navigation}: ScreenProps<'RouteList'>): ReactEl
           onPress={() => navigation.navigate('RoutePlanner')}
         />
       }>
-      <FlatList
-        // A list cannot change its column count while mounted.
-        key={columnCount}
-        numColumns={columnCount}
-        columnWrapperStyle={columnCount > 1 && styles.columns}
-        {...cardListProps}
+      <CardGrid
         data={matches}
-        renderItem={({item}) => (
-          <RouteCard route={item} style={columnCount > 1 && styles.halfWidth} />
-        )}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={screenContentStyle}
+        renderCard={route => <RouteCard route={route} style={styles.card} />}
         ListHeaderComponent={
           routes.length > 0 ? (
             <SearchField label="Search routes" value={query} onChangeText={setQuery} />
@@ -92,7 +80,4 @@ export function RouteListScreen({navigation}: ScreenProps<'RouteList'>): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
-  columns: {gap: spacing.md},
-  halfWidth: {flex: 1, maxWidth: '49.3%'},
-});
+const styles = StyleSheet.create({card: {flexGrow: 1}});

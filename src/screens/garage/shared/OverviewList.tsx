@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {FlatList, type FlatListProps, ScrollView, StyleSheet, View} from 'react-native';
+import {FlatList, type FlatListProps, StyleSheet, View} from 'react-native';
 import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
 import {cardListProps} from '../../../components/layout/cardListProps';
 import {screenContentStyle} from '../../../components/layout/Screen';
+import {SplitPanes} from '../../../components/layout/SplitPanes';
 import {spacing} from '../../../theme';
 
 // The overview and the list header leave room for no more.
@@ -33,32 +34,18 @@ export function OverviewList<Item>({
     </View>
   );
   return (
-    <View style={styles.panes}>
-      {isLandscape && (
-        <ScrollView
-          tabIndex={0}
-          style={styles.pane}
-          contentContainerStyle={[screenContentStyle, styles.overview]}>
-          {overview}
-        </ScrollView>
-      )}
+    <SplitPanes side={overview}>
       <FlatList
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        style={styles.pane}
         contentContainerStyle={screenContentStyle}
         ListHeaderComponent={isLandscape && !listHeader ? null : header}
         {...cardListProps}
         initialNumToRender={INITIAL_ITEM_COUNT}
         {...listProps}
       />
-    </View>
+    </SplitPanes>
   );
 }
 
-const styles = StyleSheet.create({
-  panes: {flex: 1, flexDirection: 'row'},
-  pane: {flex: 1},
-  overview: {paddingRight: 0, paddingBottom: spacing.sm},
-  header: {gap: spacing.md},
-});
+const styles = StyleSheet.create({header: {gap: spacing.md}});
