@@ -1,4 +1,4 @@
-import {splitIntoWords} from './searchTerms';
+import {splitIntoWords} from '../text/words';
 
 /**
  * Returns the same key for every spelling of a bike. Letters and digits are compared separately,

@@ -1,19 +1,5 @@
+import {splitIntoWords} from '../text/words';
 import {parseTireSize} from '../tires/tireSize';
-
-const US_SPELLINGS = new Map([
-  ['tyre', 'tire'],
-  ['tyres', 'tires'],
-]);
-
-/** Returns the runs of letters and digits in `text`, in lower case and without accents. */
-export function splitIntoWords(text: string): string[] {
-  const words = text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .match(/[\p{L}\p{N}]+/gu);
-  return words?.map(word => US_SPELLINGS.get(word) ?? word) ?? [];
-}
 
 /** Returns the terms of `text`, each after a space. "10W-40" yields " 10w 40 10w40". */
 export function createSearchText(text: string): string {

@@ -1,4 +1,4 @@
-import {splitIntoWords} from './searchTerms';
+import {splitIntoWords} from '../text/words';
 
 /** A task gets the phrases of every rule that it matches. */
 const TASK_RULES: [pattern: RegExp, phrases: string[]][] = [

@@ -1,6 +1,6 @@
 import {type ICountry, countries, getCountryDataList} from 'countries-list';
 import {z} from 'zod';
-import {splitIntoWords} from '../catalogue/searchTerms';
+import {splitIntoWords} from '../text/words';
 
 const COUNTRIES: Record<string, ICountry | undefined> = countries;
 /** Common in addresses, but not ISO 3166-1 countries. */

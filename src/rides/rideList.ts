@@ -1,9 +1,9 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {groupBy} from '@roostline/core/arrays/groupBy';
-import {splitIntoWords} from '@roostline/core/catalogue/searchTerms';
 import {getModelName} from '@roostline/core/garage/bikeName';
 import type {Bike} from '@roostline/core/records/garage';
 import type {Ride, RideEvent} from '@roostline/core/records/rides';
+import {filterByWords, normalizeWords} from '@roostline/core/text/words';
 import {formatDate} from '@roostline/core/units/formatTime';
 import {
   selectBikeRecords,
@@ -42,7 +42,7 @@ const formatMonth = weakMapMemoize((month: string) => formatDate(`${month}-01`, 
 
 const getSearchText = weakMapMemoize(
   ({ride, date}: DatedRide, bike: Bike | undefined, events: readonly RideEvent[]) =>
-    splitIntoWords(
+    normalizeWords(
       [
         getRideTitle(ride),
         ride.notes,
@@ -53,26 +53,20 @@ const getSearchText = weakMapMemoize(
           .filter(event => isWithinTrim(event, ride))
           .flatMap(({label, note}) => [label && EVENT_LABEL_NAMES[label], note]),
       ].join(' '),
-    ).join(' '),
+    ),
 );
 
 /** Newest first. A ride must contain every word of `query` in its name, notes, month, bike or labels. */
 export function selectFilteredRides(state: RootState, {query, bikeId}: RideFilter): DatedRide[] {
   const rides = sortRides(selectRecords(state, 'rides'));
   const bikeRides = bikeId ? rides.filter(({ride}) => ride.bikeId === bikeId) : rides;
-  const words = splitIntoWords(query);
-  if (words.length === 0) {
-    return bikeRides;
-  }
-  return bikeRides.filter(datedRide => {
-    const {ride} = datedRide;
-    const text = getSearchText(
+  return filterByWords(bikeRides, query, datedRide =>
+    getSearchText(
       datedRide,
-      selectRecord(state, 'bikes', ride.bikeId),
-      selectRideEvents(state, ride.id),
-    );
-    return words.every(word => text.includes(word));
-  });
+      selectRecord(state, 'bikes', datedRide.ride.bikeId),
+      selectRideEvents(state, datedRide.ride.id),
+    ),
+  );
 }
 
 /** Keeps the order of `rides`. */

@@ -1,4 +1,5 @@
 import type {ServiceRecord} from '../../records/garage';
+import {filterByWords, normalizeWords} from '../../text/words';
 import type {BikeSummary} from '../bikeSummary';
 
 /** Returns the names of the jobs that a service covered. A plan deleted since keeps the name it had then. */
@@ -18,16 +19,22 @@ export function describeParts({parts}: ServiceRecord): string {
   return parts.map(({name, qty}) => (qty === 1 ? name : `${qty} × ${name}`)).join(', ');
 }
 
+// Normalising costs more than matching, so it is not repeated for each keystroke.
+const searchTextsBySummary = new WeakMap<BikeSummary, string[]>();
+
+function listSearchTexts(summary: BikeSummary): string[] {
+  const texts =
+    searchTextsBySummary.get(summary) ??
+    summary.services.map(service =>
+      normalizeWords(
+        [...listServiceTasks(service, summary), describeParts(service), service.notes].join(' '),
+      ),
+    );
+  searchTextsBySummary.set(summary, texts);
+  return texts;
+}
+
 /** Returns the services whose jobs, parts or notes contain every word of `query`, newest first. */
 export function searchServices(summary: BikeSummary, query: string): ServiceRecord[] {
-  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
-  if (words.length === 0) {
-    return summary.services;
-  }
-  return summary.services.filter(service => {
-    const text = [...listServiceTasks(service, summary), describeParts(service), service.notes]
-      .join(' ')
-      .toLowerCase();
-    return words.every(word => text.includes(word));
-  });
+  return filterByWords(summary.services, query, (_, index) => listSearchTexts(summary)[index]!);
 }

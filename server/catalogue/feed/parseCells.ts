@@ -1,7 +1,7 @@
 import {MAX_SKU_LENGTH} from '@roostline/core/catalogue/part';
-import {splitIntoWords} from '@roostline/core/catalogue/searchTerms';
 import {parseDecimal} from '@roostline/core/input/parseDecimal';
 import {currencyField} from '@roostline/core/records/fields';
+import {normalizeWords, splitIntoWords} from '@roostline/core/text/words';
 import {parseTireSize} from '@roostline/core/tires/tireSize';
 import {roundMoney, toMajorUnits} from '@roostline/core/units/money';
 import {RowError} from './FeedError';
@@ -63,7 +63,7 @@ export function parseOption<Option extends string>(
   column: Column,
   options: readonly Option[],
 ): Option {
-  const value = findOption(options, splitIntoWords(row[column]).join(' '));
+  const value = findOption(options, normalizeWords(row[column]));
   if (value === undefined) {
     throw createCellError(row, column, `is not one of: ${options.join(', ')}`);
   }

@@ -1,3 +1,4 @@
+import {filterByWords, normalizeWords} from '@roostline/core/text/words';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Import from 'lucide-react-native/icons/import';
 import RouteIcon from 'lucide-react-native/icons/route';
@@ -22,10 +23,7 @@ export function RouteListScreen({navigation}: ScreenProps<'RouteList'>): ReactEl
   const routes = useAppSelector(selectRoutes);
   const importGpx = useImportGpx();
   const [query, setQuery] = useState('');
-  const words = query.toLowerCase().split(/\s+/);
-  const matches = routes.filter(route =>
-    words.every(word => route.name.toLowerCase().includes(word)),
-  );
+  const matches = filterByWords(routes, query, route => normalizeWords(route.name));
 
   return (
     <Screen
