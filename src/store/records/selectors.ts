@@ -1,4 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
+import {groupBy} from '@roostline/core/arrays/groupBy';
 import type {AnyRecord, BikeRecordKind, RecordKind, RecordOf} from '@roostline/core/records/kinds';
 import type {RideEvent} from '@roostline/core/records/rides';
 import type {QueueEntry, RecordTable, RecordsState} from './state';
@@ -26,15 +27,7 @@ function reuseEqualGroup(group: [AnyRecord, ...AnyRecord[]]): readonly AnyRecord
 const listRecords = weakMapMemoize((table: RecordTable) => Object.values(table));
 
 const groupRecords = weakMapMemoize((table: RecordTable, field: 'bikeId' | 'rideId') => {
-  const groups = new Map<unknown, [AnyRecord, ...AnyRecord[]]>();
-  for (const record of listRecords(table)) {
-    const group = groups.get(record[field]);
-    if (group) {
-      group.push(record);
-    } else {
-      groups.set(record[field], [record]);
-    }
-  }
+  const groups = groupBy(listRecords(table), record => record[field]);
   return new Map([...groups].map(([parentId, group]) => [parentId, reuseEqualGroup(group)]));
 });
 
