@@ -3,8 +3,6 @@ import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 import {MS_PER_DAY} from './durations';
 
-export {MS_PER_DAY};
-
 /** A day in the rider's own calendar, as `YYYY-MM-DD`. It has no time zone. */
 export type CalendarDate = string;
 

@@ -19,10 +19,10 @@ export function normalizeWords(text: string): string {
 
 /** Keeps the `items` whose text, from `normalizeWords`, contains every word of `query`. */
 export function filterByWords<Item>(
-  items: Item[],
+  items: readonly Item[],
   query: string,
   getText: (item: Item, index: number) => string,
-): Item[] {
+): readonly Item[] {
   const words = splitIntoWords(query);
   if (words.length === 0) {
     return items;

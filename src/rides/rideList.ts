@@ -57,7 +57,10 @@ const getSearchText = weakMapMemoize(
 );
 
 /** Newest first. A ride must contain every word of `query` in its name, notes, month, bike or labels. */
-export function selectFilteredRides(state: RootState, {query, bikeId}: RideFilter): DatedRide[] {
+export function selectFilteredRides(
+  state: RootState,
+  {query, bikeId}: RideFilter,
+): readonly DatedRide[] {
   const rides = sortRides(selectRecords(state, 'rides'));
   const bikeRides = bikeId ? rides.filter(({ride}) => ride.bikeId === bikeId) : rides;
   return filterByWords(bikeRides, query, datedRide =>

@@ -35,6 +35,6 @@ function listSearchTexts(summary: BikeSummary): string[] {
 }
 
 /** Returns the services whose jobs, parts or notes contain every word of `query`, newest first. */
-export function searchServices(summary: BikeSummary, query: string): ServiceRecord[] {
+export function searchServices(summary: BikeSummary, query: string): readonly ServiceRecord[] {
   return filterByWords(summary.services, query, (_, index) => listSearchTexts(summary)[index]!);
 }

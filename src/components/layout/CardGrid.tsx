@@ -15,9 +15,9 @@ export function CardGrid<Item>({renderCard, ...listProps}: CardGridProps<Item>):
   const columnCount = isLandscape ? 2 : 1;
   return (
     <FlatList
-      {...cardListProps}
       // FlatList cannot change its column count while mounted.
       key={columnCount}
+      {...cardListProps}
       numColumns={columnCount}
       columnWrapperStyle={isLandscape ? styles.row : undefined}
       contentContainerStyle={screenContentStyle}

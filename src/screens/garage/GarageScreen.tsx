@@ -56,7 +56,6 @@ export function GarageScreen(): ReactElement {
         tabIndex={0}
         data={summaries}
         keyExtractor={summary => summary.bike.id}
-
         initialNumToRender={4}
         renderCard={summary => (
           <BikeCard summary={summary} onLogHours={logHours.open} style={styles.card} />

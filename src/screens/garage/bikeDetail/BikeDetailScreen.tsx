@@ -38,7 +38,7 @@ function listTabItems(
   summary: BikeSummary,
   tab: BikeTab,
   query: string,
-): (PlanProgress | ServiceRecord)[] {
+): readonly (PlanProgress | ServiceRecord)[] {
   if (tab === 'maintenance') {
     return summary.plans;
   }
