@@ -1,5 +1,5 @@
-const MIN_ELEVATION_M = -1000;
-const MAX_ELEVATION_M = 10_000;
+const MIN_ELEVATION_M = -500;
+const MAX_ELEVATION_M = 9000;
 
 /** False for an unknown elevation, and for the markers that stand for one, such as -32768. */
 export function isPlausibleElevation(ele: number | undefined): boolean {

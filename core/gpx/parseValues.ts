@@ -40,7 +40,7 @@ export function parseTime(time: string): number {
 }
 
 /** Returns one line that a Ride or Route record and an XML document can both hold. */
-export function normaliseName(text: string): string {
+export function normalizeName(text: string): string {
   return text
     .replace(/\s+/g, ' ')
     .trim()

@@ -5,7 +5,7 @@ import {findSortedIndex} from '../rides/findSortedIndex';
 import type {Steps} from '../steps/steps';
 import {GpxError, checkGpxSize} from './gpxError';
 import type {GpxItem, GpxRide, GpxRoute} from './gpxItem';
-import {normaliseName, parseUtcOffsetMin} from './parseValues';
+import {normalizeName, parseUtcOffsetMin} from './parseValues';
 import {type GpxContents, type GpxLine, scanGpx} from './scanGpx';
 
 // GPS time begins in 1980. Planners stamp their tracks from 1970 or earlier.
@@ -70,7 +70,7 @@ function toRide({isTrack, segments, firstTime = ''}: GpxLine, name: string): Gpx
   }
   if (firstTime && segments.every(points => points.every(point => Number.isNaN(point.t)))) {
     throw new GpxError(
-      `The times in this GPX file can't be read. "${normaliseName(firstTime)}" should look like 2026-05-03T08:00:00Z.`,
+      `The times in this GPX file can't be read. "${normalizeName(firstTime)}" should look like 2026-05-03T08:00:00Z.`,
     );
   }
   const timedSegments = segments
@@ -107,7 +107,7 @@ export function* readGpx(bytes: Uint8Array): Steps<GpxItem[]> {
   checkGpxSize(bytes.length);
   const contents = yield* scanGpx(legacyHookDecode(bytes));
   const items = contents.lines.flatMap<GpxItem>(line => {
-    const name = normaliseName(line.name) || normaliseName(contents.name);
+    const name = normalizeName(line.name) || normalizeName(contents.name);
     return toRide(line, name) ?? toRoute(line, name) ?? [];
   });
   if (items.length === 0) {

@@ -2,14 +2,14 @@ import {stringify} from 'txml/txml';
 import type {RoutePoint, TrackPoint} from '../geo/point';
 import type {Steps} from '../steps/steps';
 import type {GpxItem} from './gpxItem';
-import {normaliseName} from './parseValues';
+import {normalizeName} from './parseValues';
 
 const POINTS_PER_STEP = 500;
 const DOCUMENT_START = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Roostline" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2" xmlns:roostline="urn:roostline:gpx:1">`;
 
 function formatName(name: string): string {
-  return stringify([{tagName: 'name', attributes: {}, children: [normaliseName(name)]}], {
+  return stringify([{tagName: 'name', attributes: {}, children: [normalizeName(name)]}], {
     encodeEntities: true,
   });
 }

@@ -1,3 +1,4 @@
+import {isPlausibleElevation} from '../geo/elevation';
 import {isLoop, measureRoute} from '../geo/measureRoute';
 import type {RoutePoint} from '../geo/point';
 import {roundTo} from '../math/roundTo';
@@ -5,10 +6,6 @@ import {MAX_ROUTE_POINTS, type Route, type RoutePlan} from '../records/routes';
 import {isCounterClockwise} from './direction';
 import {isSamePoint} from './isSamePoint';
 import {createOverview, limitPointCount} from './overview';
-
-// Files mark an unknown height with values such as -32768.
-const MIN_ELEVATION_M = -500;
-const MAX_ELEVATION_M = 9000;
 
 export interface PreparedRoute {
   points: RoutePoint[];
@@ -18,7 +15,7 @@ export interface PreparedRoute {
 /** Rounds to about 0.1 m, and drops every field that a route does not store. */
 function roundPoint({lat, lon, ele}: RoutePoint): RoutePoint {
   const point: RoutePoint = {lat: roundTo(lat, 6), lon: roundTo(lon, 6)};
-  if (ele !== undefined && ele >= MIN_ELEVATION_M && ele <= MAX_ELEVATION_M) {
+  if (ele !== undefined && isPlausibleElevation(ele)) {
     point.ele = roundTo(ele, 1);
   }
   return point;

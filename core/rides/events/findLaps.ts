@@ -1,3 +1,4 @@
+import {clamp} from '../../math/clamp';
 import type {Steps} from '../../steps/steps';
 import type {Lap, RideSample} from '../analysis';
 import {toRoundedKph} from '../rideLog';
@@ -7,7 +8,7 @@ import {NODE_SPACING_M, type Path, type PathRange, countLegs} from './path';
 import {type TimingLine, chooseTimingLine, measurePastLineM} from './timingLine';
 
 const SEARCH_STRIDE_NODES = 50 / NODE_SPACING_M;
-const LINE_CANDIDATE_NODES = 150 / NODE_SPACING_M;
+const LINE_CANDIDATE_NODES = 80 / NODE_SPACING_M;
 const SEARCHES_PER_STEP = 50;
 const SAME_LOOP_LENGTH_RATIO = 0.03;
 const SAME_LOOP_SHIFT_RATIO = 0.2;
@@ -75,20 +76,6 @@ function interpolateCrossing(
   return index === lineIndex || crossing.segment !== atNode.segment ? atNode : crossing;
 }
 
-function sumStandingSec(
-  samples: readonly RideSample[],
-  isIncluded: (sample: RideSample) => boolean,
-): number {
-  let standingSec = 0;
-  for (let index = 1; index < samples.length; index += 1) {
-    const sample = samples[index]!;
-    if (sample.motion === 'standing' && isIncluded(sample)) {
-      standingSec += sample.totalSec - samples[index - 1]!.totalSec;
-    }
-  }
-  return standingSec;
-}
-
 /** Returns undefined if the rider paused, or stood for longer than they rode, away from the line. */
 function measureLap(
   samples: readonly RideSample[],
@@ -96,20 +83,27 @@ function measureLap(
   end: RideSample,
 ): Lap | undefined {
   const distanceM = end.distanceM - start.distanceM;
-  const restZoneM = Math.min(
-    Math.max(distanceM * REST_ZONE_RATIO, MIN_REST_ZONE_M),
-    MAX_REST_ZONE_M,
-  );
-  const isAtLine = (sample: RideSample): boolean =>
-    Math.min(sample.distanceM - start.distanceM, end.distanceM - sample.distanceM) <= restZoneM;
-  const lapSamples = samples.slice(
-    findSampleIndex(samples, 't', start.t),
-    findSampleIndex(samples, 't', end.t + 1),
-  );
-  const restSec = sumStandingSec([start, ...lapSamples, end], isAtLine);
+  const restZoneM = clamp(distanceM * REST_ZONE_RATIO, MIN_REST_ZONE_M, MAX_REST_ZONE_M);
+  const lastIndex = findSampleIndex(samples, 't', end.t);
+  let previous = start;
+  let restSec = 0;
+  let maxSpeedMps = 0;
+  for (let index = findSampleIndex(samples, 't', start.t); index <= lastIndex; index += 1) {
+    const sample = samples[index]!;
+    const isAtLine =
+      sample.distanceM <= start.distanceM + restZoneM ||
+      sample.distanceM >= end.distanceM - restZoneM;
+    if (sample.motion === 'start' && !isAtLine) {
+      return undefined;
+    }
+    if (sample.motion === 'standing' && isAtLine) {
+      restSec += Math.min(sample.totalSec, end.totalSec) - previous.totalSec;
+    }
+    maxSpeedMps = Math.max(maxSpeedMps, sample.speedMps);
+    previous = sample;
+  }
   const durationSec = end.totalSec - start.totalSec - restSec;
-  const wasPaused = lapSamples.some(sample => sample.motion === 'start' && !isAtLine(sample));
-  if (wasPaused || end.movingSec - start.movingSec < durationSec / 2) {
+  if (end.movingSec - start.movingSec < durationSec / 2) {
     return undefined;
   }
   return {
@@ -117,7 +111,7 @@ function measureLap(
     endT: end.t,
     durationSec: Math.round(durationSec * 100) / 100,
     distanceM: Math.round(distanceM),
-    maxKph: toRoundedKph(lapSamples.reduce((max, sample) => Math.max(max, sample.speedMps), 0)),
+    maxKph: toRoundedKph(maxSpeedMps),
   };
 }
 

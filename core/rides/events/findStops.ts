@@ -11,7 +11,7 @@ const SAMPLES_PER_STEP = 5000;
 interface Standstill {
   start: RideSample;
   /** Mean position, weighted by time. */
-  centre: GeoPoint;
+  center: GeoPoint;
   durationMs: number;
 }
 
@@ -30,18 +30,18 @@ export function* findStops(samples: readonly RideSample[]): Steps<Stop[]> {
     }
     // The time up to a sample is spent at the previous one, which matters across a gap.
     const from = samples[index - 1]!;
-    if (!current || estimateDistanceM(current.centre, from) > STOP_RADIUS_M) {
-      current = {start: from, centre: from, durationMs: 0};
+    if (!current || estimateDistanceM(current.center, from) > STOP_RADIUS_M) {
+      current = {start: from, center: from, durationMs: 0};
       standstills.push(current);
     }
     const intervalMs = to.t - from.t;
     current.durationMs += intervalMs;
-    current.centre = interpolatePoint(current.centre, from, intervalMs / current.durationMs);
+    current.center = interpolatePoint(current.center, from, intervalMs / current.durationMs);
   }
   return standstills
     .filter(({durationMs}) => durationMs >= MIN_STOP_MS)
-    .map(({start, centre, durationMs}) => ({
-      ...centre,
+    .map(({start, center, durationMs}) => ({
+      ...center,
       t: start.t,
       durationSec: Math.round(durationMs / 1000),
       distanceM: Math.round(start.distanceM),

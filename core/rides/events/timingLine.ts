@@ -1,3 +1,4 @@
+import {sumBy} from '../../arrays/sumBy';
 import {computeDotProduct} from '../../geo/vector';
 import type {Steps} from '../../steps/steps';
 import {MAX_LENGTH_DIFFERENCE_RATIO, PASS_RADIUS_M} from './circuits';
@@ -13,7 +14,7 @@ import {
 
 // This far from the line, the circuit differs from the opposite lane and from the way to the paddock.
 const APPROACH_NODES = 40 / NODE_SPACING_M;
-const APPROACH_RADIUS_M = 35;
+const APPROACH_RADIUS_M = 30;
 const MIN_FULL_LENGTH_RATIO = 0.98;
 // Costs per metre of a lap's difference in length, and of the line's offset along the circuit.
 // A metre by which a lap misses the line costs 1.
@@ -130,7 +131,7 @@ function sumMissDistancesM(path: Path, {lineIndex, loops}: TimingLine): number {
     );
     return Math.sqrt(distanceM ** 2 - alongM ** 2);
   };
-  return loops.reduce((sumM, loop) => sumM + measureMissM(loop), 0);
+  return sumBy(loops, measureMissM);
 }
 
 /**
