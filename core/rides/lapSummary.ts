@@ -8,7 +8,7 @@ export interface LapSummary {
   spreadSec: number;
 }
 
-export function summariseLaps(laps: readonly Lap[]): LapSummary | undefined {
+export function summarizeLaps(laps: readonly Lap[]): LapSummary | undefined {
   if (laps.length === 0) {
     return undefined;
   }

@@ -1,5 +1,5 @@
 import {estimateDistanceM} from '@roostline/core/geo/projection';
-import {summariseLaps} from '@roostline/core/rides/lapSummary';
+import {summarizeLaps} from '@roostline/core/rides/lapSummary';
 import {analyseRide} from '@roostline/core/rides/rideAnalyser';
 import {runSteps} from '@roostline/core/steps/steps';
 import {buildInterruptedPoints, buildLapPoints} from '../../test/support/rideFixtures';
@@ -39,5 +39,5 @@ test('of many laps, only the best is coloured', () => {
   const coloredLaps = analysis.laps.filter(({startT, endT}) =>
     coloredSamples.some(({t}) => t > startT + 5000 && t < endT - 5000),
   );
-  expect(coloredLaps).toEqual([analysis.laps[summariseLaps(analysis.laps).bestIndex]]);
+  expect(coloredLaps).toEqual([analysis.laps[summarizeLaps(analysis.laps).bestIndex]]);
 });

@@ -2,7 +2,7 @@ import {sumBy} from '@roostline/core/arrays/sumBy';
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {simplifyLine} from '@roostline/core/geo/simplifyLine';
 import type {RideAnalysis, RideSample} from '@roostline/core/rides/analysis';
-import {summariseLaps} from '@roostline/core/rides/lapSummary';
+import {summarizeLaps} from '@roostline/core/rides/lapSummary';
 import {findSampleIndex, splitIntoLines} from '@roostline/core/rides/samples';
 import {KPH_PER_MPS} from '@roostline/core/rides/thresholds';
 import {scaleQuantize} from 'd3-scale';
@@ -81,7 +81,7 @@ export function listColoredStretches({samples, laps}: RideAnalysis): (readonly R
   if (laps.length <= MAX_COLORED_LAP_COUNT) {
     return [samples];
   }
-  const bestIndex = summariseLaps(laps)?.bestIndex;
+  const bestIndex = summarizeLaps(laps)?.bestIndex;
   const stretches: RideSample[][] = [];
   let startIndex = 0;
   for (const lap of laps.filter((_, index) => index !== bestIndex)) {

@@ -1,6 +1,6 @@
 import {analysePoints, buildTrack, expectWithin} from '../../../test/support/trackBuilder';
 import {measureDistanceM, movePoint} from '../../geo/distance';
-import {summariseLaps} from '../lapSummary';
+import {summarizeLaps} from '../lapSummary';
 
 describe('stops', () => {
   const findStops = track => analysePoints(track.points).stops;
@@ -249,7 +249,7 @@ describe('laps', () => {
 
   test('the summary gives best, average and spread', () => {
     const laps = [104, 100, 111].map(durationSec => ({durationSec}));
-    expect(summariseLaps(laps)).toEqual({
+    expect(summarizeLaps(laps)).toEqual({
       bestIndex: 1,
       bestSec: 100,
       averageSec: 105,

@@ -1,5 +1,5 @@
 import type {Lap, RideAnalysis} from '@roostline/core/rides/analysis';
-import {summariseLaps} from '@roostline/core/rides/lapSummary';
+import {summarizeLaps} from '@roostline/core/rides/lapSummary';
 import {formatStopwatch} from '@roostline/core/units/formatTime';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -35,7 +35,7 @@ export function LapsCard({
   analysis: RideAnalysis;
 }): ReactElement | null {
   const {laps, samples} = analysis;
-  const summary = summariseLaps(laps);
+  const summary = summarizeLaps(laps);
   if (!summary) {
     return null;
   }
