@@ -6,6 +6,7 @@ test.each([
   ['ECOUVES foret', ['Forêt d’Écouves']],
   ['tire', ['Rear tyre']],
   ['ridge tyre', []],
+  ['.*', []],
   [' ', NAMES],
 ])('the query "%s" finds %j', (query, expected) => {
   expect(filterByWords(NAMES, query, normalizeWords)).toEqual(expected);

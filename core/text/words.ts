@@ -25,7 +25,7 @@ export function filterByWords<Item>(
 ): readonly Item[] {
   const words = splitIntoWords(query);
   if (words.length === 0) {
-    return items;
+    return query.trim() === '' ? items : [];
   }
   return items.filter((item, index) => {
     const text = getText(item, index);
