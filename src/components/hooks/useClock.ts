@@ -8,9 +8,13 @@ function useClockValue<Value>(convertTime: (nowMs: number) => Value, intervalMs:
   const {clock, isForeground} = useDevices();
   const [value, setValue] = useState(() => convertTime(clock.now()));
   useEffect(() => {
-    const refreshValue = (): void => setValue(convertTime(clock.now()));
+    function refreshValue(): void {
+      // During a ride, timers also run with the screen off.
+      if (isForeground.getSnapshot()) {
+        setValue(convertTime(clock.now()));
+      }
+    }
     const interval = setInterval(refreshValue, intervalMs);
-    // Timers pause in the background.
     const unsubscribe = isForeground.subscribe(refreshValue);
     return () => {
       clearInterval(interval);
