@@ -1,3 +1,17 @@
+const {readdirSync} = require('node:fs');
+const path = require('node:path');
 const {getDefaultConfig} = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+const coreDirectory = path.join(__dirname, 'core');
+
+// Inline requires evaluate a module at its first use instead of at launch. They cost a call at
+// each use, so core/, whose loops run for every GPS fix, keeps plain imports.
+const blockList = Object.fromEntries(
+  readdirSync(coreDirectory, {recursive: true}).map(file => [path.join(coreDirectory, file), true]),
+);
+config.transformer.getTransformOptions = async () => ({
+  transform: {experimentalImportSupport: true, inlineRequires: {blockList}},
+});
+
+module.exports = config;

@@ -36,11 +36,11 @@ export function MainTabs(): ReactElement {
         tabBar={renderTabBar}
         screenLayout={renderTabLayout}
         screenOptions={{headerShown: false, tabBarPosition}}>
-        <Tabs.Screen name="Garage" component={GarageScreen} />
-        <Tabs.Screen name="Rides" component={RidesScreen} />
-        <Tabs.Screen name="Map" component={MapScreen} />
-        <Tabs.Screen name="Parts" component={PartsScreen} />
-        <Tabs.Screen name="Profile" component={ProfileScreen} />
+        <Tabs.Screen name="Garage" getComponent={() => GarageScreen} />
+        <Tabs.Screen name="Rides" getComponent={() => RidesScreen} />
+        <Tabs.Screen name="Map" getComponent={() => MapScreen} />
+        <Tabs.Screen name="Parts" getComponent={() => PartsScreen} />
+        <Tabs.Screen name="Profile" getComponent={() => ProfileScreen} />
       </Tabs.Navigator>
       <RecoveryPrompt />
       <OpenedFileListener />

@@ -30,13 +30,13 @@ function renderScreenLayout({children}: {children: ReactElement}): ReactElement 
 export function RootStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
   const screens = Object.entries(isSignedIn ? riderScreens : guestScreens) as [
     keyof StackParams,
-    ComponentType,
+    () => ComponentType,
   ][];
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
-        {screens.map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {screens.map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
       {isSignedIn && <ReminderListener />}

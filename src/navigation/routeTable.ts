@@ -13,13 +13,13 @@ import type {GuestParams, RiderParams, ScreenTable} from './params';
 // The first screen of each table is its initial route.
 
 export const guestScreens: ScreenTable<GuestParams> = {
-  Onboarding: OnboardingScreen,
-  SignIn: SignInScreen,
+  Onboarding: () => OnboardingScreen,
+  SignIn: () => SignInScreen,
 };
 
 export const riderScreens: ScreenTable<RiderParams> = {
-  Tabs: MainTabs,
-  RenewSignIn: RenewSignInScreen,
+  Tabs: () => MainTabs,
+  RenewSignIn: () => RenewSignInScreen,
   ...garageScreens,
   ...ridesScreens,
   ...recordingScreens,

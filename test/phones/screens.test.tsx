@@ -92,7 +92,7 @@ function renderScreen(name, params) {
               <Provider store={account.store}>
                 <NavigationContainer>
                   <Stack.Navigator screenOptions={{headerShown: false}}>
-                    <Stack.Screen name={name} component={SCREENS[name]} initialParams={params} />
+                    <Stack.Screen name={name} getComponent={SCREENS[name]} initialParams={params} />
                   </Stack.Navigator>
                 </NavigationContainer>
               </Provider>

@@ -1,5 +1,4 @@
-// Must precede uuid: Hermes has no crypto.getRandomValues.
-import 'react-native-get-random-values';
+import './installRuntime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {registerRootComponent} from 'expo';
 import {createSession} from '../../account/createSession';

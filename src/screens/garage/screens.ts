@@ -12,14 +12,14 @@ import {RemindersScreen} from './reminders/RemindersScreen';
 import {ServiceEntryScreen} from './services/ServiceEntryScreen';
 
 export const garageScreens: ScreenTable<GarageParams> = {
-  BikeForm: BikeFormScreen,
-  BikeDetail: BikeDetailScreen,
-  HourLog: HourLogScreen,
-  CorrectMeter: CorrectMeterScreen,
-  PlanDetail: PlanDetailScreen,
-  PlanForm: PlanFormScreen,
-  SuggestedPlans: SuggestedPlansScreen,
-  ServiceEntry: ServiceEntryScreen,
-  NextRide: NextRideScreen,
-  Reminders: RemindersScreen,
+  BikeForm: () => BikeFormScreen,
+  BikeDetail: () => BikeDetailScreen,
+  HourLog: () => HourLogScreen,
+  CorrectMeter: () => CorrectMeterScreen,
+  PlanDetail: () => PlanDetailScreen,
+  PlanForm: () => PlanFormScreen,
+  SuggestedPlans: () => SuggestedPlansScreen,
+  ServiceEntry: () => ServiceEntryScreen,
+  NextRide: () => NextRideScreen,
+  Reminders: () => RemindersScreen,
 };

@@ -7,9 +7,9 @@ import {RouteDetailScreen} from './RouteDetailScreen';
 import {RouteListScreen} from './RouteListScreen';
 
 export const mapScreens: ScreenTable<MapParams> = {
-  RouteList: RouteListScreen,
-  RouteDetail: RouteDetailScreen,
-  RoutePlanner: RoutePlannerScreen,
-  NavigationStart: NavigationStartScreen,
-  OfflineMaps: OfflineMapsScreen,
+  RouteList: () => RouteListScreen,
+  RouteDetail: () => RouteDetailScreen,
+  RoutePlanner: () => RoutePlannerScreen,
+  NavigationStart: () => NavigationStartScreen,
+  OfflineMaps: () => OfflineMapsScreen,
 };

@@ -12,15 +12,15 @@ import {EditTireScreen, FitTireScreen} from './tires/TireFittingScreens';
 import {TireMatcherScreen} from './tires/TireMatcherScreen';
 
 export const partsScreens: ScreenTable<PartsParams> = {
-  TireMatcher: TireMatcherScreen,
-  FitTire: FitTireScreen,
-  EditTire: EditTireScreen,
-  PartSearch: PartSearchScreen,
-  PartDetail: PartDetailScreen,
-  Cart: CartScreen,
-  DeliveryAddress: DeliveryAddressScreen,
-  Checkout: CheckoutScreen,
-  OrderConfirmation: OrderConfirmationScreen,
-  Orders: OrdersScreen,
-  OrderDetail: OrderDetailScreen,
+  TireMatcher: () => TireMatcherScreen,
+  FitTire: () => FitTireScreen,
+  EditTire: () => EditTireScreen,
+  PartSearch: () => PartSearchScreen,
+  PartDetail: () => PartDetailScreen,
+  Cart: () => CartScreen,
+  DeliveryAddress: () => DeliveryAddressScreen,
+  Checkout: () => CheckoutScreen,
+  OrderConfirmation: () => OrderConfirmationScreen,
+  Orders: () => OrdersScreen,
+  OrderDetail: () => OrderDetailScreen,
 };

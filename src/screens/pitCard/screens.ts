@@ -13,15 +13,15 @@ import {PremixScreen} from './tools/PremixScreen';
 import {SagScreen} from './tools/SagScreen';
 
 export const pitCardScreens: ScreenTable<PitCardParams> = {
-  PitCard: PitCardScreen,
-  EmergencyForm: EmergencyFormScreen,
-  RacePapersForm: RacePapersFormScreen,
-  BikeSpecForm: BikeSpecFormScreen,
-  Setups: SetupsScreen,
-  SetupForm: SetupFormScreen,
-  CompareSetups: CompareSetupsScreen,
-  Premix: PremixScreen,
-  Sag: SagScreen,
-  Checklist: ChecklistScreen,
-  ChecklistForm: ChecklistFormScreen,
+  PitCard: () => PitCardScreen,
+  EmergencyForm: () => EmergencyFormScreen,
+  RacePapersForm: () => RacePapersFormScreen,
+  BikeSpecForm: () => BikeSpecFormScreen,
+  Setups: () => SetupsScreen,
+  SetupForm: () => SetupFormScreen,
+  CompareSetups: () => CompareSetupsScreen,
+  Premix: () => PremixScreen,
+  Sag: () => SagScreen,
+  Checklist: () => ChecklistScreen,
+  ChecklistForm: () => ChecklistFormScreen,
 };

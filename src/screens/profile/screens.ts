@@ -8,10 +8,10 @@ import {ProfileFormScreen} from './ProfileFormScreen';
 import {SyncStatusScreen} from './SyncStatusScreen';
 
 export const profileScreens: ScreenTable<ProfileParams> = {
-  ProfileForm: ProfileFormScreen,
-  SyncStatus: SyncStatusScreen,
-  Export: ExportScreen,
-  Privacy: PrivacyScreen,
-  About: AboutScreen,
-  DeleteAccount: DeleteAccountScreen,
+  ProfileForm: () => ProfileFormScreen,
+  SyncStatus: () => SyncStatusScreen,
+  Export: () => ExportScreen,
+  Privacy: () => PrivacyScreen,
+  About: () => AboutScreen,
+  DeleteAccount: () => DeleteAccountScreen,
 };

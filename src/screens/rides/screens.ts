@@ -7,9 +7,9 @@ import {RideMapScreen} from './RideMapScreen';
 import {RideTrimScreen} from './trim/RideTrimScreen';
 
 export const ridesScreens: ScreenTable<RidesParams> = {
-  RideDetail: RideDetailScreen,
-  RideMap: RideMapScreen,
-  RideTrim: RideTrimScreen,
-  RideForm: RideFormScreen,
-  GpxImport: GpxImportScreen,
+  RideDetail: () => RideDetailScreen,
+  RideMap: () => RideMapScreen,
+  RideTrim: () => RideTrimScreen,
+  RideForm: () => RideFormScreen,
+  GpxImport: () => GpxImportScreen,
 };
