@@ -8,15 +8,15 @@ const EXTRA_NAMES: Record<string, string[]> = {
   GB: ['England', 'Scotland', 'Wales', 'Northern Ireland'],
 };
 
-function normaliseName(name: string): string {
+function normalizeName(name: string): string {
   return splitIntoWords(name).join('');
 }
 
 function findCountryCode(text: string): string | undefined {
-  const typedName = normaliseName(text);
+  const typedName = normalizeName(text);
   return getCountryDataList().find(({iso2, iso3, name, native, alias = []}) =>
     [iso2, iso3, name, native, ...alias, ...(EXTRA_NAMES[iso2] ?? [])]
-      .map(normaliseName)
+      .map(normalizeName)
       .includes(typedName),
   )?.iso2;
 }

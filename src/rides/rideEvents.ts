@@ -37,7 +37,7 @@ export function getEventSpan(event: RideEventDraft): {startT: number; endT: numb
   return {startT, endT: startT + (event.kind === 'stop' ? (event.durationSec ?? 0) * 1000 : 0)};
 }
 
-export function sortEventsByTime<Event extends RideEventDraft>(events: readonly Event[]): Event[] {
+function sortEventsByTime<Event extends RideEventDraft>(events: readonly Event[]): Event[] {
   return [...events].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 }
 

@@ -12,12 +12,6 @@ export async function openPlan(phone, task) {
   await getCard(phone, 'plan-card', task).getByRole('button').first().click();
 }
 
-export async function fillFields(phone, textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await phone.getField(label).fill(text);
-  }
-}
-
 export async function fillBikeForm(phone, overrides = {}) {
   await phone.fillFields({
     Make: 'Yamaha',

@@ -44,12 +44,6 @@ export function chooseOption({page}, name) {
   return page.getByRole('radio', {name, exact: true}).click();
 }
 
-export async function startRecording(phone) {
-  await phone.openTab('Map');
-  await phone.pressButton('Record');
-  await expect(phone.getButton('Pause')).toBeVisible();
-}
-
 export async function openCardOffline(phone, rider) {
   await phone.signIn(rider);
   await phone.setOnline(false);

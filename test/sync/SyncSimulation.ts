@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@roostline/core/calendar/durations';
+import {MS_PER_DAY, MS_PER_HOUR} from '@roostline/core/calendar/durations';
 import {getParentReferences} from '@roostline/core/records/kinds';
 import {signInRider} from '../../dev/server/signInRider';
 import {deleteRecord, saveRecord} from '../../src/store/records/edits';
@@ -11,7 +11,7 @@ import {startTestPhone} from '../support/testPhone';
 
 export const TRACK = buildTrackPoints(5);
 const CLOCK_OFFSETS_MS = [0, MS_PER_DAY, -MS_PER_DAY];
-const ACCESS_TOKEN_EXPIRY_MS = 2 * 3_600_000;
+const ACCESS_TOKEN_EXPIRY_MS = 2 * MS_PER_HOUR;
 
 function pickRecord(phone, kind, index) {
   const records = selectRecords(phone.getState(), kind);
