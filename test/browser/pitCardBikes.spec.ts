@@ -8,6 +8,7 @@ import {
   expectFact,
   fillFields,
   openCardOffline,
+  putSettings,
   putSetup,
 } from '../support/pitCardDriver';
 
@@ -162,6 +163,27 @@ test('sag is worked out from three measurements and saved to the setup', async (
   await expectFact(phone, 'Rider sag', '105 mm');
   await expectFact(phone, 'Static sag', '35 mm');
   await expectFact(phone, 'Fork rebound', '12 clicks');
+});
+
+test('a rider in imperial units can measure sag in millimetres', async ({phone, rider}) => {
+  await putSettings(rider, {units: 'imperial'});
+  await rider.putRecord('bikes', buildBike());
+  await openCardOffline(phone, rider);
+  await phone.pressButton('Sag');
+  await phone.pressButton('Use mm');
+  await fillFields(phone, {'On the stand': '610', 'Bike alone': '575', 'With rider': '505'});
+  await phone.pressButton('Save to a new setup');
+  await expectFact(phone, 'Rider sag', '4.13 in');
+});
+
+test('a ratio saved in the calculator appears on the card', async ({phone, rider}) => {
+  await rider.putRecord('bikes', buildBike());
+  await openCardOffline(phone, rider);
+  await phone.pressButton('Premix');
+  await chooseOption(phone, '60:1');
+  await phone.pressButton('Save 60:1 for this bike');
+  await phone.pressButton('Back');
+  await expectFact(phone, 'Premix', '60:1');
 });
 
 test('checks are added, reordered and removed', async ({phone, page, rider}) => {

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import {type ReactElement, type ReactNode, useRef, useState} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
 import {type FieldValues, type UseFormReturn, useFormState} from 'react-hook-form';
 import {Button} from '../Button';
 import {ConfirmDialog} from '../feedback/ConfirmDialog';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {Screen} from '../layout/Screen';
 import {ScreenHeader} from '../layout/ScreenHeader';
-import {FieldError} from './FieldFrame';
+import {FormFooter} from './FormFooter';
 import {useDiscardGuard} from './useDiscardGuard';
 
 export interface FormScreenProps<Values extends FieldValues, Output> {
@@ -40,6 +40,13 @@ export function FormScreen<Values extends FieldValues, Output>({
   // The screen stays pressable during its exit animation.
   const hasSaved = useRef(false);
 
+  // By itself the form revalidates only the edited field, which leaves errors that involve two fields.
+  const hasErrors = Object.keys(errors).length > 0;
+  useEffect(() => {
+    const subscription = hasErrors ? form.watch(() => form.trigger()) : undefined;
+    return () => subscription?.unsubscribe();
+  }, [form, hasErrors]);
+
   async function saveValues(values: Output): Promise<void> {
     if (!hasSaved.current && (await onSave(values)) !== false) {
       hasSaved.current = true;
@@ -53,11 +60,12 @@ export function FormScreen<Values extends FieldValues, Output>({
     <Screen
       header={<ScreenHeader title={title} />}
       footer={
-        <>
-          {/* Only text fields scroll into view by taking focus, so other errors could go unnoticed. */}
-          {Object.keys(errors).length > 0 && <FieldError message="Check the marked fields" />}
-          <Button label={submitLabel} isBusy={submit.isRunning} onPress={submit.run} />
-        </>
+        <FormFooter
+          hasErrors={hasErrors}
+          label={submitLabel}
+          isBusy={submit.isRunning}
+          onPress={submit.run}
+        />
       }>
       {children}
       {deletion && (

@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {MIN_FULL_SIZE_CC, type Sag, createSagSchema} from '@roostline/core/pitCard/sag';
 import {createFormatter} from '@roostline/core/units/createFormatter';
-import {type ReactElement, useEffect, useMemo, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 import {useSettings} from '../../../account/useSettings';
@@ -49,16 +49,13 @@ export function SagScreen({route}: ScreenProps<'Sag'>): ReactElement {
     defaultValues: {extendedMm: '', bikeAloneMm: '', withRiderMm: ''},
   });
   const sag = schema.safeParse(useWatch({control: form.control})).data;
-  // The form revalidates only the edited field, but another field or the unit can resolve its error.
-  const isValid = sag !== undefined;
-  const {clearErrors} = form;
-  useEffect(() => {
-    if (isValid) {
-      clearErrors();
-    }
-  }, [isValid, clearErrors]);
   if (!bike) {
     return <DeletedRecordScreen noun="bike" />;
+  }
+
+  function switchUnit(): void {
+    setIsMetric(!isMetric);
+    form.clearErrors();
   }
 
   function saveSag(measuredSag: Sag): void {
@@ -88,7 +85,7 @@ export function SagScreen({route}: ScreenProps<'Sag'>): ReactElement {
             title={isMetric ? 'In millimetres' : 'In inches'}
             action={{
               label: isMetric ? 'Use inches' : 'Use mm',
-              onPress: () => setIsMetric(!isMetric),
+              onPress: switchUnit,
             }}
           />
           <FieldRow>
