@@ -2,6 +2,7 @@ import {expect, test} from '../support/browserTest';
 import {buildReading} from '../support/builders';
 import {buildService, putBikeWithPlans} from '../support/garageRecords';
 import {fillBikeForm, getCard, openBike, openPlan} from '../support/garageScreens';
+import {tapTwice} from '../support/tapTwice';
 
 test('check 01: a first bike at 12.0 h shows one card with status OK', async ({phone, rider}) => {
   await phone.signIn(rider);
@@ -55,6 +56,27 @@ test('a plan can be edited and then deleted', async ({phone, rider}) => {
   await phone.pressButton('Delete plan');
   await phone.pressDialogButton('Delete');
   await expect(phone.getText('No service plans yet')).toBeVisible();
+});
+
+test('an error clears once another field resolves it', async ({phone, rider}) => {
+  await putBikeWithPlans(rider, {plans: []});
+  await phone.signIn(rider);
+  await openBike(phone);
+  await phone.pressButton('Add plan');
+  await phone.pressButton('Save plan');
+  await expect(phone.getText('Enter hours, days or both')).toBeVisible();
+  await phone.getField('Every (days)').fill('30');
+  await expect(phone.getText('Enter hours, days or both')).toHaveCount(0);
+});
+
+test('a double tap on "Delete bike" does not confirm it', async ({phone, page, rider}) => {
+  await putBikeWithPlans(rider);
+  await phone.signIn(rider);
+  await openBike(phone);
+  await phone.pressButton('Edit bike');
+  await tapTwice(page, phone.getButton('Delete bike'), phone.getButton('Delete'));
+  await phone.pressDialogButton('Cancel');
+  await expect(phone.getButton('Save bike')).toBeVisible();
 });
 
 test('an archived bike keeps its history and can return', async ({phone, page, rider}) => {

@@ -4,6 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../theme';
 import {Button} from '../Button';
+import {DoubleTapGuard} from '../DoubleTapGuard';
 import {useIsLandscape} from '../hooks/useIsLandscape';
 import {Text} from '../Text';
 import {Overlay} from './Overlay';
@@ -54,24 +55,26 @@ export function ConfirmDialog({
           </Text>
           {props.children}
         </ScrollView>
-        <View style={[styles.buttons, isLandscape && styles.buttonRow]}>
-          <Button
-            label={props.confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isBusy={props.isBusy}
-            isDisabled={!props.isVisible}
-            isLarge={isLarge}
-            onPress={props.onConfirm}
-            style={buttonStyle}
-          />
-          <Button
-            label={cancelLabel}
-            variant="outline"
-            isLarge={isLarge}
-            onPress={props.onCancel}
-            style={buttonStyle}
-          />
-        </View>
+        <DoubleTapGuard actionKey={props.confirmLabel}>
+          <View style={[styles.buttons, isLandscape && styles.buttonRow]}>
+            <Button
+              label={props.confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isBusy={props.isBusy}
+              isDisabled={!props.isVisible}
+              isLarge={isLarge}
+              onPress={props.onConfirm}
+              style={buttonStyle}
+            />
+            <Button
+              label={cancelLabel}
+              variant="outline"
+              isLarge={isLarge}
+              onPress={props.onCancel}
+              style={buttonStyle}
+            />
+          </View>
+        </DoubleTapGuard>
       </View>
     </Overlay>
   );

@@ -1,11 +1,12 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import type {Order} from '@roostline/core/orders/order';
 import {isAwaitingPartner, isOrderUnsuccessful} from '@roostline/core/orders/orderStatus';
 import Store from 'lucide-react-native/icons/store';
-import {type ReactElement, useCallback, useEffect, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useAccount} from '../../../account/useAccount';
 import {ApiError} from '../../../api/ApiError';
 import {Card} from '../../../components/Card';
+import {DoubleTapGuard} from '../../../components/DoubleTapGuard';
 import {LoadingState} from '../../../components/feedback/LoadingState';
 import {Notice} from '../../../components/feedback/Notice';
 import {describeError} from '../../../components/feedback/toast';
@@ -23,23 +24,6 @@ import {AddressCard, ItemSummaryCard} from '../orders/summaryCards';
 import {EmptyCart} from './EmptyCart';
 import {TotalBar} from './TotalBar';
 import {useCheckoutState} from './useCheckoutState';
-
-const DOUBLE_TAP_WINDOW_MS = 700;
-
-/** "Place order" appears where the previous screen's button was, so a double tap there could press it. */
-function useIsInDoubleTapWindow(): boolean {
-  const [isInWindow, setIsInWindow] = useState(true);
-  useFocusEffect(
-    useCallback(() => {
-      const timeout = setTimeout(() => setIsInWindow(false), DOUBLE_TAP_WINDOW_MS);
-      return () => {
-        clearTimeout(timeout);
-        setIsInWindow(true);
-      };
-    }, []),
-  );
-  return isInWindow;
-}
 
 /** The order placed from this screen, whether the reply to the request or a later refresh delivered it. */
 function usePlacedOrder(): Order | undefined {
@@ -79,7 +63,7 @@ export function CheckoutScreen({navigation}: ScreenProps<'Checkout'>): ReactElem
   const shipTo = useDeliveryAddress();
   const partnerName = usePartnerName();
   const placedOrder = usePlacedOrder();
-  const isInDoubleTapWindow = useIsInDoubleTapWindow();
+  const isFocused = useIsFocused();
   const [error, setError] = useState<unknown>();
   const submission = useAsyncAction(orders.placeOrder, setError);
 
@@ -111,13 +95,16 @@ export function CheckoutScreen({navigation}: ScreenProps<'Checkout'>): ReactElem
           {error !== undefined && !submission.isRunning && (
             <Notice tone="danger" message={describeOrderError(error)} />
           )}
-          <TotalBar
-            cart={cart}
-            label="Place order"
-            isDisabled={!canOrder || isInDoubleTapWindow}
-            isBusy={submission.isRunning}
-            onPress={() => submission.run({items: cart.items, shipTo})}
-          />
+          {/* The button appears where that of the cart or the address form was. */}
+          <DoubleTapGuard actionKey={isFocused ? 'placeOrder' : 'none'}>
+            <TotalBar
+              cart={cart}
+              label="Place order"
+              isDisabled={!canOrder}
+              isBusy={submission.isRunning}
+              onPress={() => submission.run({items: cart.items, shipTo})}
+            />
+          </DoubleTapGuard>
         </>
       }>
       {notice}
