@@ -1,7 +1,6 @@
-import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+import {useIsInDoubleTapWindow} from './hooks/useIsInDoubleTapWindow';
 
 export interface DoubleTapGuardProps {
   /** Names what a tap on `children` does. */
@@ -9,14 +8,10 @@ export interface DoubleTapGuardProps {
   children: ReactNode;
 }
 
-/** Ignores touches briefly after mounting and after `actionKey` changes, so that a double tap cannot trigger two actions. */
+/** Ignores the second tap of a double tap, without making `children` look disabled. */
 export function DoubleTapGuard({actionKey, children}: DoubleTapGuardProps): ReactElement {
-  const [enabledActionKey, setEnabledActionKey] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setEnabledActionKey(actionKey), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [actionKey]);
-  return <View style={enabledActionKey !== actionKey && styles.blocked}>{children}</View>;
+  const isBlocked = useIsInDoubleTapWindow(actionKey);
+  return <View style={isBlocked && styles.blocked}>{children}</View>;
 }
 
 const styles = StyleSheet.create({blocked: {pointerEvents: 'none'}});

@@ -3,8 +3,8 @@ import {measureDistanceM} from '@roostline/core/geo/distance';
 import {PADDOCK} from '../../dev/practiceArea/plane';
 import {expect, test} from '../support/browserTest';
 import {buildRide, buildTrackPoints} from '../support/builders';
-import {buildLine, buildPoint, buildSquareLoop} from '../support/routeFixtures';
-import {openPlannerAt, putRoute, savePlannedRoute} from '../support/routeScreens';
+import {buildLine, buildPoint, buildSquareLoop, toFixes} from '../support/routeFixtures';
+import {openMapAt, openPlannerAt, putRoute, savePlannedRoute} from '../support/routeScreens';
 
 function expectDistance(page, text) {
   return expect(page.getByRole('group', {name: `Distance ${text}`})).toBeVisible();
@@ -143,4 +143,11 @@ test('a ride saved as a route keeps its ascent', async ({phone, page, rider}) =>
 
   await expect(phone.getButton('Route options')).toBeVisible();
   await expect(page.getByRole('group', {name: 'Ascent 44 m'})).toBeVisible();
+});
+
+test('the Map tab shows the rider after a drive to the trail', async ({phone, rider}) => {
+  await phone.signIn(rider);
+  await openMapAt(phone, buildPoint(0, -30_000));
+  await phone.emitFixes(toFixes([PADDOCK]));
+  await expect(phone.getField('Your position')).toBeInViewport();
 });

@@ -4,6 +4,7 @@ import {seedPitCard} from '../../dev/seed/seedPitCard';
 import {seedRides} from '../../dev/seed/seedRides';
 import {seedRoutes} from '../../dev/seed/seedRoutes';
 import {expect, test} from '../support/browserTest';
+import {buildRide} from '../support/builders';
 import {captureScreen, scrollToTop} from '../support/captureScreen';
 import {recordPoints} from '../support/recordPoints';
 import {
@@ -119,4 +120,15 @@ test('empty, offline and import states', async ({phone, page, rider}) => {
   });
   await pickGpxFile(phone, 'A read that never ends');
   await captureScreen(page, 'import-progress');
+});
+
+test('missing rides', async ({phone, page, rider}) => {
+  const ride = await rider.putRecord('rides', buildRide({name: 'Forest loop', pointCount: 600}));
+  await phone.signIn(rider);
+  await openRide(phone);
+  await expect(phone.getText(/so the upload can finish/)).toBeVisible();
+  await captureScreen(page, 'ride-uploading');
+  await rider.http.delete(`/rides/${ride.id}`);
+  await phone.syncNow();
+  await captureScreen(page, 'ride-deleted');
 });

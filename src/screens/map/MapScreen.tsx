@@ -24,16 +24,16 @@ import {PositionHint} from './PositionHint';
 import {createHomeCamera, createRouteOverlay} from './savedRouteOverlay';
 import {SavedRoutes} from './SavedRoutes';
 import {LocateButton} from './shared/LocateButton';
-import {useFirstPosition, useMapCamera} from './shared/useMapCamera';
+import {useCoarsePosition, useMapCamera} from './shared/useMapCamera';
 
 export function MapScreen(): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const routes = useAppSelector(selectRoutes);
   const position = usePosition();
-  const firstPosition = useFirstPosition(position);
+  const coarsePosition = useCoarsePosition(position);
   const control = useMapCamera(
-    useMemo(() => createHomeCamera(routes, firstPosition), [routes, firstPosition]),
+    useMemo(() => createHomeCamera(routes, coarsePosition), [routes, coarsePosition]),
   );
   const {viewport} = control;
   const {lines, markers} = useMemo(

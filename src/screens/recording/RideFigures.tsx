@@ -47,7 +47,8 @@ export function RideFigures({
   const isLandscape = useIsLandscape();
   const {quality} = useGpsQuality();
   const hasLocation = hasPreciseLocation(useLocationPermission());
-  const hasSpeed = status === 'recording' && (quality === 'good' || quality === 'fair');
+  const hasSpeed =
+    hasLocation && status === 'recording' && (quality === 'good' || quality === 'fair');
   const elapsedSec = recorder.getElapsedSec();
   // Three figures with hours do not fit a narrow screen at full size.
   const variant = !isLandscape && elapsedSec >= SEC_PER_HOUR ? 'figure' : 'title';

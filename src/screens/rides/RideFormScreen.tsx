@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {FormTextField} from '../../components/forms/formFields';
 import {FormScreen} from '../../components/forms/FormScreen';
+import {Columns} from '../../components/layout/Columns';
 import type {ScreenProps} from '../../navigation/params';
 import {getRideTitle} from '../../rides/rideTime';
 import {useAppDispatch} from '../../store/hooks';
@@ -24,21 +25,25 @@ function RideForm({ride}: {ride: Ride}): ReactElement {
       title="Name and notes"
       form={form}
       onSave={values => dispatch(saveRecord('rides', {...ride, ...values}))}>
-      <RideCard ride={ride} />
-      <FormTextField
-        control={form.control}
-        name="name"
-        label="Name"
-        placeholder={getRideTitle({...ride, name: ''})}
-        autoCapitalize="sentences"
-      />
-      <FormTextField
-        control={form.control}
-        name="notes"
-        label="Notes"
-        placeholder="Conditions, who you rode with, how the bike felt"
-        multiline
-      />
+      <Columns>
+        <RideCard ride={ride} />
+        <>
+          <FormTextField
+            control={form.control}
+            name="name"
+            label="Name"
+            placeholder={getRideTitle({...ride, name: ''})}
+            autoCapitalize="sentences"
+          />
+          <FormTextField
+            control={form.control}
+            name="notes"
+            label="Notes"
+            placeholder="Conditions, who you rode with, how the bike felt"
+            multiline
+          />
+        </>
+      </Columns>
     </FormScreen>
   );
 }

@@ -17,7 +17,7 @@ import {useAppSelector} from '../../../store/hooks';
 import {useObservable} from '../../../store/useObservable';
 import {createHomeCamera} from '../savedRouteOverlay';
 import {LocateButton} from '../shared/LocateButton';
-import {LOCAL_ZOOM, type Viewport, useFirstPosition, useMapCamera} from '../shared/useMapCamera';
+import {LOCAL_ZOOM, type Viewport, useCoarsePosition, useMapCamera} from '../shared/useMapCamera';
 import {PlannerFooter} from './PlannerFooter';
 import {PlannerMap} from './PlannerMap';
 import {PlannerPanel} from './PlannerPanel';
@@ -54,14 +54,14 @@ export function PlannerEditor({
   const state = useObservable(planner.state);
   const editor = useWaypointEditor(planner, state);
   const position = usePosition();
-  // A first fix that arrives after planning has begun must not move the map.
-  const firstPosition = useFirstPosition(state.waypoints.length === 0 ? position : undefined);
+  // A fix that arrives after planning has begun must not move the map.
+  const coarsePosition = useCoarsePosition(state.waypoints.length === 0 ? position : undefined);
   const routes = useAppSelector(selectRoutes);
   const [openingCamera] = useState(() => createOpeningCamera(state, initialViewport));
   const control = useMapCamera(
     useMemo(
-      () => openingCamera ?? createHomeCamera(routes, firstPosition),
-      [openingCamera, routes, firstPosition],
+      () => openingCamera ?? createHomeCamera(routes, coarsePosition),
+      [openingCamera, routes, coarsePosition],
     ),
   );
   useEffect(() => planner.startRouting(), [planner]);

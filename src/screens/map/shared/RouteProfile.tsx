@@ -21,7 +21,7 @@ export function RouteProfile({
       <Notice
         tone="warning"
         icon={CloudOff}
-        message="This route is not on this phone yet. It arrives when you have a connection."
+        message="This route needs a connection to reach this phone."
         action={{label: 'Try again', onPress: reload}}
       />
     );

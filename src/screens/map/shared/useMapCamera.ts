@@ -1,8 +1,11 @@
 import type {GeoPoint} from '@roostline/core/geo/point';
+import {estimateDistanceM} from '@roostline/core/geo/projection';
 import {useState} from 'react';
 import type {MapCamera, MapViewProps} from '../../../device/mapView';
 
 export const LOCAL_ZOOM = 14;
+// About the distance from the middle of the map to its edge at `LOCAL_ZOOM`.
+const COARSE_STEP_M = 1000;
 
 export interface Viewport {
   center: GeoPoint;
@@ -31,11 +34,14 @@ export function useMapCamera(defaultCamera: MapCamera | undefined): MapCameraCon
   };
 }
 
-/** Returns the first `position` that was known, so that a camera built on it does not move with each fix. */
-export function useFirstPosition(position: GeoPoint | undefined): GeoPoint | undefined {
-  const [firstPosition, setFirstPosition] = useState(position);
-  if (position && !firstPosition) {
-    setFirstPosition(position);
+/** Follows `position` only in long steps, so that a camera built on it does not move with each fix. */
+export function useCoarsePosition(position: GeoPoint | undefined): GeoPoint | undefined {
+  const [coarsePosition, setCoarsePosition] = useState(position);
+  if (
+    position &&
+    (!coarsePosition || estimateDistanceM(coarsePosition, position) > COARSE_STEP_M)
+  ) {
+    setCoarsePosition(position);
   }
-  return firstPosition;
+  return coarsePosition;
 }
