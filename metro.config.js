@@ -14,4 +14,12 @@ config.transformer.getTransformOptions = async () => ({
   transform: {experimentalImportSupport: true, inlineRequires: {blockList}},
 });
 
+// Build settings are inlined into cached modules, so a release would otherwise keep the previous
+// build's server address.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
 module.exports = config;
