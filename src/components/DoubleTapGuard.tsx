@@ -1,6 +1,7 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useIsInDoubleTapWindow} from './hooks/useIsInDoubleTapWindow';
+
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 export interface DoubleTapGuardProps {
   /** Names what a tap on `children` does. */
@@ -8,10 +9,14 @@ export interface DoubleTapGuardProps {
   children: ReactNode;
 }
 
-/** Ignores the second tap of a double tap, without making `children` look disabled. */
+/** Ignores touches briefly after mounting and after `actionKey` changes, so that a double tap cannot trigger two actions. */
 export function DoubleTapGuard({actionKey, children}: DoubleTapGuardProps): ReactElement {
-  const isBlocked = useIsInDoubleTapWindow(actionKey);
-  return <View style={isBlocked && styles.blocked}>{children}</View>;
+  const [enabledActionKey, setEnabledActionKey] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setEnabledActionKey(actionKey), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [actionKey]);
+  return <View style={enabledActionKey !== actionKey && styles.blocked}>{children}</View>;
 }
 
 const styles = StyleSheet.create({blocked: {pointerEvents: 'none'}});
