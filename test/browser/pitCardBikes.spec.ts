@@ -3,14 +3,7 @@ import {getBikeSpecId} from '@roostline/core/records/pitCard';
 import {randomUUID} from 'node:crypto';
 import {LANDSCAPE, expect, test} from '../support/browserTest';
 import {buildBike, buildReading} from '../support/builders';
-import {
-  chooseOption,
-  expectFact,
-  fillFields,
-  openCardOffline,
-  putSettings,
-  putSetup,
-} from '../support/pitCardDriver';
+import {expectFact, openCardOffline, putSettings, putSetup} from '../support/pitCardDriver';
 
 test.use({viewport: LANDSCAPE});
 
@@ -68,7 +61,7 @@ test('bike details are saved, and VIN and plate are copied with a tap', async ({
   await phone.pressButton('Edit Pit card');
   await phone.pressDialogButton(/^Bike details/);
   await phone.pressButton('Add a torque');
-  await fillFields(phone, {
+  await phone.fillFields({
     'Gear oil': '15W-50',
     'Gear oil amount': '0,8',
     Premix: '1:60',
@@ -102,7 +95,7 @@ test('a setup is saved, compared, made current and deleted', async ({phone, page
   await openCardOffline(phone, rider);
   await phone.pressButton('Setups');
   await phone.pressButton('New setup');
-  await fillFields(phone, {Name: 'Sand', 'Fork compression': '10', 'Rear pressure': '0,7'});
+  await phone.fillFields({Name: 'Sand', 'Fork compression': '10', 'Rear pressure': '0,7'});
   await phone.pressButton('Save');
 
   await phone.pressButton('Compare');
@@ -139,7 +132,7 @@ test('premix is worked out in litres and in US gallons', async ({phone, page, ri
 
   await phone.openTab('US gallons');
   await phone.getField('Fuel').fill('5');
-  await chooseOption(phone, '32:1');
+  await phone.chooseOption('32:1');
   await expect(page.getByRole('group', {name: '20 fl oz'})).toBeVisible();
 });
 
@@ -154,7 +147,7 @@ test('sag is worked out from three measurements and saved to the setup', async (
   });
   await openCardOffline(phone, rider);
   await phone.pressButton('Sag');
-  await fillFields(phone, {'On the stand': '610', 'Bike alone': '575', 'With rider': '590'});
+  await phone.fillFields({'On the stand': '610', 'Bike alone': '575', 'With rider': '590'});
   await phone.pressButton('Save to Sand');
   await expect(phone.getText('Must be less than bike alone')).toBeVisible();
   await phone.getField('With rider').fill('505');
@@ -171,7 +164,7 @@ test('a rider in imperial units can measure sag in millimetres', async ({phone, 
   await openCardOffline(phone, rider);
   await phone.pressButton('Sag');
   await phone.pressButton('Use mm');
-  await fillFields(phone, {'On the stand': '610', 'Bike alone': '575', 'With rider': '505'});
+  await phone.fillFields({'On the stand': '610', 'Bike alone': '575', 'With rider': '505'});
   await phone.pressButton('Save to a new setup');
   await expectFact(phone, 'Rider sag', '4.13 in');
 });
@@ -180,7 +173,7 @@ test('a ratio saved in the calculator appears on the card', async ({phone, rider
   await rider.putRecord('bikes', buildBike());
   await openCardOffline(phone, rider);
   await phone.pressButton('Premix');
-  await chooseOption(phone, '60:1');
+  await phone.chooseOption('60:1');
   await phone.pressButton('Save 60:1 for this bike');
   await phone.pressButton('Back');
   await expectFact(phone, 'Premix', '60:1');

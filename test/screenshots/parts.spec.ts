@@ -7,7 +7,6 @@ import {captureScreen} from '../support/captureScreen';
 import {openBike} from '../support/garageScreens';
 import {
   addFirstResult,
-  chooseOption,
   fillAddress,
   openCheckout,
   prepareShop,
@@ -80,7 +79,7 @@ test('matcher', async ({phone, page, stack, rider}) => {
   await phone.openTab('Tires');
   await captureScreen(page, 'tires-tab-empty');
   await phone.pressButton('Find a tire, rear');
-  await chooseOption(phone, 'Soft');
+  await phone.chooseOption('Soft');
   await captureScreen(page, 'tires-matcher');
   await page.getByRole('switch', {name: /Equivalent sizes/}).click();
   await phone.setOnline(false);

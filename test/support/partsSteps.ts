@@ -14,10 +14,6 @@ export function pressMatchingButton({page}, name) {
   return page.getByRole('button', {name}).first().click();
 }
 
-export function chooseOption({page}, name) {
-  return page.getByRole('radio', {name, exact: true}).click();
-}
-
 /** From the Parts tab. */
 export async function addFirstResult(phone, searchText) {
   await phone.getField('Search parts').fill(searchText);

@@ -34,16 +34,6 @@ export function expectFact(phone, label, value) {
   return expect(getFact(phone, label, value)).toBeVisible();
 }
 
-export async function fillFields(phone, textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await phone.getField(label).fill(text);
-  }
-}
-
-export function chooseOption({page}, name) {
-  return page.getByRole('radio', {name, exact: true}).click();
-}
-
 export async function openCardOffline(phone, rider) {
   await phone.signIn(rider);
   await phone.setOnline(false);
