@@ -1,3 +1,5 @@
+import {MS_PER_MINUTE} from '../calendar/durations';
+
 const MAX_NAME_LENGTH = 80;
 const MAX_MAGNITUDE = 1e9;
 const CANONICAL_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?Z$/;
@@ -36,7 +38,7 @@ export function parseTime(time: string): number {
   const localT = Date.parse(
     `${date}T${hours.padStart(2, '0')}:${minutes}:${seconds}.${milliseconds}Z`,
   );
-  return localT - (parseUtcOffsetMin(time) ?? 0) * 60_000;
+  return localT - (parseUtcOffsetMin(time) ?? 0) * MS_PER_MINUTE;
 }
 
 /** Returns one line that a Ride or Route record and an XML document can both hold. */

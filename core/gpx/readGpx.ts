@@ -1,4 +1,6 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+import {sumBy} from '../arrays/sumBy';
+import {MS_PER_HOUR} from '../calendar/durations';
 import type {TrackPoint} from '../geo/point';
 import {isPlausibleElevation} from '../geo/elevation';
 import {findSortedIndex} from '../rides/findSortedIndex';
@@ -13,7 +15,7 @@ const MIN_RIDE_T = Date.UTC(1980, 0, 6);
 const MAX_RIDE_T = Date.UTC(2200, 0, 1);
 
 // A longer interval is a device that was switched off, which is a pause and not a stop.
-const MAX_STOP_MS = 6 * 3_600_000;
+const MAX_STOP_MS = 6 * MS_PER_HOUR;
 
 function hasRideTime({t}: TrackPoint): boolean {
   return t >= MIN_RIDE_T && t < MAX_RIDE_T;
@@ -61,7 +63,7 @@ function orderByTime(segments: TrackPoint[][]): TrackPoint[] {
 }
 
 function countPoints(segments: TrackPoint[][]): number {
-  return segments.reduce((count, points) => count + points.length, 0);
+  return sumBy(segments, points => points.length);
 }
 
 function toRide({isTrack, segments, firstTime = ''}: GpxLine, name: string): GpxRide | undefined {

@@ -1,4 +1,5 @@
 import {createAscentCounter} from '../geo/ascent';
+import {clamp} from '../math/clamp';
 import type {Leg} from './filter/estimateMotion';
 import {createRunningMean} from './runningMean';
 import {MAX_FIX_INTERVAL_SEC} from './thresholds';
@@ -57,8 +58,7 @@ export function createClimbMeter(): ClimbMeter {
       if (Math.abs(riseM) <= movedM + MAX_ELEVATION_STEP_M) {
         if (previousRiseM !== undefined && showsNoise(intervalSec, movedM)) {
           noiseM = meanRiseChange.addValue(
-            Math.abs(riseM - previousRiseM) /
-              Math.min(Math.max(1, intervalSec), MAX_NOISE_GROWTH_SEC),
+            Math.abs(riseM - previousRiseM) / clamp(intervalSec, 1, MAX_NOISE_GROWTH_SEC),
           );
         }
         previousRiseM = riseM;

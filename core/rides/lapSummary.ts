@@ -1,3 +1,4 @@
+import {sumBy} from '../arrays/sumBy';
 import type {Lap} from './analysis';
 
 export interface LapSummary {
@@ -17,7 +18,7 @@ export function summarizeLaps(laps: readonly Lap[]): LapSummary | undefined {
   return {
     bestIndex: durations.indexOf(bestSec),
     bestSec,
-    averageSec: durations.reduce((sum, duration) => sum + duration) / durations.length,
+    averageSec: sumBy(laps, lap => lap.durationSec) / laps.length,
     spreadSec: Math.max(...durations) - bestSec,
   };
 }

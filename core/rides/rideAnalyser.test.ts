@@ -20,7 +20,7 @@ function addElevationJitter(points, seed) {
 }
 
 describe('30 min parked, wandering 8 m, with 2 km/h blips', () => {
-  const wanderings = {
+  const driftGenerators = {
     drift: random => createDrift(random, 4, 60),
     jitter: random => () => random.drawUniform(-5.7, 5.7),
   };
@@ -28,12 +28,15 @@ describe('30 min parked, wandering 8 m, with 2 km/h blips', () => {
   describe.each(['drift', 'jitter'])('as %s', kind => {
     test.each(SEEDS)('is one stop with under 20 m added (seed %i)', seed => {
       const random = createRandom(seed);
-      const [wanderEast, wanderNorth] = [wanderings[kind](random), wanderings[kind](random)];
+      const [getEastDrift, getNorthDrift] = [
+        driftGenerators[kind](random),
+        driftGenerators[kind](random),
+      ];
       const points = buildTrack()
         .halt(1800)
         .points.map((point, index) => ({
           ...point,
-          ...createProjection(point).unproject({x: wanderEast(1), y: wanderNorth(1)}),
+          ...createProjection(point).unproject({x: getEastDrift(1), y: getNorthDrift(1)}),
           speedMps: index % 47 < 2 ? 2 / 3.6 : 0.1,
         }));
 

@@ -1,4 +1,5 @@
 import {toGeoPoint} from '../geo/vector';
+import {roundTo} from '../math/roundTo';
 import type {RideSample, RideTotals} from './analysis';
 import {createClimbMeter} from './climbMeter';
 import type {Path} from './events/path';
@@ -16,7 +17,7 @@ export interface RideLog {
 
 /** Converts to km/h, rounded to one decimal. */
 export function toRoundedKph(speedMps: number): number {
-  return Math.round(speedMps * KPH_PER_MPS * 10) / 10;
+  return roundTo(speedMps * KPH_PER_MPS, 1);
 }
 
 /** Accumulates the filter's output into samples, totals and the path that events are found on. */

@@ -1,3 +1,4 @@
+import {RADIANS_PER_DEGREE} from '../../geo/projection';
 import {computeDotProduct} from '../../geo/vector';
 import {findSortedIndex} from '../findSortedIndex';
 import {
@@ -9,7 +10,7 @@ import {
   measureSeparationM,
 } from './path';
 
-const MAX_REVERSAL_COSINE = Math.cos((150 * Math.PI) / 180);
+const MAX_REVERSAL_COSINE = Math.cos(150 * RADIANS_PER_DEGREE);
 const REVERSAL_NODES = 40 / NODE_SPACING_M;
 const BEND_ARM_NODES = 30 / NODE_SPACING_M;
 const MAX_HAIRPIN_OPENING_M = 40;

@@ -1,4 +1,5 @@
 import {clamp} from '../../math/clamp';
+import {roundTo} from '../../math/roundTo';
 import type {Steps} from '../../steps/steps';
 import type {Lap, RideSample} from '../analysis';
 import {toRoundedKph} from '../rideLog';
@@ -109,7 +110,7 @@ function measureLap(
   return {
     startT: start.t,
     endT: end.t,
-    durationSec: Math.round(durationSec * 100) / 100,
+    durationSec: roundTo(durationSec, 2),
     distanceM: Math.round(distanceM),
     maxKph: toRoundedKph(maxSpeedMps),
   };
