@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import type {ReactElement} from 'react';
+import {type ReactElement, memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSettings} from '../../account/useSettings';
 import {useNow} from '../../components/hooks/useClock';
@@ -47,9 +47,13 @@ function GarageHeader(): ReactElement {
   );
 }
 
-export function GarageScreen(): ReactElement {
+/** Memoized, so that opening the sheet renders only the sheet. */
+const BikeList = memo(function BikeListView({
+  onLogHours,
+}: {
+  onLogHours: (bikeId: string) => void;
+}): ReactElement {
   const summaries = useActiveSummaries();
-  const logHours = useLogHoursSheet();
   return (
     <Screen header={<GarageHeader />} isScrollable={false}>
       <CardGrid
@@ -58,14 +62,23 @@ export function GarageScreen(): ReactElement {
         keyExtractor={summary => summary.bike.id}
         initialNumToRender={4}
         renderCard={summary => (
-          <BikeCard summary={summary} onLogHours={logHours.open} style={styles.card} />
+          <BikeCard summary={summary} onLogHours={onLogHours} style={styles.card} />
         )}
         ListHeaderComponent={summaries.length > 0 ? <NextRideBanner summaries={summaries} /> : null}
         ListEmptyComponent={<EmptyGarage />}
         ListFooterComponent={<ArchivedBikes />}
       />
-      {logHours.sheet}
     </Screen>
+  );
+});
+
+export function GarageScreen(): ReactElement {
+  const logHours = useLogHoursSheet();
+  return (
+    <>
+      <BikeList onLogHours={logHours.open} />
+      {logHours.sheet}
+    </>
   );
 }
 

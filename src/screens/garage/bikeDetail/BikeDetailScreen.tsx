@@ -6,10 +6,11 @@ import type {ServiceRecord} from '@roostline/core/records/garage';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useDeferredValue, useState} from 'react';
 import {Button} from '../../../components/Button';
 import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {IconButton} from '../../../components/IconButton';
+import {cardListProps} from '../../../components/layout/cardListProps';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {SegmentedTabs} from '../../../components/SegmentedTabs';
@@ -51,6 +52,8 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
   const summary = useBikeSummary(bikeId);
   const logHours = useLogHoursSheet();
   const [query, setQuery] = useState('');
+  // The list would replace its whole window of cards at once, so a new tab starts with one screenful.
+  const isSwitchingTab = useDeferredValue(tab) !== tab;
   if (!summary) {
     return <DeletedRecordScreen noun="bike" />;
   }
@@ -101,7 +104,7 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
             {tab === 'tires' && <TiresTab bikeId={bikeId} />}
           </>
         }
-        data={items}
+        data={isSwitchingTab ? items.slice(0, cardListProps.initialNumToRender) : items}
         keyExtractor={item => ('plan' in item ? item.plan.id : item.id)}
         renderItem={({item}) =>
           'plan' in item ? (

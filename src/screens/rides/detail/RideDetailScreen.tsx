@@ -1,7 +1,7 @@
 import type {Ride} from '@roostline/core/records/rides';
 import {splitIntoLines} from '@roostline/core/rides/samples';
 import Share2 from 'lucide-react-native/icons/share-2';
-import {type ReactElement, useMemo, useRef, useState} from 'react';
+import {type ReactElement, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useAccount} from '../../../account/useAccount';
 import {Card} from '../../../components/Card';
@@ -44,6 +44,8 @@ function RideDetail({ride, isSummary}: {ride: Ride; isSummary?: boolean}): React
     [analysis, isComplete],
   );
   const [chosenTab, setChosenTab] = useState<BreakdownTab>();
+  // The sections below the first screenful follow in a second render, so the screen opens sooner.
+  const isFirstRender = useDeferredValue(false, true);
   const scrollView = useRef<ScrollView>(null);
   const figuresHeight = useRef(0);
   const share = useAsyncAction(() => view.track && exportRide(account, ride, view.track.points));
@@ -95,9 +97,13 @@ function RideDetail({ride, isSummary}: {ride: Ride; isSummary?: boolean}): React
               </Card>
             )}
             <Breakdown view={view} chosenTab={chosenTab} onTabChange={setChosenTab} />
-            <PlannedComparison ride={ride} riddenLines={riddenLines} />
-            <AboutSection ride={ride} />
-            <RideActions view={view} />
+            {!isFirstRender && (
+              <>
+                <PlannedComparison ride={ride} riddenLines={riddenLines} />
+                <AboutSection ride={ride} />
+                <RideActions view={view} />
+              </>
+            )}
           </ScrollView>
           <View style={styles.footer}>
             <RideHoursPanel ride={ride} />
