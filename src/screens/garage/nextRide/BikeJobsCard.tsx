@@ -7,7 +7,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Wrench from 'lucide-react-native/icons/wrench';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, memo, useState} from 'react';
 import {useFormatter} from '../../../account/useSettings';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
@@ -25,7 +25,7 @@ const REASONS: Record<RideJob['reason'], {label: string; icon: LucideIcon; tone:
   dueAfter: {label: 'Can wait', icon: Hourglass, tone: 'muted'},
 };
 
-export function BikeJobsCard({
+export const BikeJobsCard = memo(function BikeJobsCardView({
   summary,
   ride,
 }: {
@@ -86,4 +86,4 @@ export function BikeJobsCard({
       )}
     </Card>
   );
-}
+});

@@ -68,6 +68,8 @@ export function NextRideScreen(): ReactElement {
       <OverviewList
         overview={<PlannedRideCard />}
         data={useActiveSummaries()}
+        // One bike's jobs can fill the screen.
+        initialNumToRender={1}
         keyExtractor={summary => summary.bike.id}
         renderItem={({item}) => <BikeJobsCard summary={item} ride={ride} />}
       />

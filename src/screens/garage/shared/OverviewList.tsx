@@ -11,7 +11,7 @@ const INITIAL_ITEM_COUNT = 2;
 
 interface OverviewListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'data' | 'renderItem' | 'keyExtractor' | 'ListFooterComponent'
+  'data' | 'renderItem' | 'keyExtractor' | 'initialNumToRender' | 'ListFooterComponent'
 > {
   /** Scrolls away above the list in portrait, and has its own pane in landscape. */
   overview: ReactNode;
