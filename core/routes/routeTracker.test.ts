@@ -55,6 +55,11 @@ describe('progress', () => {
     expect(trackToEnd(loop, sampleLine(loop)).isFinished).toBe(true);
   });
 
+  test('riding on past the finish is not off route', () => {
+    const ridden = sampleLine(buildLine([0, 0], [0, 2600]));
+    expect(trackToEnd(STRAIGHT, ridden)).toMatchObject({isFinished: true, isOffRoute: false});
+  });
+
   test('a 100 km loop left at 20 km and rejoined at 25 km has 75 km to go', () => {
     const ridden = sampleLine(buildLine([0, 0], [0, 20_000], [-900, 22_000], [0, 25_000]));
     expect(getRemainingKm(buildSquareLoop(100_000), ridden)).toBeCloseTo(75, 0);

@@ -75,6 +75,8 @@ export function createRouteTracker(line: MeasuredLine): RouteTracker {
       updateOffRoute(point, offsetM);
       const remainingM = lengthM - progressM;
       const isFinished = remainingM <= FINISH_DISTANCE_M;
+      // Riding on to the van after the finish is not straying.
+      isOffRoute &&= !isFinished;
       return {position: point, progressM, remainingM, isFinished, routePoint, offsetM, isOffRoute};
     },
   };

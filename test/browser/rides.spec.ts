@@ -7,13 +7,7 @@ import {
   buildLapPoints,
   buildTrailPoints,
 } from '../support/rideFixtures';
-import {
-  getFigure,
-  getMapLines,
-  getRideCard,
-  openRide,
-  pickGpxFile,
-} from '../support/rideScreens';
+import {getFigure, getMapLines, getRideCard, openRide, pickGpxFile} from '../support/rideScreens';
 import {recordPoints} from '../support/recordPoints';
 
 test('a ride paused for a drive in the van is 5 km and two lines on both phones', async ({

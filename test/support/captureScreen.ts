@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import {LANDSCAPE, PORTRAIT, SMALL_PORTRAIT, expect} from './browserTest';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const README_SCREENS = ['garage', 'ride-detail', 'recording-route', 'pit-card'];
 const GAP_PIXELS = 12;
 const ANIMATION_MS = 300;
 
@@ -23,6 +24,10 @@ export async function captureScreen(page, name) {
   const landscape = await captureViewport(page, LANDSCAPE);
   const small = await captureViewport(page, SMALL_PORTRAIT);
   const portrait = await captureViewport(page, PORTRAIT);
+
+  if (README_SCREENS.includes(name)) {
+    await sharp(portrait).png({palette: true}).toFile(`docs/screenshots/${name}.png`);
+  }
 
   const smallLeft = PORTRAIT.width + GAP_PIXELS;
   const landscapeLeft = smallLeft + SMALL_PORTRAIT.width + GAP_PIXELS;
