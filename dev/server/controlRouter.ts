@@ -21,6 +21,7 @@ export function createControlRouter(context: ServerContext, clock: DevClock, inb
       })
       // A test login: mails a real code, outside the request limits, and returns it.
       .post('/sign-in-code', async (request, response) => {
+        await context.database.runQuery("DELETE FROM rate_limits WHERE key LIKE 'verify-client:%'");
         await sendSignInCode(context, request.body.email);
         response.json({code: inbox.findSignInCode(request.body.email)});
       })
