@@ -15,13 +15,17 @@ export function createKeyValueStandIn(backend: StorageBackend): KeyValueStorage 
   return {
     multiGet,
     getItem: async key => (await multiGet([key]))[0]?.[1] ?? null,
-    setItem: (key, value) => backend.setValues([[key, value]]),
+    multiSet: entries => backend.setValues(entries.map(entry => [...entry])),
     removeItem: key => backend.removeValues([key]),
     getAllKeys: backend.listKeys,
   };
 }
 
 export function createSecretStandIn(backend: StorageBackend): SecretStorage {
-  const {getItem, setItem, removeItem} = createKeyValueStandIn(backend);
-  return {getSecret: getItem, setSecret: setItem, removeSecret: removeItem};
+  const {getItem, multiSet, removeItem} = createKeyValueStandIn(backend);
+  return {
+    getSecret: getItem,
+    setSecret: (key, value) => multiSet([[key, value]]),
+    removeSecret: removeItem,
+  };
 }

@@ -110,9 +110,9 @@ describe('a kill during finishing', () => {
   }
 
   test('before the record is stored, the next launch saves the ride', async () => {
-    const setItem = jest.spyOn(phone.devices.storage, 'setItem').mockRejectedValue(new Error());
+    const multiSet = jest.spyOn(phone.devices.storage, 'multiSet').mockRejectedValue(new Error());
     await phone.recorder.finishRide();
-    await phone.killAndRestart(() => setItem.mockRestore());
+    await phone.killAndRestart(() => multiSet.mockRestore());
     expect(phone.listRides()).toMatchObject([{id: rideId, pointCount: 600}]);
     expect(phone.getDraft()).toBeUndefined();
   });

@@ -70,7 +70,12 @@ test('a kill after any write leaves no edit unqueued, no orphan and no cursor ah
   const values = new Map();
   const snapshots = [];
   const {store, flushStore} = await openOnValues(values, storage => ({
-    setItem: (key, text) => storage.setItem(key, text).then(() => snapshots.push([...values])),
+    async multiSet(entries) {
+      for (const entry of entries) {
+        await storage.multiSet([entry]);
+        snapshots.push([...values]);
+      }
+    },
   }));
   store.dispatch(saveRecord('bikes', bike));
   store.dispatch(createPulledReadings(120, '120'));
@@ -129,8 +134,7 @@ test('an edit made while storage is full is reported, and stored once there is r
   const values = new Map();
   let isFull = true;
   const {store, flushStore} = await openOnValues(values, storage => ({
-    setItem: (key, text) =>
-      isFull ? Promise.reject(new Error('ENOSPC')) : storage.setItem(key, text),
+    multiSet: entries => (isFull ? Promise.reject(new Error('ENOSPC')) : storage.multiSet(entries)),
   }));
   store.dispatch(saveRecord('bikes', bike));
   await expect(flushStore()).rejects.toThrow('ENOSPC');
@@ -146,7 +150,7 @@ test('an edit made while storage is full is reported, and stored once there is r
 test('with 20,000 records, one edit writes under 100 KB', async () => {
   let writtenLength = 0;
   const {store, flushStore} = await openOnValues(new Map(), () => ({
-    setItem: async (_key, text) => (writtenLength += text.length),
+    multiSet: async entries => entries.forEach(([, text]) => (writtenLength += text.length)),
   }));
   store.dispatch(createPulledReadings(20_000, '1'));
   await flushStore();

@@ -85,7 +85,7 @@ test('a corrupt stored value is reported, and its unsynced ride is intact', asyn
     }) => {
       const entries = await storage.multiGet((await storage.getAllKeys()).toSorted());
       const [key, value] = entries.find(([, text]) => text.includes('"movingSec"'));
-      await storage.setItem(key, value.slice(0, 40));
+      await storage.multiSet([[key, value.slice(0, 40)]]);
     },
   );
   await phone.restart();

@@ -1,3 +1,4 @@
+import {splitIntoBatches} from '@roostline/core/arrays/splitIntoBatches';
 import {type AnyRecord, RECORD_KINDS, type RecordKind} from '@roostline/core/records/kinds';
 import {type QueueEntry, type RecordsState, createEmptyRecordsState} from '../records/state';
 
@@ -5,6 +6,7 @@ import {type QueueEntry, type RecordsState, createEmptyRecordsState} from '../re
 const MAX_BUCKET_RECORDS = 50;
 // Until an edit is synced its bucket is written up to six times, which must stay under 100 KB.
 const MAX_BUCKET_CHARACTERS = 14_000;
+const MAX_BUCKETS_PER_WRITE = 40;
 
 /** A record and its queue entry share one value, so a kill cannot store one without the other. */
 interface BucketItem {
@@ -93,16 +95,19 @@ export class RecordBuckets {
     }
   }
 
-  /** Writes parents before children, so a kill cannot store a record without the one it refers to. */
+  /**
+   * Writes parents before children, so a kill cannot store a record without the one it refers to.
+   * A batch holds one kind, because iOS does not write a batch atomically.
+   */
   async writeDirtyBuckets(
-    writeValue: (key: string, value: BucketValue) => Promise<void>,
+    writeValues: (entries: [string, BucketValue][]) => Promise<void>,
   ): Promise<void> {
-    const buckets = [...this.dirtyBuckets].sort(
-      (a, b) => RECORD_KINDS.indexOf(a.kind) - RECORD_KINDS.indexOf(b.kind),
-    );
-    for (const bucket of buckets) {
-      await writeValue(bucket.key, bucket.items);
-      this.dirtyBuckets.delete(bucket);
+    for (const kind of RECORD_KINDS) {
+      const buckets = [...this.dirtyBuckets].filter(bucket => bucket.kind === kind);
+      for (const batch of splitIntoBatches(buckets, MAX_BUCKETS_PER_WRITE)) {
+        await writeValues(batch.map(bucket => [bucket.key, bucket.items]));
+        batch.forEach(bucket => this.dirtyBuckets.delete(bucket));
+      }
     }
   }
 

@@ -14,6 +14,7 @@ export interface StoredValues {
 export interface RedundantStorage {
   readAll(): Promise<StoredValues>;
   writeValue(key: string, value: object): Promise<void>;
+  writeValues(entries: [key: string, value: object][]): Promise<void>;
   removeValue(key: string): Promise<void>;
   removeAll(): Promise<void>;
 }
@@ -33,6 +34,12 @@ export function createRedundantStorage(storage: KeyValueStorage, prefix: string)
     return [
       ...new Set(storageKeys.map(key => key.slice(prefix.length).replace(BACKUP_SUFFIX, ''))),
     ];
+  }
+
+  async function writeValues(entries: [string, object][]): Promise<void> {
+    const texts = entries.map(([key, value]) => [prefix + key, JSON.stringify(value)] as const);
+    await storage.multiSet(texts);
+    await storage.multiSet(texts.map(([key, text]) => [key + BACKUP_SUFFIX, text]));
   }
 
   async function removeValue(key: string): Promise<void> {
@@ -60,11 +67,8 @@ export function createRedundantStorage(storage: KeyValueStorage, prefix: string)
       }
       return result;
     },
-    async writeValue(key, value) {
-      const text = JSON.stringify(value);
-      await storage.setItem(prefix + key, text);
-      await storage.setItem(prefix + key + BACKUP_SUFFIX, text);
-    },
+    writeValue: (key, value) => writeValues([[key, value]]),
+    writeValues,
     removeValue,
     async removeAll() {
       await Promise.all((await listKeys()).map(removeValue));

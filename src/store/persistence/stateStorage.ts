@@ -65,7 +65,7 @@ export function createStateStorage(keyValueStorage: KeyValueStorage, userId: str
         hasLostValues = false;
       }
       buckets.applyState(records);
-      await buckets.writeDirtyBuckets(storage.writeValue);
+      await buckets.writeDirtyBuckets(storage.writeValues);
 
       // The cursor follows its records, so a kill cannot leave it ahead of them.
       const {cursor, hasCompletedPull} = records;
