@@ -53,14 +53,15 @@ test('a failed erasure is retried, and its error leaves no trace', async () => {
 });
 
 describe('while the erasure job has not run', () => {
-  beforeEach(() => {
+  function deleteWithoutJob(rider) {
     jest.spyOn(stack.context.jobs, 'send').mockRejectedValueOnce(new Error('connection lost'));
-  });
+    return rider.http.delete('/me');
+  }
 
   test('every sign-in has already ended', async () => {
     const rider = await signInRider(stack);
     const secondSignIn = await signInRider(stack, rider.email);
-    await rider.http.delete('/me');
+    await deleteWithoutJob(rider);
     const responses = [
       await rider.http.get('/me'),
       await secondSignIn.http.get('/bikes'),
@@ -75,7 +76,7 @@ describe('while the erasure job has not run', () => {
 
   test('the address opens a new, empty account', async () => {
     const rider = await createPopulatedRider(stack);
-    await rider.http.delete('/me');
+    await deleteWithoutJob(rider);
     const newRider = await signInRider(stack, rider.email);
     expect(newRider.id).not.toBe(rider.id);
     expect((await newRider.http.get('/changes')).data.changes).toEqual([]);
@@ -83,7 +84,7 @@ describe('while the erasure job has not run', () => {
 
   test('the scheduled job erases the account', async () => {
     const rider = await createPopulatedRider(stack);
-    await rider.http.delete('/me');
+    await deleteWithoutJob(rider);
     expect(await countTraces(stack, rider.markers)).not.toEqual({});
 
     const schedules = await stack.context.jobs.getSchedules();

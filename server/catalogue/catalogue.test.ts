@@ -26,7 +26,7 @@ const ROWS = [
   buildTireRow({sku: 'SLATE', name: 'Slate', size: '90/100-19', terrain: 'hard'}),
 ];
 
-const stack = setUpStack();
+const stack = setUpStack({hasTwoInstances: true});
 let rider;
 
 beforeAll(async () => {

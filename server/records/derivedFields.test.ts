@@ -5,7 +5,7 @@ import {buildBike, buildReading, buildRide} from '../../test/support/builders';
 import {buildPlan, buildService, putBikeWithPlans} from '../../test/support/garageRecords';
 import {setUpStack} from '../../test/support/setUpStack';
 
-const stack = setUpStack();
+const stack = setUpStack({hasTwoInstances: true});
 let rider;
 
 beforeEach(async () => {
