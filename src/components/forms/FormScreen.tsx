@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
 import {type FieldValues, type UseFormReturn, useFormState} from 'react-hook-form';
+import {useAccount} from '../../account/useAccount';
 import {Button} from '../Button';
 import {ConfirmDialog} from '../feedback/ConfirmDialog';
 import {useAsyncAction} from '../hooks/useAsyncAction';
@@ -34,6 +35,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
 }: FormScreenProps<Values, Output>): ReactElement {
   const navigation = useNavigation();
+  const account = useAccount();
   const {isDirty, errors} = useFormState({control: form.control});
   const guard = useDiscardGuard(isDirty);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -50,6 +52,8 @@ export function FormScreen<Values extends FieldValues, Output>({
   async function saveValues(values: Output): Promise<void> {
     if (!hasSaved.current && (await onSave(values)) !== false) {
       hasSaved.current = true;
+      // Leaving tells the rider that it is stored. The store itself reports and retries a failed write.
+      await account.flushStore().catch(() => undefined);
       guard.allowLeaving();
       (onSaved ?? navigation.goBack)();
     }
