@@ -92,7 +92,7 @@ export function selectActiveSummaries(state: State, today: CalendarDate): BikeSu
 const indexUnsyncedRecords = weakMapMemoize(({queue, tables}: RecordsState) => {
   const recordIdsByBike = new Map<unknown, string>();
   for (const {kind, id, error} of Object.values(queue)) {
-    const bikeId = kind === 'bikes' ? id : tables[kind][id]?.bikeId;
+    const bikeId = kind === 'bikes' ? id : tables[kind].get(id)?.bikeId;
     if (GARAGE_KINDS.includes(kind) && (error || !recordIdsByBike.has(bikeId))) {
       recordIdsByBike.set(bikeId, id);
     }

@@ -11,7 +11,7 @@ export const selectUnsyncedEntries: (state: RootState) => QueueEntry[] = createS
   [selectQueueEntries, (state: RootState) => state.records],
   (entries, {queue, tables}) =>
     entries.filter(({id, operation, error}) => {
-      const rideId = tables.rideEvents[id]?.rideId as string | undefined;
+      const rideId = tables.rideEvents.get(id)?.rideId as string | undefined;
       const isPartOfQueuedRide = rideId !== undefined && rideId in queue;
       return error !== undefined || (operation !== 'restore' && !isPartOfQueuedRide);
     }),

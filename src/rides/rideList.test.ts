@@ -14,7 +14,7 @@ const crash = {id: 'crash', rideId: rides[2].id, label: 'crash', note: 'Bent the
 function listRides(filter) {
   const records = createEmptyRecordsState();
   for (const [kind, rows] of Object.entries({rides, bikes: [bike], rideEvents: [crash]})) {
-    records.tables[kind] = Object.fromEntries(rows.map(row => [row.id, row]));
+    records.tables[kind] = new Map(rows.map(row => [row.id, row]));
   }
   return selectFilteredRides({records}, {query: '', ...filter});
 }

@@ -60,7 +60,7 @@ test('opens format version 1', async () => {
     [`${PREFIX}slices/_persist`, '{"version":1,"rehydrated":true}'],
   ]);
   expect(state.records).toMatchObject({
-    tables: {bikes: {[bike.id]: record}},
+    tables: {bikes: new Map([[bike.id, record]])},
     queue: {[bike.id]: queueEntry},
     cursor: '7',
   });
@@ -84,9 +84,9 @@ test('a kill after any write leaves no edit unqueued, no orphan and no cursor ah
   expect(snapshots.length).toBeGreaterThan(8);
   for (const snapshot of snapshots) {
     const {tables, queue, cursor} = (await readState(snapshot)).records;
-    const readingCount = Object.keys(tables.hourReadings).length;
-    expect(Object.keys(queue)).toEqual(Object.keys(tables.bikes));
-    expect(readingCount === 0 || bike.id in tables.bikes).toBe(true);
+    const readingCount = tables.hourReadings.size;
+    expect(Object.keys(queue)).toEqual([...tables.bikes.keys()]);
+    expect(readingCount === 0 || tables.bikes.has(bike.id)).toBe(true);
     expect(readingCount).toBeGreaterThanOrEqual(Number(cursor));
   }
 });

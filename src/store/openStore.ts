@@ -7,6 +7,7 @@ import {type StoredState, createStateStorage} from './persistence/stateStorage';
 import {type AppDispatch, type RootState, type ThunkContext, rootReducer} from './rootReducer';
 import {noticeRaised} from './slices/noticesSlice';
 import {syncStatusChanged} from './slices/syncStatusSlice';
+import {subscribeToValue} from './subscribeToValue';
 
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
@@ -63,6 +64,8 @@ export async function openStore(
   const persistor = await new Promise<ReturnType<typeof persistStore>>(resolve => {
     const startedPersistor = persistStore(store, undefined, () => resolve(startedPersistor));
   });
+  // By itself redux-persist writes on a timer, after the screen has shown the edit as saved.
+  subscribeToValue(store, ({records}) => records.queue, persistor.flush);
   if (damage) {
     store.dispatch(noticeRaised(damage === 'lost' ? 'storageDamaged' : 'storageRepaired'));
   }

@@ -12,7 +12,7 @@ function isReadyToSend({queue, tables}: RecordsState, entry: QueueEntry): boolea
   if (queue[entry.id] !== entry || entry.error !== undefined) {
     return false;
   }
-  const record = entry.operation === 'put' ? tables[entry.kind][entry.id] : undefined;
+  const record = entry.operation === 'put' ? tables[entry.kind].get(entry.id) : undefined;
   return !getParentReferences(entry.kind).some(
     ({field}) => queue[record?.[field] as string]?.isNew,
   );

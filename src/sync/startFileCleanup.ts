@@ -1,6 +1,7 @@
 import type {AnyRecord, RecordKind} from '@roostline/core/records/kinds';
 import {listMediaIds} from '@roostline/core/records/photos';
 import type {AccountContext, AccountService} from '../account/accountContext';
+import {listChangedIds} from '../store/records/listChangedIds';
 import type {RecordsState} from '../store/records/state';
 import {subscribeToValue} from '../store/subscribeToValue';
 import {getPhotoPath} from './photoFiles';
@@ -32,13 +33,12 @@ function listFilePaths(
 }
 
 function listReleasedPaths(account: AccountContext, previous: Tables, next: Tables): string[] {
-  return KINDS_WITH_FILES.filter(kind => previous[kind] !== next[kind]).flatMap(kind =>
-    Object.values(previous[kind])
-      .filter(record => record !== next[kind][record.id])
-      .flatMap(record => {
-        const retainedPaths = listFilePaths(account, kind, next[kind][record.id]);
-        return listFilePaths(account, kind, record).filter(path => !retainedPaths.includes(path));
-      }),
+  return KINDS_WITH_FILES.flatMap(kind =>
+    listChangedIds(previous[kind], next[kind]).flatMap(id =>
+      listFilePaths(account, kind, previous[kind].get(id)).filter(
+        path => !listFilePaths(account, kind, next[kind].get(id)).includes(path),
+      ),
+    ),
   );
 }
 

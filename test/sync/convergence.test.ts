@@ -60,7 +60,9 @@ function expectIdenticalPhones(simulation, serverRecords) {
   for (const phone of simulation.phones) {
     const {tables, queue} = phone.getState().records;
     expect(queue).toEqual({});
-    expect(Object.assign({}, ...Object.values(tables))).toEqual(expected);
+    expect(Object.fromEntries(Object.values(tables).flatMap(table => [...table]))).toEqual(
+      expected,
+    );
   }
 }
 

@@ -145,7 +145,7 @@ export function startOfflineMaps(account: AccountContext): OfflineMaps {
   function handleRouteChanges(): void {
     const state = store.getState();
     [...abortControllers.keys()]
-      .filter(routeId => !(routeId in state.records.tables.routes))
+      .filter(routeId => !state.records.tables.routes.has(routeId))
       .forEach(cancelDownload);
     const hasStaleMap = Object.entries(state.routes.offlineMaps).some(
       ([routeId, map]) =>

@@ -1,5 +1,6 @@
 import {splitIntoBatches} from '@roostline/core/arrays/splitIntoBatches';
 import {type AnyRecord, RECORD_KINDS, type RecordKind} from '@roostline/core/records/kinds';
+import {listChangedIds} from '../records/listChangedIds';
 import {type QueueEntry, type RecordsState, createEmptyRecordsState} from '../records/state';
 
 // A bucket accepts new records up to both limits. The count bounds it when its records grow later.
@@ -22,16 +23,6 @@ interface Bucket {
   items: BucketValue;
   /** Caches the length of `items` as JSON, so that filling a bucket does not serialise it for each record. */
   characterCount?: number;
-}
-
-function listChangedIds(previous: Record<string, object>, next: Record<string, object>): string[] {
-  if (previous === next) {
-    return [];
-  }
-  return [
-    ...Object.keys(next).filter(id => previous[id] !== next[id]),
-    ...Object.keys(previous).filter(id => !(id in next)),
-  ];
 }
 
 function getCharacterCount(bucket: Bucket): number {
@@ -66,7 +57,7 @@ export class RecordBuckets {
     for (const [id, {record, queueEntry}] of Object.entries(bucket.items)) {
       this.bucketsByRecordId.set(id, bucket);
       if (record) {
-        this.state.tables[kind][id] = record;
+        this.state.tables[kind].set(id, record);
       }
       if (queueEntry) {
         this.state.queue[id] = queueEntry;
@@ -81,16 +72,16 @@ export class RecordBuckets {
   applyState(next: RecordsState): void {
     const previous = this.state;
     this.state = next;
-    const changedQueueIds = listChangedIds(previous.queue, next.queue);
+    const changedEntries = Object.values({...previous.queue, ...next.queue}).filter(
+      ({id}) => previous.queue[id] !== next.queue[id],
+    );
     for (const kind of RECORD_KINDS) {
-      const queueIds = changedQueueIds.filter(
-        id => (next.queue[id] ?? previous.queue[id])?.kind === kind,
-      );
+      const queueIds = changedEntries.filter(entry => entry.kind === kind).map(entry => entry.id);
       for (const id of new Set([
         ...listChangedIds(previous.tables[kind], next.tables[kind]),
         ...queueIds,
       ])) {
-        this.setItem(kind, id, {record: next.tables[kind][id], queueEntry: next.queue[id]});
+        this.setItem(kind, id, {record: next.tables[kind].get(id), queueEntry: next.queue[id]});
       }
     }
   }

@@ -1,4 +1,5 @@
 import {type AnyRecord, type RecordKind, getChildReferences} from '@roostline/core/records/kinds';
+import isDeepEqual from 'fast-deep-equal';
 import type {QueueEntry, RecordTable, RecordsState} from './state';
 
 /** Builds the next state, copying each table at most once. Immer would proxy and freeze thousands of records per edit. */
@@ -12,8 +13,11 @@ export class RecordsEditor {
     this.state = {...original, tables: {...original.tables}};
   }
 
+  /** An equal record keeps its identity, so the server's echo of an edit re-renders nothing. */
   putRecord(kind: RecordKind, record: AnyRecord): void {
-    this.getWritableTable(kind)[record.id] = record;
+    if (!isDeepEqual(this.state.tables[kind].get(record.id), record)) {
+      this.getWritableTable(kind).set(record.id, record);
+    }
   }
 
   /**
@@ -21,14 +25,14 @@ export class RecordsEditor {
    * another parent on the server, so its queue entry becomes `childOperation`.
    */
   removeRecords(kind: RecordKind, ids: string[], childOperation: 'delete' | 'restore'): void {
-    const removedIds = new Set(ids.filter(id => id in this.state.tables[kind]));
+    const removedIds = new Set(ids.filter(id => this.state.tables[kind].has(id)));
     if (removedIds.size === 0) {
       return;
     }
-    removedIds.forEach(id => delete this.getWritableTable(kind)[id]);
+    removedIds.forEach(id => this.getWritableTable(kind).delete(id));
 
     for (const {kind: childKind, field, onDelete} of getChildReferences(kind)) {
-      const children = Object.values(this.state.tables[childKind]).filter(child =>
+      const children = [...this.state.tables[childKind].values()].filter(child =>
         removedIds.has(child[field] as string),
       );
       if (onDelete === 'clear') {
@@ -64,7 +68,7 @@ export class RecordsEditor {
 
   private getWritableTable(kind: RecordKind): RecordTable {
     if (this.state.tables[kind] === this.original.tables[kind]) {
-      this.state.tables[kind] = {...this.original.tables[kind]};
+      this.state.tables[kind] = new Map(this.original.tables[kind]);
     }
     return this.state.tables[kind];
   }

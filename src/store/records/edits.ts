@@ -26,7 +26,7 @@ function clearDanglingLinks(
     if (
       parentId &&
       reference.onDelete === 'clear' &&
-      !(parentId in state.tables[reference.kind]) &&
+      !state.tables[reference.kind].has(parentId) &&
       !batchIds.has(parentId)
     ) {
       delete record[reference.field];
@@ -47,7 +47,7 @@ export function editRecords(edits: RecordEdit[]): AppThunk {
       if ('deleteId' in edit) {
         return {kind, id: edit.deleteId};
       }
-      const updatedAt = stampEdit(clock.now(), state.tables[kind][edit.save.id]?.updatedAt);
+      const updatedAt = stampEdit(clock.now(), state.tables[kind].get(edit.save.id)?.updatedAt);
       const record = recordKinds[kind].schema.parse({...edit.save, updatedAt});
       clearDanglingLinks(state, batchIds, kind, record);
       return {kind, id: record.id, record};

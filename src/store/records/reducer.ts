@@ -18,7 +18,7 @@ import {type QueueEntry, type RecordsState, createEmptyRecordsState} from './sta
 function applyLocalChanges(editor: RecordsEditor, changes: LocalChange[]): void {
   for (const {kind, id, record} of changes) {
     if (record) {
-      const isNew = editor.state.queue[id]?.isNew ?? !(id in editor.state.tables[kind]);
+      const isNew = editor.state.queue[id]?.isNew ?? !editor.state.tables[kind].has(id);
       editor.putRecord(kind, record);
       editor.enqueue(kind, id, 'put', isNew);
     } else {

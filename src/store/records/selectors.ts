@@ -24,7 +24,7 @@ function reuseEqualGroup(group: [AnyRecord, ...AnyRecord[]]): readonly AnyRecord
   return group;
 }
 
-const listRecords = weakMapMemoize((table: RecordTable) => Object.values(table));
+const listRecords = weakMapMemoize((table: RecordTable) => [...table.values()]);
 
 const groupRecords = weakMapMemoize((table: RecordTable, field: 'bikeId' | 'rideId') => {
   const groups = groupBy(listRecords(table), record => record[field]);
@@ -42,7 +42,7 @@ export function selectRecord<Kind extends RecordKind>(
 ): RecordOf<Kind> | undefined {
   return id === undefined
     ? undefined
-    : (state.records.tables[kind][id] as RecordOf<Kind> | undefined);
+    : (state.records.tables[kind].get(id) as RecordOf<Kind> | undefined);
 }
 
 /** Unordered. Like the two selectors below, it returns the same array until one of its records changes. */

@@ -13,7 +13,8 @@ export interface QueueEntry {
   error?: string;
 }
 
-export type RecordTable = Record<string, AnyRecord>;
+/** Keyed by record id. An edit copies its table, and a large Map copies faster than an object. */
+export type RecordTable = Map<string, AnyRecord>;
 
 export interface RecordsState {
   tables: Record<RecordKind, RecordTable>;
@@ -25,6 +26,6 @@ export interface RecordsState {
 }
 
 export function createEmptyRecordsState(): RecordsState {
-  const tables = Object.fromEntries(RECORD_KINDS.map(kind => [kind, {}]));
+  const tables = Object.fromEntries(RECORD_KINDS.map(kind => [kind, new Map()]));
   return {tables: tables as RecordsState['tables'], queue: {}, cursor: '', hasCompletedPull: false};
 }
