@@ -7,7 +7,10 @@ import {createLogger} from '../createLogger';
 import {ERASURE_QUEUE} from './deleteAccount';
 
 const logLines = [];
-const stack = setUpStack({logger: createLogger('trace', {write: line => logLines.push(line)})});
+const stack = setUpStack({
+  hasTwoInstances: true,
+  logger: createLogger('trace', {write: line => logLines.push(line)}),
+});
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -44,8 +47,11 @@ test('deletion leaves nothing of the rider in any table or file, and all of anot
 test('a failed erasure is retried, and its error leaves no trace', async () => {
   const rider = await createPopulatedRider(stack);
   const removeAllPhotos = jest
-    .spyOn(stack.context.mediaStore, 'removeAllPhotos')
+    .fn(stack.context.mediaStore.removeAllPhotos)
     .mockRejectedValueOnce(new Error(`EBUSY: rmdir media/${rider.id}`));
+  for (const {mediaStore} of stack.contexts) {
+    jest.spyOn(mediaStore, 'removeAllPhotos').mockImplementation(removeAllPhotos);
+  }
   await rider.http.delete('/me');
   await waitForErasures();
   expect(removeAllPhotos).toHaveBeenCalledTimes(2);
@@ -53,9 +59,12 @@ test('a failed erasure is retried, and its error leaves no trace', async () => {
 });
 
 describe('while the erasure job has not run', () => {
-  function deleteWithoutJob(rider) {
-    jest.spyOn(stack.context.jobs, 'send').mockRejectedValueOnce(new Error('connection lost'));
-    return rider.http.delete('/me');
+  async function deleteWithoutJob(rider) {
+    for (const {jobs} of stack.contexts) {
+      jest.spyOn(jobs, 'send').mockRejectedValue(new Error('connection lost'));
+    }
+    await rider.http.delete('/me');
+    jest.restoreAllMocks();
   }
 
   test('every sign-in has already ended', async () => {

@@ -10,7 +10,9 @@ import {createPopulatedRider} from '../../test/support/populatedAccount';
 import {setUpStack} from '../../test/support/setUpStack';
 import {createLogger} from '../createLogger';
 
-const stack = setUpStack({logger: createLogger('silent')});
+const stack = setUpStack({hasTwoInstances: true, logger: createLogger('silent')});
+
+afterEach(() => jest.restoreAllMocks());
 
 async function downloadExport(rider) {
   const response = await rider.http.get('/me/export', {responseType: 'arraybuffer'});
@@ -68,7 +70,9 @@ describe('the export of a populated account', () => {
   });
 
   test('is aborted, never silently incomplete, if a photo cannot be read', async () => {
-    jest.spyOn(stack.context.mediaStore, 'readPhoto').mockRejectedValueOnce(new Error('EIO'));
+    for (const {mediaStore} of stack.contexts) {
+      jest.spyOn(mediaStore, 'readPhoto').mockRejectedValueOnce(new Error('EIO'));
+    }
     await expect(rider.http.get('/me/export')).rejects.toThrow('aborted');
   });
 });

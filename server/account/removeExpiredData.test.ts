@@ -5,7 +5,7 @@ import {countTraces, createPopulatedRider, addPhoto} from '../../test/support/po
 import {setUpStack} from '../../test/support/setUpStack';
 import {removeExpiredData} from './removeExpiredData';
 
-const stack = setUpStack();
+const stack = setUpStack({hasTwoInstances: true});
 const STORED_PHOTO = {'public.media': 1, mediaDirectory: 1};
 
 async function runCleanupAfterDays(dayCount) {

@@ -4,7 +4,10 @@ import {setUpStack} from '../../test/support/setUpStack';
 import {createLogger} from '../createLogger';
 
 const lines = [];
-const stack = setUpStack({logger: createLogger('info', {write: line => lines.push(line)})});
+const stack = setUpStack({
+  hasTwoInstances: true,
+  logger: createLogger('info', {write: line => lines.push(line)}),
+});
 
 test('a request is logged as JSON with its path and status', async () => {
   await createHttpClient(stack.apiUrl).get('/health');

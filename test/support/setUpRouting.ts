@@ -21,7 +21,7 @@ function formatCorners(points) {
 
 /** A server on which each test starts with no regions and a new rider. */
 export function setUpRouting() {
-  const stack = setUpStack();
+  const stack = setUpStack({hasTwoInstances: true});
   const writeFile = setUpFileWriter();
   const rider = {};
   beforeEach(async () => {

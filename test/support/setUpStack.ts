@@ -13,6 +13,7 @@ async function addSecondInstance(stack) {
   return {
     ...stack,
     apiUrl: balancer.url,
+    contexts: [stack.context, second.context],
     async stop() {
       await balancer.stop();
       await second.stop();

@@ -3,7 +3,7 @@ import {signInRider} from '../../../dev/server/signInRider';
 import {buildRide, buildTrackPoints} from '../../../test/support/builders';
 import {setUpStack} from '../../../test/support/setUpStack';
 
-const stack = setUpStack();
+const stack = setUpStack({hasTwoInstances: true});
 
 test('an upload in several batches leads to one job, which stores the ride’s lines', async () => {
   const {runQuery} = stack.context.database;
