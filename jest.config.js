@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const ESM_PACKAGES = [
   '@exodus/bytes',
   'd3-[a-z-]+',
@@ -25,6 +27,8 @@ const NATIVE_ESM_PACKAGES = [
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one of two cores idle. More than four would exhaust PostgreSQL's connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: 'node',
