@@ -18,3 +18,12 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. With the navigator's `display: none`, its lists
+ * would measure every row as 0 high and mount them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

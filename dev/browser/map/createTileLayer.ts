@@ -30,32 +30,22 @@ async function findTile(
     : {url: L.Util.template(layer.urlTemplate, {x, y, z}), scale: 1};
 }
 
-async function drawTile(
+async function fillTile(
   source: TileSource,
   coordinates: L.Coords,
-  canvas: HTMLCanvasElement,
+  frame: HTMLElement,
 ): Promise<void> {
   const tile = await findTile(source, coordinates);
   if (!tile) {
     return;
   }
-  const image = Object.assign(new Image(), {src: tile.url});
+  const size = TILE_PIXELS * tile.scale;
+  const image = Object.assign(new Image(size, size), {src: tile.url, alt: ''});
+  image.style.marginLeft = `${-(coordinates.x % tile.scale) * TILE_PIXELS}px`;
+  image.style.marginTop = `${-(coordinates.y % tile.scale) * TILE_PIXELS}px`;
   await image.decode();
-  const size = TILE_PIXELS / tile.scale;
-  canvas
-    .getContext('2d')
-    ?.drawImage(
-      image,
-      (coordinates.x % tile.scale) * size,
-      (coordinates.y % tile.scale) * size,
-      size,
-      size,
-      0,
-      0,
-      TILE_PIXELS,
-      TILE_PIXELS,
-    );
-  canvas.dataset.tileSource = tile.url.startsWith('blob:') ? 'cache' : 'network';
+  frame.append(image);
+  frame.dataset.tileSource = tile.url.startsWith('blob:') ? 'cache' : 'network';
   URL.revokeObjectURL(tile.url);
 }
 
@@ -63,14 +53,12 @@ async function drawTile(
 export function createTileLayer(source: TileSource): L.GridLayer {
   class CachedTileLayer extends L.GridLayer {
     override createTile(coordinates: L.Coords, done: L.DoneCallback): HTMLElement {
-      const canvas = Object.assign(document.createElement('canvas'), {
-        width: TILE_PIXELS,
-        height: TILE_PIXELS,
-      });
-      drawTile(source, coordinates, canvas)
+      const frame = document.createElement('div');
+      frame.style.overflow = 'hidden';
+      fillTile(source, coordinates, frame)
         .catch(() => undefined)
-        .then(() => done(undefined, canvas));
-      return canvas;
+        .then(() => done(undefined, frame));
+      return frame;
     }
   }
   return new CachedTileLayer({
