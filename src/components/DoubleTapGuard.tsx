@@ -1,7 +1,7 @@
 import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {TouchBlocker} from './TouchBlocker';
 
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+export const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 export interface DoubleTapGuardProps {
   /** Names what a tap on `children` does. */
@@ -16,7 +16,5 @@ export function DoubleTapGuard({actionKey, children}: DoubleTapGuardProps): Reac
     const timer = setTimeout(() => setEnabledActionKey(actionKey), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [actionKey]);
-  return <View style={enabledActionKey !== actionKey && styles.blocked}>{children}</View>;
+  return <TouchBlocker isBlocking={enabledActionKey !== actionKey}>{children}</TouchBlocker>;
 }
-
-const styles = StyleSheet.create({blocked: {pointerEvents: 'none'}});

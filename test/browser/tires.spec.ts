@@ -1,5 +1,5 @@
 import {expect, test} from '../support/browserTest';
-import {getCard, openBike, submitReading} from '../support/garageScreens';
+import {getCard, openBike, pickDate, submitReading} from '../support/garageScreens';
 import {prepareShop, pressMatchingButton} from '../support/partsSteps';
 
 test.beforeEach(async ({phone, stack, rider}) => {
@@ -54,6 +54,28 @@ test('a tire that is not in the catalogue counts its hours', async ({phone}) => 
   await phone.pressButton('Set as fitted');
   await submitReading(phone, '15.5');
   await expect(getCard(phone, 'rear-tire')).toContainText(/Club special.*3\.5hOn this tire/);
+});
+
+test('a back-dated fitting takes that day’s hours', async ({phone}) => {
+  await openBike(phone);
+  await submitReading(phone, '20');
+  await phone.openTab('Tires');
+  await phone.pressButton('Add rear tire');
+  await expect(phone.getField('Bike hours')).toHaveValue('20.0');
+  await pickDate(phone, 'Fitted on', '2026-03-08');
+  await expect(phone.getField('Bike hours')).toHaveValue('12.0');
+});
+
+test('a double tap on "Order" adds one tire', async ({phone}) => {
+  await openRearMatcher(phone);
+  await phone
+    .getButton(/^Order /)
+    .first()
+    .evaluate(button => {
+      button.click();
+      button.click();
+    });
+  await expect(phone.getButton(/^Cart, /)).toHaveAccessibleName('Cart, 1');
 });
 
 test('an unreadable size gets an example', async ({phone}) => {

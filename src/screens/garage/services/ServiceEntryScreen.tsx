@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {CalendarDate} from '@roostline/core/calendar/calendarDate';
 import type {BikeSummary} from '@roostline/core/garage/bikeSummary';
-import {type ServiceReading, getHoursAt} from '@roostline/core/garage/hourLedger';
+import type {ServiceReading} from '@roostline/core/garage/hourLedger';
 import {hoursTextSchema} from '@roostline/core/garage/readingRules';
 import type {ServiceValues} from '@roostline/core/garage/serviceForm';
 import {getServicePosition, previewService} from '@roostline/core/garage/serviceRules';
@@ -12,6 +12,7 @@ import {useController, useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {v4 as createId} from 'uuid';
 import {useFormatter} from '../../../account/useSettings';
+import {Deferred} from '../../../components/Deferred';
 import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {Notice} from '../../../components/feedback/Notice';
 import {showToast} from '../../../components/feedback/toast';
@@ -28,6 +29,7 @@ import {useAppDispatch, useBikeRecords} from '../../../store/hooks';
 import {deleteRecord, saveRecord} from '../../../store/records/edits';
 import {PhotoListField} from '../photos/PhotoListField';
 import {BikeRow} from '../shared/BikeRow';
+import {useHoursPrefill} from '../shared/useHoursPrefill';
 import {ServicePartsField} from './ServicePartsField';
 import {ServicePlansField} from './ServicePlansField';
 import {useServiceForm} from './useServiceForm';
@@ -51,21 +53,19 @@ function ServiceEditor({summary, service, planIds}: ServiceEditorProps): ReactEl
   const [date, hoursText] = useWatch({control, name: ['date', 'hours']});
   const {field: photosField} = useController({control, name: 'photoUrls'});
   const [id] = useState(() => service?.id ?? createId());
-  const [prefilledHoursText, setPrefilledHoursText] = useState(service ? undefined : hoursText);
+  const prefillHours = useHoursPrefill(ledger, {
+    text: hoursText,
+    isPrefilled: !service,
+    setText: text => form.setValue('hours', text),
+  });
 
   function toServiceReading(hours: number): ServiceReading {
     return {id, date, hours, ...getServicePosition(ledger, date, clock.now(), service)};
   }
 
-  /** Hours that the rider has not typed follow the date. */
   function changeDate(newDate: CalendarDate): void {
     form.setValue('date', newDate, {shouldDirty: true});
-    if (hoursText === prefilledHoursText) {
-      const {readAt} = getServicePosition(ledger, newDate, clock.now());
-      const text = getHoursAt(ledger, Date.parse(readAt)).toFixed(1);
-      form.setValue('hours', text);
-      setPrefilledHoursText(text);
-    }
+    prefillHours(newDate);
   }
 
   function saveService(values: ServiceValues): false | void {
@@ -149,8 +149,10 @@ function ServiceEditor({summary, service, planIds}: ServiceEditorProps): ReactEl
               selectTextOnFocus
             />
           </FieldRow>
-          <FormTextField control={control} name="notes" label="Notes" multiline />
-          <PhotoListField photoUrls={photosField.value} onChange={photosField.onChange} />
+          <Deferred>
+            <FormTextField control={control} name="notes" label="Notes" multiline />
+            <PhotoListField photoUrls={photosField.value} onChange={photosField.onChange} />
+          </Deferred>
         </>
       </Columns>
     </FormScreen>

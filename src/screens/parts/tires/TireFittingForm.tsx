@@ -18,14 +18,16 @@ import {StyleSheet} from 'react-native';
 import {useSettings} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
-import {FormDateField, FormTextField} from '../../../components/forms/formFields';
+import {DateField} from '../../../components/forms/DateField';
+import {FormTextField} from '../../../components/forms/formFields';
 import {FormScreen, type FormScreenProps} from '../../../components/forms/FormScreen';
 import {Columns} from '../../../components/layout/Columns';
 import {Fill, Row} from '../../../components/layout/Row';
 import {useToday} from '../../../components/hooks/useClock';
 import {Text} from '../../../components/Text';
 import {saveTire, selectPressureSetup} from '../../../parts/tireEdits';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {useAppDispatch, useAppSelector, useRecord} from '../../../store/hooks';
+import {useHoursPrefill} from '../../garage/shared/useHoursPrefill';
 import {PartPicture} from '../art/PartPicture';
 import {POSITION_LABELS} from '../labels';
 import {TerrainPicker} from './TerrainPicker';
@@ -121,13 +123,53 @@ function UnlistedTireFields({form: {control}}: {form: FittingForm}): ReactElemen
   );
 }
 
+interface FittedAtFieldsProps {
+  form: FittingForm;
+  setupId: string;
+  ledger: HourLedger;
+}
+
+function FittedAtFields({form, setupId, ledger}: FittedAtFieldsProps): ReactElement {
+  const today = useToday();
+  const [fittedAt, hoursText] = useWatch({
+    control: form.control,
+    name: ['fittedAt', 'fittedHours'],
+  });
+  const prefillHours = useHoursPrefill(ledger, {
+    text: hoursText,
+    isPrefilled: useRecord('tireSetups', setupId) === undefined,
+    setText: text => form.setValue('fittedHours', text),
+  });
+  return (
+    <Row gap="md" style={styles.fittedRow}>
+      <DateField
+        label="Fitted on"
+        value={fittedAt}
+        maximum={today}
+        onChange={date => {
+          form.setValue('fittedAt', date, {shouldDirty: true});
+          prefillHours(date);
+        }}
+        style={styles.date}
+      />
+      <FormTextField
+        control={form.control}
+        name="fittedHours"
+        label="Bike hours"
+        style={styles.hours}
+        unit="h"
+        inputMode="decimal"
+      />
+    </Row>
+  );
+}
+
 export function TireFittingForm({
   setup: tire,
   ledger,
   ...screenProps
 }: TireFittingFormProps): ReactElement {
   const dispatch = useAppDispatch();
-  const today = useToday();
   const bikeSetup = useAppSelector(state => selectPressureSetup(state, tire));
   const setup = {
     ...tire,
@@ -164,23 +206,7 @@ export function TireFittingForm({
         )}
         <InflationFields form={form} setup={setup} bikeSetupName={bikeSetup?.name} />
       </Columns>
-      <Row gap="md" style={styles.fittedRow}>
-        <FormDateField
-          control={form.control}
-          name="fittedAt"
-          label="Fitted on"
-          maximum={today}
-          style={styles.date}
-        />
-        <FormTextField
-          control={form.control}
-          name="fittedHours"
-          label="Bike hours"
-          style={styles.hours}
-          unit="h"
-          inputMode="decimal"
-        />
-      </Row>
+      <FittedAtFields form={form} setupId={setup.id} ledger={ledger} />
     </FormScreen>
   );
 }
