@@ -62,6 +62,7 @@ export async function createSimulator(
     clock,
     isOnline,
     isForeground,
+    canRotateMap: true,
     location: gps.device,
     pushGateway: notifications.gateway,
     files: {...files, getFreeBytes: async () => freeBytes.getSnapshot()},

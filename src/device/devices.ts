@@ -25,6 +25,8 @@ export interface Devices {
   isOnline: Observable<boolean>;
   isForeground: Observable<boolean>;
   MapView: ComponentType<MapViewProps>;
+  /** False if `MapView` ignores a camera's `headingDeg`. */
+  canRotateMap: boolean;
   ImageView: ComponentType<ImageViewProps>;
   /** Removes the remote photos that `ImageView` has cached. */
   clearImageCache(): Promise<void>;

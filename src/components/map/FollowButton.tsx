@@ -2,6 +2,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import type {ReactElement} from 'react';
+import {useDevices} from '../../device/devices';
 import {MapButton} from './MapButton';
 import type {FollowCamera} from './useFollowCamera';
 
@@ -11,7 +12,8 @@ export interface FollowButtonProps {
 }
 
 /** Recentres the map after a pan; otherwise switches between north-up and heading-up. */
-export function FollowButton({follow, isLarge}: FollowButtonProps): ReactElement {
+export function FollowButton({follow, isLarge}: FollowButtonProps): ReactElement | null {
+  const {canRotateMap} = useDevices();
   if (!follow.isFollowing) {
     return (
       <MapButton
@@ -23,6 +25,9 @@ export function FollowButton({follow, isLarge}: FollowButtonProps): ReactElement
         onPress={follow.resumeFollowing}
       />
     );
+  }
+  if (!canRotateMap) {
+    return null;
   }
   return (
     <MapButton

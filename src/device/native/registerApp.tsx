@@ -11,7 +11,7 @@ import {excludeFilesFromBackup, files} from './files';
 import {handoffs, removeSharedFiles} from './handoffs';
 import {locale} from './locale';
 import {location} from './location';
-import {NativeMapView} from './map/NativeMapView';
+import {NativeMapView, hasPlatformMap} from './map/NativeMapView';
 import {NativeDatePicker} from './NativeDatePicker';
 import {NativeImageView, clearImageCache} from './NativeImageView';
 import {createPickers} from './pickers';
@@ -42,6 +42,7 @@ export function registerApp({
     clock: {now: Date.now},
     isOnline: observeConnectivity(apiUrl),
     MapView: NativeMapView,
+    canRotateMap: hasPlatformMap,
     ImageView: NativeImageView,
     DatePicker: NativeDatePicker,
   };

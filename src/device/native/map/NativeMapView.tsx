@@ -8,8 +8,8 @@ import {PlatformMapView} from './PlatformMapView';
 import type {ViewSize} from './viewport';
 
 // Google's map view needs a key even when it shows only our tiles.
-const SizedMapView =
-  Platform.OS === 'android' && !buildSettings.hasAndroidMapsKey ? PlainMapView : PlatformMapView;
+export const hasPlatformMap = Platform.OS !== 'android' || buildSettings.hasAndroidMapsKey;
+const SizedMapView = hasPlatformMap ? PlatformMapView : PlainMapView;
 
 export function NativeMapView(props: MapViewProps): ReactElement {
   const [size, setSize] = useState<ViewSize>();
