@@ -8,6 +8,8 @@ export interface GpsStandIn {
   device: LocationDevice;
   /** Setting it stands for a trip to the system settings, so the app leaves the foreground and returns. */
   permission: WritableObservable<LocationPermission>;
+  /** Android's location switch. A watch that starts while it is off fails and never recovers. */
+  isSwitchedOn: WritableObservable<boolean>;
   isServiceRunning: Observable<boolean>;
   countWatchers(): number;
   /** Delivers `fix` with its own timestamp, if the app may receive fixes. */
@@ -21,6 +23,7 @@ export function createGpsStandIn(
   isForeground: WritableObservable<boolean>,
 ): GpsStandIn {
   const permission = createObservable<LocationPermission>('always');
+  const isSwitchedOn = createObservable(true);
   const isServiceRunning = createObservable(false);
   const watchers = new Set<(fix: Fix) => void>();
 
@@ -49,13 +52,14 @@ export function createGpsStandIn(
   }
 
   function deliverFix({t, lat, lon, ele, speedMps, accuracyM = 5}: Fix): void {
-    if (canDeliverFixes()) {
+    if (isSwitchedOn.getSnapshot() && canDeliverFixes()) {
       [...watchers].forEach(onFix => onFix({t, lat, lon, ele, speedMps, accuracyM}));
     }
   }
 
   return {
     permission: {...permission, setValue: changePermissionInSettings},
+    isSwitchedOn,
     isServiceRunning,
     countWatchers: () => watchers.size,
     deliverFix,
@@ -70,7 +74,11 @@ export function createGpsStandIn(
       getPermission: async () => permission.getSnapshot(),
       requestPermission: () => upgradePermission('undetermined', 'whileUsing'),
       requestBackgroundPermission: () => upgradePermission('whileUsing', 'always'),
-      watchPosition(onFix) {
+      watchPosition(onFix, onError) {
+        if (!isSwitchedOn.getSnapshot()) {
+          onError();
+          return () => undefined;
+        }
         watchers.add(onFix);
         return () => watchers.delete(onFix);
       },

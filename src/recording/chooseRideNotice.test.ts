@@ -33,6 +33,7 @@ test.each([
     {permission: 'denied', hasBackgroundFailed: true},
     'location',
   ],
+  ['the location switch being off', {isLocationOff: true}, 'location'],
   ['an expired one-time permission', {permission: 'undetermined'}, 'permissionExpired'],
   ['the start of a ride', AT_START, 'battery'],
   [

@@ -20,6 +20,7 @@ export interface RideConditions {
   hasBackgroundFailed: boolean;
   hasOpenedBatterySettings: boolean;
   isPaused: boolean;
+  isLocationOff: boolean;
   permission: LocationPermission;
   position: Fix | undefined;
   progress: RideProgress;
@@ -43,7 +44,7 @@ export function chooseRideNotice(conditions: RideConditions): RideNoticeKind | u
   if (conditions.permission === 'undetermined') {
     return 'permissionExpired';
   }
-  if (conditions.permission !== 'always') {
+  if (conditions.permission !== 'always' || conditions.isLocationOff) {
     return 'location';
   }
   if (conditions.hasBackgroundFailed) {

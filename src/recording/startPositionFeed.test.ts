@@ -51,6 +51,18 @@ test('a watch that reports an error is replaced at the next check', () => {
   expect(watchPosition).toHaveBeenCalledTimes(2);
 });
 
+test('the location switch counts as off until a replacement watch survives a check', () => {
+  const values = [];
+  feed.isLocationOff.subscribe(() => values.push(feed.isLocationOff.getSnapshot()));
+  simulator.gps.isSwitchedOn.setValue(false);
+  feed.subscribeToFixes(jest.fn());
+  jest.advanceTimersByTime(3 * WATCH_CHECK_INTERVAL_MS);
+  expect(values).toEqual([true]);
+  simulator.gps.isSwitchedOn.setValue(true);
+  jest.advanceTimersByTime(2 * WATCH_CHECK_INTERVAL_MS);
+  expect(values).toEqual([true, false]);
+});
+
 test('a watch is left running through a cold start of two minutes', () => {
   feed.subscribeToFixes(jest.fn());
   jest.advanceTimersByTime(120_000);

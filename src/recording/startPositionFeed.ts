@@ -13,6 +13,8 @@ const MAX_CLOCK_SKEW_MS = 10_000;
 /** Owns the app's only GPS watch, which runs while there is a fix listener. */
 export interface PositionFeed {
   permission: Observable<LocationPermission>;
+  /** True while the phone's location switch is off, which is known only while a watch runs. */
+  isLocationOff: Observable<boolean>;
   /** The latest fix of any accuracy. It can be old. */
   getLastFix: () => Fix | undefined;
   /** Milliseconds since the latest fix arrived, or Infinity. */
@@ -33,6 +35,7 @@ export async function startPositionFeed({
   clock,
 }: Pick<Devices, 'location' | 'isForeground' | 'clock'>): Promise<PositionFeed> {
   const permission = createObservable<LocationPermission>('undetermined');
+  const isLocationOff = createObservable(false);
   const listeners = new Set<(fix: Fix) => void>();
   let lastFix: Fix | undefined;
   let lastFixReceivedAt = -Infinity;
@@ -62,14 +65,17 @@ export async function startPositionFeed({
       fix => {
         hasFailed = false;
         idleMs = 0;
+        isLocationOff.setValue(false);
         publishFix(fix);
       },
       () => {
         hasFailed = true;
+        isLocationOff.setValue(true);
       },
     );
     const watchdog = setInterval(() => {
       idleMs += WATCH_CHECK_INTERVAL_MS;
+      isLocationOff.setValue(hasFailed);
       if (hasFailed || idleMs >= WATCH_TIMEOUT_MS) {
         restartWatch();
       }
@@ -105,6 +111,7 @@ export async function startPositionFeed({
 
   return {
     permission,
+    isLocationOff,
     getLastFix: () => lastFix,
     getFixAgeMs: () => clock.now() - lastFixReceivedAt,
     subscribeToFixes(listener) {

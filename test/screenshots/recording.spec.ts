@@ -79,6 +79,13 @@ test('recording problems', async ({phone, page}) => {
   await captureScreen(page, 'recording-storage-full');
 });
 
+test('location switched off', async ({phone, page}) => {
+  await phone.evaluate(({simulator}) => simulator.gps.isSwitchedOn.setValue(false));
+  await startRecording(phone);
+  await expect(phone.getText(/^Location is off/)).toBeVisible();
+  await captureScreen(page, 'recording-location-off');
+});
+
 test('location revoked during a ride', async ({phone, page}) => {
   await startRecording(phone);
   await phone.emitFixes(fixes.slice(0, 400));

@@ -12,8 +12,9 @@ import {useNow} from '../../components/hooks/useClock';
 import {useScreenInsets} from '../../components/layout/Screen';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {useObservableWhileVisible} from '../../navigation/useObservableWhileVisible';
 import {hasPreciseLocation} from '../../recording/startPositionFeed';
-import {useLocationPermission, useObservableWhileVisible} from '../../recording/usePosition';
+import {useLocationPermission} from '../../recording/usePosition';
 import {useObservable} from '../../store/useObservable';
 import {colors, sizes, spacing, toneBackgrounds} from '../../theme';
 

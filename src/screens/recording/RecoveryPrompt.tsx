@@ -32,7 +32,6 @@ export function RecoveryPrompt(): ReactElement {
     <Sheet
       title="Your ride is safe"
       isVisible={isInterrupted || finishRide.isRunning}
-      // The backdrop stays pressable while the sheet closes, when the ride has resumed already.
       onClose={() => isInterrupted && recorder.pauseRide()}
       footer={
         <Row>

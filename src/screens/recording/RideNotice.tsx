@@ -2,12 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useAccount} from '../../account/useAccount';
 import {Notice} from '../../components/feedback/Notice';
+import {useObservableWhileVisible} from '../../navigation/useObservableWhileVisible';
 import {chooseRideNotice} from '../../recording/chooseRideNotice';
-import {
-  useLocationPermission,
-  useObservableWhileVisible,
-  usePosition,
-} from '../../recording/usePosition';
+import {useLocationPermission, usePosition} from '../../recording/usePosition';
 import {useAppSelector} from '../../store/hooks';
 import {useObservable} from '../../store/useObservable';
 import {BatteryNotice} from './BatteryNotice';
@@ -36,6 +33,7 @@ export function RideNotice({isTouchLocked}: {isTouchLocked: boolean}): ReactElem
     hasBackgroundFailed: useObservable(recorder.hasBackgroundFailed),
     hasOpenedBatterySettings: useAppSelector(state => state.notices.hasOpenedBatterySettings),
     isPaused: useObservable(recorder.ride)?.status === 'paused',
+    isLocationOff: useObservable(recorder.position.isLocationOff),
     permission: useLocationPermission(),
     position: usePosition(),
     progress: useObservableWhileVisible(recorder.progress),
