@@ -5,7 +5,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import type {Session} from './account/createSession';
 import {OpenAccountContext, SessionContext, useSession} from './account/useAccount';
-import {ToastHost} from './components/feedback/toast';
+import {ToastHost, ToastListener} from './components/feedback/toast';
 import {type Devices, DevicesContext} from './device/devices';
 import {RootStack} from './navigation/RootStack';
 import {LaunchScreen} from './screens/auth/LaunchScreen';
@@ -46,6 +46,7 @@ export function App({devices, session}: AppProps): ReactElement {
             <StatusBar barStyle="light-content" />
             <SessionScreens />
             <ToastHost />
+            <ToastListener />
           </SessionContext>
         </DevicesContext>
       </SafeAreaProvider>

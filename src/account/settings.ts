@@ -5,6 +5,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {LocaleDevice} from '../device/system';
 import {saveRecord} from '../store/records/edits';
 import {selectRecord} from '../store/records/selectors';
+import type {RootState} from '../store/rootReducer';
 import type {AccountContext} from './accountContext';
 
 export type RiderSettings = Omit<Settings, 'updatedAt'>;
@@ -24,9 +25,12 @@ const getCachedFormatter = weakMapMemoize((locale: LocaleDevice, units: Settings
   createFormatter(units, locale.uses24HourClock()),
 );
 
-export function getSettings({store, devices, user}: AccountContext): RiderSettings {
+export function getSettings(
+  {store, devices, user}: AccountContext,
+  state: RootState = store.getState(),
+): RiderSettings {
   const defaults = getDefaultSettings(devices.locale, user.id);
-  return selectRecord(store.getState(), 'settings', defaults.id) ?? defaults;
+  return selectRecord(state, 'settings', defaults.id) ?? defaults;
 }
 
 export function updateSettings(
@@ -36,6 +40,6 @@ export function updateSettings(
   account.store.dispatch(saveRecord('settings', {...getSettings(account), ...changes}));
 }
 
-export function getFormatter(account: AccountContext): Formatter {
-  return getCachedFormatter(account.devices.locale, getSettings(account).units);
+export function getFormatter(account: AccountContext, state?: RootState): Formatter {
+  return getCachedFormatter(account.devices.locale, getSettings(account, state).units);
 }

@@ -22,21 +22,12 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const VARIANTS: Record<ButtonVariant, {color: ColorName; style: ViewStyle}> = {
-  primary: {color: 'onAccent', style: {backgroundColor: colors.accent}},
-  outline: {color: 'text', style: {borderWidth: 2, borderColor: colors.text}},
-  danger: {color: 'danger', style: {borderWidth: 1.5, borderColor: colors.danger}},
-  pill: {
-    color: 'accent',
-    style: {
-      minHeight: sizes.target,
-      borderRadius: radii.pill,
-      borderWidth: 1,
-      borderColor: colors.outline,
-      backgroundColor: colors.inset,
-    },
-  },
-  link: {color: 'accent', style: {minHeight: sizes.target, paddingHorizontal: spacing.sm}},
+const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
+  primary: 'onAccent',
+  outline: 'text',
+  danger: 'danger',
+  pill: 'accent',
+  link: 'accent',
 };
 
 export function Button({
@@ -50,7 +41,7 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const {color, style: variantStyle} = VARIANTS[variant];
+  const color = LABEL_COLORS[variant];
   const isCompact = variant === 'pill' || variant === 'link';
   return (
     <Touchable
@@ -58,7 +49,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, variantStyle, isLarge && styles.large, style]}>
+      style={[styles.button, variantStyles[variant], isLarge && styles.large, style]}>
       {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
       {!isBusy && Icon && <Icon size={isCompact ? 18 : 20} color={colors[color]} />}
       <Text
@@ -71,6 +62,20 @@ export function Button({
     </Touchable>
   );
 }
+
+const variantStyles = StyleSheet.create({
+  primary: {backgroundColor: colors.accent},
+  outline: {borderWidth: 2, borderColor: colors.text},
+  danger: {borderWidth: 1.5, borderColor: colors.danger},
+  pill: {
+    minHeight: sizes.target,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.inset,
+  },
+  link: {minHeight: sizes.target, paddingHorizontal: spacing.sm},
+} satisfies Record<ButtonVariant, ViewStyle>);
 
 const styles = StyleSheet.create({
   button: {

@@ -1,8 +1,11 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, radii, sizes, spacing} from '../theme';
+import {useDeferredItems} from './Deferred';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+const VISIBLE_TAB_COUNT = 5;
 
 export interface SegmentedTabsProps<Value> {
   options: readonly {value: Value; label: string}[];
@@ -16,6 +19,7 @@ export function SegmentedTabs<Value extends string>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
+  const mountedOptions = useDeferredItems(options, VISIBLE_TAB_COUNT);
   return (
     <View style={styles.frame}>
       <ScrollView
@@ -23,7 +27,7 @@ export function SegmentedTabs<Value extends string>({
         role="tablist"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}>
-        {options.map(option => (
+        {mountedOptions.map(option => (
           <Touchable
             key={option.value}
             role="tab"

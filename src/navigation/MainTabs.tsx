@@ -10,7 +10,7 @@ import {RecoveryPrompt} from '../screens/recording/RecoveryPrompt';
 import {OpenedFileListener} from '../screens/rides/OpenedFileListener';
 import {RidesScreen} from '../screens/rides/RidesScreen';
 import type {TabParams} from './params';
-import {ScreenBoundary} from './ScreenBoundary';
+import {renderRiderLayout} from './screenLayouts';
 import {TabBar} from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -19,10 +19,10 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
-function renderTabLayout({children}: {children: ReactElement}): ReactElement {
+function renderTabLayout(props: {children: ReactElement}): ReactElement {
   return (
     <>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      {renderRiderLayout(props)}
       <RecordingBar />
     </>
   );

@@ -6,7 +6,7 @@ import {ReminderListener} from '../screens/garage/ReminderListener';
 import {colors} from '../theme';
 import type {StackParams} from './params';
 import {guestScreens, riderScreens} from './routeTable';
-import {ScreenBoundary} from './ScreenBoundary';
+import {renderGuestLayout, renderRiderLayout} from './screenLayouts';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -23,10 +23,6 @@ const navigationTheme: Theme = {
 // From iOS 26 a swipe anywhere goes back by default, which would compete with charts and maps.
 const screenOptions = {headerShown: false, fullScreenGestureEnabled: false};
 
-function renderScreenLayout({children}: {children: ReactElement}): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
-}
-
 export function RootStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
   const screens = Object.entries(isSignedIn ? riderScreens : guestScreens) as [
     keyof StackParams,
@@ -34,7 +30,9 @@ export function RootStack({isSignedIn}: {isSignedIn: boolean}): ReactElement {
   ][];
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        screenLayout={isSignedIn ? renderRiderLayout : renderGuestLayout}>
         {screens.map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}

@@ -5,7 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
 import Warehouse from 'lucide-react-native/icons/warehouse';
-import type {ReactElement} from 'react';
+import {type ReactElement, memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsKeyboardVisible} from '../components/hooks/useIsKeyboardVisible';
 import {useIsLandscape} from '../components/hooks/useIsLandscape';
@@ -22,6 +22,45 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Profile: User,
 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: keyof TabParams;
+  isSelected: boolean;
+  isRail: boolean;
+}
+
+const TabButton = memo(function TabButtonView({
+  routeKey,
+  name,
+  isSelected,
+  isRail,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const Icon = TAB_ICONS[name];
+  const color = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => {
+        navigation.emit({type: 'tabPress', target: routeKey, canPreventDefault: true});
+        navigation.navigate(name);
+      }}
+      style={isRail ? styles.railTab : styles.barTab}>
+      {name === 'Map' ? (
+        <View style={[styles.mapCircle, !isRail && styles.raised]}>
+          <Icon size={26} color={colors.onAccent} />
+        </View>
+      ) : (
+        <Icon size={24} color={colors[color]} />
+      )}
+      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.2}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** Five tabs with a large one in the middle; a rail at the left in landscape. */
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement | null {
   const isRail = useIsLandscape();
@@ -35,33 +74,16 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
       role="tablist"
       aria-label="Main"
       style={[styles.container, isRail ? railStyle : styles.bar, {paddingBottom: insets.bottom}]}>
-      {state.routes.map((route, index) => {
-        const Icon = TAB_ICONS[route.name as keyof TabParams];
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'muted';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => {
-              navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
-              navigation.navigate(route.name);
-            }}
-            style={isRail ? styles.railTab : styles.barTab}>
-            {route.name === 'Map' ? (
-              <View style={[styles.mapCircle, !isRail && styles.raised]}>
-                <Icon size={26} color={colors.onAccent} />
-              </View>
-            ) : (
-              <Icon size={24} color={colors[color]} />
-            )}
-            <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.2}>
-              {route.name}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({key, name}, index) => (
+        <TabButton
+          key={key}
+          routeKey={key}
+          name={name as keyof TabParams}
+          isSelected={index === state.index}
+          isRail={isRail}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

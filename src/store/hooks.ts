@@ -1,10 +1,12 @@
 import type {BikeRecordKind, RecordKind, RecordOf} from '@roostline/core/records/kinds';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch, useSelector, useStore} from 'react-redux';
+import type {ScreenStore} from './createScreenStore';
 import {selectBikeRecords, selectRecord, selectRecords} from './records/selectors';
 import type {AppDispatch, RootState} from './rootReducer';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+export const useScreenStore = useStore.withTypes<ScreenStore>();
 
 export function useRecord<Kind extends RecordKind>(
   kind: Kind,

@@ -9,6 +9,8 @@ import {pushQueue} from './pushQueue';
 
 const POLL_INTERVAL_MS = 60_000;
 const FIRST_RETRY_DELAY_MS = 2000;
+// Lets the screen show an edit first, and sends quick successive edits of a record as one.
+const EDIT_DEBOUNCE_MS = 300;
 
 export interface SyncEngine extends AccountService {
   /** Resolves after a full cycle that started after the call. A failure goes to `syncStatus`; it never rejects. */
@@ -25,6 +27,7 @@ export function startSync(account: AccountContext): SyncEngine {
   let hasConfig = false;
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let editTimer: typeof timer;
 
   async function runCycle(): Promise<void> {
     if (!hasConfig) {
@@ -79,7 +82,7 @@ export function startSync(account: AccountContext): SyncEngine {
 
   function syncNow(): Promise<void> {
     isCycleRequested = true;
-    // Deferred, because a store subscriber calls this and the cycle dispatches.
+    // Deferred, so that `runningCycles` is set before the cycle's dispatches notify subscribers.
     runningCycles ??= Promise.resolve().then(runRequestedCycles);
     return runningCycles;
   }
@@ -106,8 +109,9 @@ export function startSync(account: AccountContext): SyncEngine {
       store,
       state => state.records.queue,
       queue => {
+        clearTimeout(editTimer);
         if (Object.keys(queue).length > 0) {
-          syncIfOnline();
+          editTimer = setTimeout(syncIfOnline, EDIT_DEBOUNCE_MS);
         }
       },
     ),
@@ -121,6 +125,7 @@ export function startSync(account: AccountContext): SyncEngine {
       subscriptions.forEach(unsubscribe => unsubscribe());
       abortController.abort();
       clearTimeout(timer);
+      clearTimeout(editTimer);
       await runningCycles;
     },
   };

@@ -61,7 +61,6 @@ export function ConfirmDialog({
               label={props.confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
               isBusy={props.isBusy}
-              isDisabled={!props.isVisible}
               isLarge={isLarge}
               onPress={props.onConfirm}
               style={buttonStyle}

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Platform, Pressable, StyleSheet, useWindowDimensions} from 'react-native';
 import Modal from 'react-native-modal';
 import {colors} from '../../theme';
+import {TouchBlocker} from '../TouchBlocker';
 import {ToastHost} from './toast';
 
 const ANIMATION_MS = 180;
@@ -41,13 +42,21 @@ export function Overlay({
       backdropTransitionInTiming={ANIMATION_MS}
       backdropTransitionOutTiming={ANIMATION_MS}
       customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => isVisible && onClose()}
+          style={styles.backdrop}
+        />
       }
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
-      style={[styles.modal, isAtBottom && styles.bottom]}>
-      {children}
+      style={styles.modal}>
+      {/* The content stays on screen during the closing animation. */}
+      <TouchBlocker isBlocking={!isVisible} style={[styles.content, isAtBottom && styles.bottom]}>
+        {children}
+      </TouchBlocker>
       {/* Unmounted as closing starts, so a toast shown at that moment goes to the root host. */}
       {isVisible && <ToastHost />}
     </Modal>
@@ -56,6 +65,7 @@ export function Overlay({
 
 const styles = StyleSheet.create({
   backdrop: {flex: 1, backgroundColor: colors.backdrop},
-  modal: {margin: 0, alignItems: 'center'},
+  modal: {margin: 0},
+  content: {flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none'},
   bottom: {justifyContent: 'flex-end'},
 });

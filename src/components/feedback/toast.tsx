@@ -1,14 +1,20 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 import {ApiError} from '../../api/ApiError';
+import {createObservable} from '../../store/createObservable';
+import {useObservable} from '../../store/useObservable';
 import {type Tone, colors, radii, sizes, spacing} from '../../theme';
 import {Button} from '../Button';
 import {Row} from '../layout/Row';
 import {Text} from '../Text';
 
-const RENDER_DELAY_MS = 50;
+const pendingToast = createObservable<ToastShowParams | undefined>(undefined);
 
 export interface ToastOptions {
   tone?: Tone;
@@ -21,11 +27,7 @@ export function showToast(message: string, {tone = 'ok', action}: ToastOptions =
   if (Platform.OS === 'ios') {
     AccessibilityInfo.announceForAccessibilityWithOptions(message, {queue: true});
   }
-  // Deferred past the next render, so a modal that closes in the same handler does not take the toast with it.
-  setTimeout(
-    () => Toast.show({type: 'message', text1: message, visibilityTime, props: {tone, action}}),
-    RENDER_DELAY_MS,
-  );
+  pendingToast.setValue({type: 'message', text1: message, visibilityTime, props: {tone, action}});
 }
 
 export function hideToast(): void {
@@ -78,6 +80,18 @@ const HEADER_HEIGHT = 68;
 /** Mounted at the root, and again in each modal, which would cover the root one. Clears the header's buttons. */
 export function ToastHost(): ReactElement {
   return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
+}
+
+/** Shows a toast after the next render, so that a modal closing in it does not receive the toast. */
+export function ToastListener(): null {
+  const toast = useObservable(pendingToast);
+  useEffect(() => {
+    if (toast) {
+      Toast.show(toast);
+      pendingToast.setValue(undefined);
+    }
+  }, [toast]);
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {type FieldValues, type UseFormReturn, useFormState} from 'react-hook-form';
-import {useAccount} from '../../account/useAccount';
 import {Button} from '../Button';
 import {ConfirmDialog} from '../feedback/ConfirmDialog';
-import {useAsyncAction} from '../hooks/useAsyncAction';
+import {useSaveAction} from '../hooks/useSaveAction';
 import {Screen} from '../layout/Screen';
 import {ScreenHeader} from '../layout/ScreenHeader';
 import {FormFooter} from './FormFooter';
@@ -33,14 +32,11 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSaved,
   deletion,
   children,
-}: FormScreenProps<Values, Output>): ReactElement {
+}: FormScreenProps<Values, Output>): ReactElement | null {
   const navigation = useNavigation();
-  const account = useAccount();
   const {isDirty, errors} = useFormState({control: form.control});
   const guard = useDiscardGuard(isDirty);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  // The screen stays pressable during its exit animation.
-  const hasSaved = useRef(false);
 
   // By itself the form revalidates only the edited field, which leaves errors that involve two fields.
   const hasErrors = Object.keys(errors).length > 0;
@@ -49,17 +45,15 @@ export function FormScreen<Values extends FieldValues, Output>({
     return () => subscription?.unsubscribe();
   }, [form, hasErrors]);
 
-  async function saveValues(values: Output): Promise<void> {
-    if (!hasSaved.current && (await onSave(values)) !== false) {
-      hasSaved.current = true;
-      // Leaving tells the rider that it is stored. The store itself reports and retries a failed write.
-      await account.flushStore().catch(() => undefined);
-      guard.allowLeaving();
-      (onSaved ?? navigation.goBack)();
-    }
-  }
-  const submit = useAsyncAction(() => form.handleSubmit(saveValues)());
+  const save = useSaveAction(onSave, () => {
+    guard.allowLeaving();
+    (onSaved ?? navigation.goBack)();
+  });
 
+  // useForm renders again before the first frame, which would render every field twice.
+  if (!form.formState.isReady) {
+    return null;
+  }
   return (
     <Screen
       header={<ScreenHeader title={title} />}
@@ -67,8 +61,8 @@ export function FormScreen<Values extends FieldValues, Output>({
         <FormFooter
           hasErrors={hasErrors}
           label={submitLabel}
-          isBusy={submit.isRunning}
-          onPress={submit.run}
+          isBusy={save.isRunning}
+          onPress={form.handleSubmit(save.run)}
         />
       }>
       {children}

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {showErrorToast} from '../feedback/toast';
 
 export interface AsyncAction<Arguments extends unknown[]> {
@@ -11,25 +11,28 @@ export function useAsyncAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => unknown,
   onError: (error: unknown) => void = showErrorToast,
 ): AsyncAction<Arguments> {
-  const [isRunning, setIsRunning] = useState(false);
-  // State would update too late for a second tap in the same frame.
+  // An object, so that a start and an end in one batch still cause a render.
+  const [status, setStatus] = useState({isRunning: false});
+  // Set without waiting for a render, and cleared only by the render that shows the outcome.
   const isRunningRef = useRef(false);
+  useLayoutEffect(() => {
+    isRunningRef.current = status.isRunning;
+  }, [status]);
 
   async function run(...actionArguments: Arguments): Promise<void> {
     if (isRunningRef.current) {
       return;
     }
     isRunningRef.current = true;
-    setIsRunning(true);
+    setStatus({isRunning: true});
     try {
       await action(...actionArguments);
     } catch (error) {
       onError(error);
     } finally {
-      isRunningRef.current = false;
-      setIsRunning(false);
+      setStatus({isRunning: false});
     }
   }
 
-  return {run, isRunning};
+  return {run, isRunning: status.isRunning};
 }

@@ -1,7 +1,8 @@
 import {type ReactElement, memo} from 'react';
-import Svg, {Circle, G, Path} from 'react-native-svg';
+import {Circle, G, Path} from 'react-native-svg';
 import {colors} from '../../theme';
 import {illustrationColors} from '../../theme/illustration';
+import {Drawing} from './Drawing';
 
 const {tire, metal, engine, engineShade, seat, plate} = illustrationColors;
 const VIEW_WIDTH = 240;
@@ -81,12 +82,11 @@ export const BikeIllustration = memo(function BikeIllustrationView({
   color?: string;
 }): ReactElement {
   return (
-    <Svg
-      aria-hidden
+    <Drawing
       width={width}
       height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
       viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}>
       <BikeShapes color={color} />
-    </Svg>
+    </Drawing>
   );
 });

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {FlatList, type FlatListProps, StyleSheet, View} from 'react-native';
+import {type FlatListProps, StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
 import {useIsLandscape} from '../hooks/useIsLandscape';
-import {cardListProps} from './cardListProps';
-import {screenContentStyle} from './Screen';
+import {CardList} from './CardList';
 
 interface CardGridProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'> {
   renderCard: (item: Item) => ReactElement;
@@ -14,14 +13,11 @@ export function CardGrid<Item>({renderCard, ...listProps}: CardGridProps<Item>):
   const isLandscape = useIsLandscape();
   const columnCount = isLandscape ? 2 : 1;
   return (
-    <FlatList
+    <CardList
       // FlatList cannot change its column count while mounted.
       key={columnCount}
-      {...cardListProps}
       numColumns={columnCount}
       columnWrapperStyle={isLandscape ? styles.row : undefined}
-      contentContainerStyle={screenContentStyle}
-      keyboardShouldPersistTaps="handled"
       renderItem={({item}) => <View style={isLandscape && styles.cell}>{renderCard(item)}</View>}
       {...listProps}
     />

@@ -10,7 +10,7 @@ export interface ScreenProps {
   header?: ReactNode;
   /** Stays at the foot, above the keyboard. */
   footer?: ReactNode;
-  /** False when the children scroll themselves; a list then takes `screenContentStyle`. */
+  /** False when the children scroll themselves, as a `CardList` does. */
   isScrollable?: boolean;
   children: ReactNode;
 }

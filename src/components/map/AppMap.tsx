@@ -6,6 +6,7 @@ import {getTileDirectory, selectChosenLayer, selectOfflineLayer} from '../../rou
 import {useAppSelector} from '../../store/hooks';
 import {spacing} from '../../theme';
 import {mapColors} from '../../theme/map';
+import {Deferred} from '../Deferred';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {Text} from '../Text';
 import {MapInsetsContext} from './mapInsets';
@@ -34,13 +35,15 @@ export function AppMap({routeId, camera, ...props}: AppMapProps): ReactElement {
 
   return (
     <View style={styles.container}>
-      <MapView
-        layer={layer}
-        tileCacheDirectory={layer && getTileDirectory(account, layer.id)}
-        isOffline={isOffline}
-        camera={paddedCamera}
-        {...props}
-      />
+      <Deferred>
+        <MapView
+          layer={layer}
+          tileCacheDirectory={layer && getTileDirectory(account, layer.id)}
+          isOffline={isOffline}
+          camera={paddedCamera}
+          {...props}
+        />
+      </Deferred>
       {layer?.credit ? (
         <View style={[styles.creditRow, {left: covered.left, bottom: covered.bottom}]}>
           <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.credit}>

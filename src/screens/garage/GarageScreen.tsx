@@ -25,7 +25,7 @@ function getGreeting(hourOfDay: number): string {
   return hourOfDay < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-function GarageHeader(): ReactElement {
+const GarageHeader = memo(function GarageHeaderView(): ReactElement {
   const navigation = useNavigation();
   const greeting = getGreeting(new Date(useNow(GREETING_REFRESH_MS)).getHours());
   const [firstName] = useSettings().displayName.split(' ');
@@ -45,7 +45,7 @@ function GarageHeader(): ReactElement {
       }
     />
   );
-}
+});
 
 /** Memoized, so that opening the sheet renders only the sheet. */
 const BikeList = memo(function BikeListView({

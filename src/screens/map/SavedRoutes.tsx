@@ -3,6 +3,7 @@ import type {Route} from '@roostline/core/records/routes';
 import RouteIcon from 'lucide-react-native/icons/route';
 import {type ReactElement, memo} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {useDeferredItems} from '../../components/Deferred';
 import {Notice} from '../../components/feedback/Notice';
 import {useIsLandscape} from '../../components/hooks/useIsLandscape';
 import {SectionHeader} from '../../components/layout/SectionHeader';
@@ -12,6 +13,7 @@ import {useImportGpx} from '../rides/import/useImportGpx';
 import {RouteCard} from './shared/RouteCard';
 
 const MAX_CARD_COUNT = 8;
+const VISIBLE_CARD_COUNT = 2;
 
 /** The Map tab's short list: a row of cards in portrait, a column in landscape. */
 export const SavedRoutes = memo(function SavedRoutesView({
@@ -23,6 +25,7 @@ export const SavedRoutes = memo(function SavedRoutesView({
   const isLandscape = useIsLandscape();
   const hasCompletedPull = useAppSelector(state => state.records.hasCompletedPull);
   const importGpx = useImportGpx();
+  const listedRoutes = useDeferredItems(routes.slice(0, MAX_CARD_COUNT), VISIBLE_CARD_COUNT);
 
   if (routes.length === 0) {
     return (
@@ -41,11 +44,9 @@ export const SavedRoutes = memo(function SavedRoutesView({
     );
   }
   const isCarousel = !isLandscape && routes.length > 1;
-  const cards = routes
-    .slice(0, MAX_CARD_COUNT)
-    .map(route => (
-      <RouteCard key={route.id} route={route} style={isCarousel && styles.carouselCard} />
-    ));
+  const cards = listedRoutes.map(route => (
+    <RouteCard key={route.id} route={route} style={isCarousel && styles.carouselCard} />
+  ));
   return (
     <>
       <SectionHeader

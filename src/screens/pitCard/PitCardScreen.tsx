@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {type ReactElement, useState} from 'react';
+import {Deferred} from '../../components/Deferred';
 import {IconButton} from '../../components/IconButton';
 import {Columns} from '../../components/layout/Columns';
 import {Screen} from '../../components/layout/Screen';
@@ -32,13 +33,15 @@ export function PitCardScreen({route}: ScreenProps<'PitCard'>): ReactElement {
       <Columns>
         <>
           {bike ? <BikeCard bike={bike} /> : <NoBikeCard />}
-          <ToolButtons bike={bike} />
-          {bike && <CurrentSetupCard bikeId={bike.id} />}
+          <Deferred>
+            <ToolButtons bike={bike} />
+            {bike && <CurrentSetupCard bikeId={bike.id} />}
+          </Deferred>
         </>
-        <>
+        <Deferred>
           {bike && <WorkshopCard bike={bike} />}
           <RacePapersCard />
-        </>
+        </Deferred>
       </Columns>
       <EditMenuSheet
         bike={bike}

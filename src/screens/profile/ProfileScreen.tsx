@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {Card} from '../../components/Card';
+import {Deferred} from '../../components/Deferred';
 import {Columns} from '../../components/layout/Columns';
 import {Screen} from '../../components/layout/Screen';
 import {TabHeader} from '../../components/layout/TabHeader';
@@ -46,15 +47,17 @@ export function ProfileScreen(): ReactElement {
             <ListRow icon={ShieldCheck} label="Privacy" onPress={() => navigate('Privacy')} />
             <ListRow icon={Info} label="About" onPress={() => navigate('About')} />
           </Card>
-          <Card>
-            <SignOutRow />
-            <ListRow
-              icon={Trash}
-              iconColor="danger"
-              label="Delete account"
-              onPress={() => navigate('DeleteAccount')}
-            />
-          </Card>
+          <Deferred>
+            <Card>
+              <SignOutRow />
+              <ListRow
+                icon={Trash}
+                iconColor="danger"
+                label="Delete account"
+                onPress={() => navigate('DeleteAccount')}
+              />
+            </Card>
+          </Deferred>
         </>
       </Columns>
     </Screen>

@@ -1,9 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {type ReactElement, useState} from 'react';
-import {FlatList} from 'react-native';
 import {ConfirmDialog} from '../../components/feedback/ConfirmDialog';
-import {Screen, screenContentStyle} from '../../components/layout/Screen';
+import {CardList} from '../../components/layout/CardList';
+import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {describeDiscardEffect} from '../../profile/describeEntry';
 import {selectUnsyncedEntries} from '../../profile/unsyncedEntries';
@@ -45,13 +45,12 @@ export function SyncStatusScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title="Sync" />} isScrollable={false}>
-      <FlatList
+      <CardList
         data={failedFirst}
         keyExtractor={entry => entry.id}
         renderItem={({item}) => <SyncEntryCard entry={item} onDiscard={confirmDiscard} />}
         ListHeaderComponent={SyncSummaryCard}
         ListEmptyComponent={<TopicList topics={SYNC_TOPICS} />}
-        contentContainerStyle={screenContentStyle}
       />
       {entryToDiscard && (
         <ConfirmDialog

@@ -20,19 +20,18 @@ export type BucketValue = Record<string, BucketItem>;
 interface Bucket {
   key: string;
   kind: RecordKind;
-  items: BucketValue;
+  items: Map<string, BucketItem>;
   /** Caches the length of `items` as JSON, so that filling a bucket does not serialise it for each record. */
   characterCount?: number;
 }
 
 function getCharacterCount(bucket: Bucket): number {
-  return bucket.characterCount ?? JSON.stringify(bucket.items).length;
+  return bucket.characterCount ?? JSON.stringify([...bucket.items]).length;
 }
 
 function hasCapacity(bucket: Bucket): boolean {
   return (
-    Object.keys(bucket.items).length < MAX_BUCKET_RECORDS &&
-    getCharacterCount(bucket) < MAX_BUCKET_CHARACTERS
+    bucket.items.size < MAX_BUCKET_RECORDS && getCharacterCount(bucket) < MAX_BUCKET_CHARACTERS
   );
 }
 
@@ -53,8 +52,8 @@ export class RecordBuckets {
       return false;
     }
     const bucket = this.getBucket(kind, Number(index));
-    bucket.items = value as BucketValue;
-    for (const [id, {record, queueEntry}] of Object.entries(bucket.items)) {
+    bucket.items = new Map(Object.entries(value as BucketValue));
+    for (const [id, {record, queueEntry}] of bucket.items) {
       this.bucketsByRecordId.set(id, bucket);
       if (record) {
         this.state.tables[kind].set(id, record);
@@ -96,7 +95,7 @@ export class RecordBuckets {
     for (const kind of RECORD_KINDS) {
       const buckets = [...this.dirtyBuckets].filter(bucket => bucket.kind === kind);
       for (const batch of splitIntoBatches(buckets, MAX_BUCKETS_PER_WRITE)) {
-        await writeValues(batch.map(bucket => [bucket.key, bucket.items]));
+        await writeValues(batch.map(bucket => [bucket.key, Object.fromEntries(bucket.items)]));
         batch.forEach(bucket => this.dirtyBuckets.delete(bucket));
       }
     }
@@ -112,9 +111,9 @@ export class RecordBuckets {
       this.bucketsByRecordId.set(id, bucket);
     }
     if (item.record || item.queueEntry) {
-      bucket.items[id] = item;
+      bucket.items.set(id, item);
     } else {
-      delete bucket.items[id];
+      bucket.items.delete(id);
     }
     this.dirtyBuckets.add(bucket);
   }
@@ -127,7 +126,7 @@ export class RecordBuckets {
 
   private getBucket(kind: RecordKind, index: number): Bucket {
     const key = `records/${kind}/${index}`;
-    const bucket = this.bucketsByKey.get(key) ?? {key, kind, items: {}};
+    const bucket = this.bucketsByKey.get(key) ?? {key, kind, items: new Map()};
     this.bucketsByKey.set(key, bucket);
     this.lastIndexByKind.set(kind, Math.max(index, this.lastIndexByKind.get(kind) ?? 0));
     return bucket;

@@ -17,10 +17,13 @@ export function createStateWriter(
 ): StateWriter {
   let pendingState: StoredState | undefined;
   const writeQueue = createTaskQueue();
+  let lastWrite = Promise.resolve();
+  let isWriteQueued = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   async function writePendingState(): Promise<void> {
+    isWriteQueued = false;
     const state = pendingState;
     if (!state || isStopped) {
       return;
@@ -39,7 +42,11 @@ export function createStateWriter(
   }
 
   function flushWrites(): Promise<void> {
-    return writeQueue.enqueue(writePendingState);
+    if (pendingState && !isWriteQueued) {
+      isWriteQueued = true;
+      lastWrite = writeQueue.enqueue(writePendingState);
+    }
+    return lastWrite;
   }
 
   return {

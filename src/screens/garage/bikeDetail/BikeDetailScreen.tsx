@@ -10,7 +10,6 @@ import {type ReactElement, useDeferredValue, useState} from 'react';
 import {Button} from '../../../components/Button';
 import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {IconButton} from '../../../components/IconButton';
-import {cardListProps} from '../../../components/layout/cardListProps';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {SegmentedTabs} from '../../../components/SegmentedTabs';
@@ -23,7 +22,7 @@ import {useLogHoursSheet} from '../hours/useLogHoursSheet';
 import type {BikeTab} from '../params';
 import {PlanCard} from '../plans/PlanCard';
 import {ServiceCard} from '../services/ServiceCard';
-import {OverviewList} from '../shared/OverviewList';
+import {INITIAL_ITEM_COUNT, OverviewList} from '../shared/OverviewList';
 import {BikeOverview} from './BikeOverview';
 import {HistoryHeader} from './HistoryHeader';
 import {MaintenanceFooter} from './MaintenanceFooter';
@@ -54,11 +53,13 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
   const [query, setQuery] = useState('');
   // The list would replace its whole window of cards at once, so a new tab starts with one screenful.
   const isSwitchingTab = useDeferredValue(tab) !== tab;
-  if (!summary) {
+  // An edit changes every card, so the cards follow the overview in a later render.
+  const listedSummary = useDeferredValue(summary);
+  if (!summary || !listedSummary) {
     return <DeletedRecordScreen noun="bike" />;
   }
   const {bike} = summary;
-  const items = listTabItems(summary, tab, query);
+  const items = listTabItems(listedSummary, tab, query);
   const mainAction = bike.archivedAt
     ? {
         icon: ArchiveRestore,
@@ -104,13 +105,13 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
             {tab === 'tires' && <TiresTab bikeId={bikeId} />}
           </>
         }
-        data={isSwitchingTab ? items.slice(0, cardListProps.initialNumToRender) : items}
+        data={isSwitchingTab ? items.slice(0, INITIAL_ITEM_COUNT) : items}
         keyExtractor={item => ('plan' in item ? item.plan.id : item.id)}
         renderItem={({item}) =>
           'plan' in item ? (
-            <PlanCard progress={item} summary={summary} />
+            <PlanCard progress={item} summary={listedSummary} />
           ) : (
-            <ServiceCard service={item} summary={summary} />
+            <ServiceCard service={item} summary={listedSummary} />
           )
         }
         ListFooterComponent={tab === 'maintenance' ? <MaintenanceFooter summary={summary} /> : null}

@@ -6,7 +6,7 @@ import type {Bike} from '@roostline/core/records/garage';
 import type {Formatter} from '@roostline/core/units/createFormatter';
 import Archive from 'lucide-react-native/icons/archive';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {Badge} from '../../../components/Badge';
@@ -53,7 +53,11 @@ function OverviewPicture({bike}: {bike: Bike}): ReactElement {
   );
 }
 
-export function BikeOverview({summary}: {summary: BikeSummary}): ReactElement {
+export const BikeOverview = memo(function BikeOverviewView({
+  summary,
+}: {
+  summary: BikeSummary;
+}): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const {bike, ledger} = summary;
@@ -118,7 +122,7 @@ export function BikeOverview({summary}: {summary: BikeSummary}): ReactElement {
       <BikeSyncMarker bikeId={bike.id} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {paddingVertical: spacing.md},

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip} from '../../../components/Chip';
+import {Deferred} from '../../../components/Deferred';
 import {FieldRow} from '../../../components/forms/FieldRow';
 import {FormChoiceField, FormTextField} from '../../../components/forms/formFields';
 import {Columns} from '../../../components/layout/Columns';
@@ -119,35 +120,37 @@ export function BikeFields({form, isNew}: {form: BikeForm; isNew: boolean}): Rea
             options={STROKE_OPTIONS}
           />
         </FieldRow>
-        <FormTextField
-          control={control}
-          name="startingHours"
-          label="Starting hours"
-          hint={
-            isNew
-              ? 'What the hour meter shows today.'
-              : 'What the meter showed when you added the bike.'
-          }
-          unit="h"
-          inputMode="decimal"
-          selectTextOnFocus
-        />
-        <FieldRow>
+        <Deferred>
           <FormTextField
-            {...tireSizeProps}
-            name="frontTireSize"
-            label="Front tire size"
-            hint="Such as 80/100-21"
+            control={control}
+            name="startingHours"
+            label="Starting hours"
+            hint={
+              isNew
+                ? 'What the hour meter shows today.'
+                : 'What the meter showed when you added the bike.'
+            }
+            unit="h"
+            inputMode="decimal"
+            selectTextOnFocus
           />
-          <FormTextField
-            {...tireSizeProps}
-            name="rearTireSize"
-            label="Rear tire size"
-            hint="Such as 110/100-18"
-          />
-        </FieldRow>
-        <FormTextField control={control} name="nickname" label="Nickname (optional)" />
-        <VinField control={control} />
+          <FieldRow>
+            <FormTextField
+              {...tireSizeProps}
+              name="frontTireSize"
+              label="Front tire size"
+              hint="Such as 80/100-21"
+            />
+            <FormTextField
+              {...tireSizeProps}
+              name="rearTireSize"
+              label="Rear tire size"
+              hint="Such as 110/100-18"
+            />
+          </FieldRow>
+          <FormTextField control={control} name="nickname" label="Nickname (optional)" />
+          <VinField control={control} />
+        </Deferred>
       </>
     </Columns>
   );

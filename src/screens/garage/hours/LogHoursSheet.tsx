@@ -7,7 +7,7 @@ import {
   hoursTextSchema,
 } from '@roostline/core/garage/readingRules';
 import Gauge from 'lucide-react-native/icons/gauge';
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {Button} from '../../../components/Button';
@@ -16,6 +16,7 @@ import {Sheet} from '../../../components/feedback/Sheet';
 import {showToast} from '../../../components/feedback/toast';
 import {FieldError} from '../../../components/forms/FieldFrame';
 import {useActionAfterClose} from '../../../components/hooks/useActionAfterClose';
+import {useSaveAction} from '../../../components/hooks/useSaveAction';
 import {Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
 import {logReading, voidReading} from '../../../garage/readings';
@@ -56,8 +57,6 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
   const [text, setText] = useState(currentHours.toFixed(1));
   const [submittedText, setSubmittedText] = useState<string>();
   const {closeAndRun, runPendingAction} = useActionAfterClose(onClose);
-  // The sheet stays pressable while it closes.
-  const hasSaved = useRef(false);
 
   const {data: hours, error: parseError} = hoursTextSchema.safeParse(text);
   const rangeError =
@@ -70,17 +69,24 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
     setText(Math.max(0, (hours ?? currentHours) + addedHours).toFixed(1));
   }
 
+  const save = useSaveAction(
+    (savedHours: number) => ({
+      savedHours,
+      readingId: dispatch(logReading({bikeId: bike.id, hours: savedHours})),
+    }),
+    ({savedHours, readingId}) => {
+      onClose();
+      showToast(`Logged ${formatter.formatHours(savedHours).text}`, {
+        action: {label: 'Undo', onPress: () => dispatch(voidReading(readingId))},
+      });
+    },
+  );
+
   function saveReading(): void {
     setSubmittedText(text);
-    if (validHours === undefined || hasSaved.current) {
-      return;
+    if (validHours !== undefined) {
+      void save.run(validHours);
     }
-    hasSaved.current = true;
-    const readingId = dispatch(logReading({bikeId: bike.id, hours: validHours}));
-    onClose();
-    showToast(`Logged ${formatter.formatHours(validHours).text}`, {
-      action: {label: 'Undo', onPress: () => dispatch(voidReading(readingId))},
-    });
   }
 
   function openCorrection(): void {
@@ -93,7 +99,7 @@ export function LogHoursSheet({summary, isVisible, onClose}: LogHoursSheetProps)
       isVisible={isVisible}
       onClose={onClose}
       onClosed={runPendingAction}
-      footer={<Button label="Save reading" onPress={saveReading} />}>
+      footer={<Button label="Save reading" isBusy={save.isRunning} onPress={saveReading} />}>
       <Text color="muted" align="center">
         {getBikeName(bike)} · last reading {formatter.formatHours(currentHours).text}
       </Text>

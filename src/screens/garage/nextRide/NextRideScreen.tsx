@@ -70,6 +70,7 @@ export function NextRideScreen(): ReactElement {
         data={useActiveSummaries()}
         // One bike's jobs can fill the screen.
         initialNumToRender={1}
+        maxToRenderPerBatch={1}
         keyExtractor={summary => summary.bike.id}
         renderItem={({item}) => <BikeJobsCard summary={item} ride={ride} />}
       />

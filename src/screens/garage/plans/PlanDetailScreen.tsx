@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type {ReactElement} from 'react';
 import {Button} from '../../../components/Button';
+import {Deferred} from '../../../components/Deferred';
 import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {FieldRow} from '../../../components/forms/FieldRow';
 import {IconButton} from '../../../components/IconButton';
@@ -66,10 +67,12 @@ export function PlanDetailScreen({route, navigation}: ScreenProps<'PlanDetail'>)
         <PlanStatusCard progress={progress} summary={summary} />
         {taskKey && <TaskGuideCard guide={TASK_GUIDES[taskKey]} />}
       </Columns>
-      {recentServices.length > 0 && <SectionHeader title="Done before" />}
-      {recentServices.map(service => (
-        <ServiceCard key={service.id} service={service} summary={summary} />
-      ))}
+      <Deferred>
+        {recentServices.length > 0 && <SectionHeader title="Done before" />}
+        {recentServices.map(service => (
+          <ServiceCard key={service.id} service={service} summary={summary} />
+        ))}
+      </Deferred>
     </Screen>
   );
 }

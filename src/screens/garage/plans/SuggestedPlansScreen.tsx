@@ -6,7 +6,7 @@ import {Button} from '../../../components/Button';
 import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {useDiscardGuard} from '../../../components/forms/useDiscardGuard';
-import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
+import {useSaveAction} from '../../../components/hooks/useSaveAction';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {useBikeSummary} from '../../../garage/hooks';
@@ -30,11 +30,14 @@ export function SuggestedPlansScreen({
   );
   const guard = useDiscardGuard(suggestions.isEdited && summary !== undefined);
   const selectedCount = suggestions.selectedDrafts.length;
-  const addPlans = useAsyncAction((meterId: string) => {
-    dispatch(editRecords(toPlanEdits(suggestions.selectedDrafts, bikeId, meterId)));
-    guard.allowLeaving();
-    navigation.goBack();
-  });
+  const addPlans = useSaveAction(
+    (meterId: string) =>
+      dispatch(editRecords(toPlanEdits(suggestions.selectedDrafts, bikeId, meterId))),
+    () => {
+      guard.allowLeaving();
+      navigation.goBack();
+    },
+  );
   if (!summary) {
     return <DeletedRecordScreen noun="bike" />;
   }
@@ -51,6 +54,7 @@ export function SuggestedPlansScreen({
                 : 'Tick the plans to add'
             }
             isDisabled={selectedCount === 0}
+            isBusy={addPlans.isRunning}
             onPress={() => addPlans.run(summary.ledger.meterId)}
           />
         )

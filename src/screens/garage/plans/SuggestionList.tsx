@@ -8,6 +8,7 @@ import {type ReactElement, useState} from 'react';
 import {useFormatter} from '../../../account/useSettings';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {useDeferredItems} from '../../../components/Deferred';
 import {Notice} from '../../../components/feedback/Notice';
 import {Sheet} from '../../../components/feedback/Sheet';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
@@ -20,6 +21,7 @@ import {PlanFields} from './PlanFields';
 import {usePlanForm} from './usePlanForm';
 import type {SuggestionDraft, Suggestions} from './useSuggestions';
 
+const VISIBLE_DRAFT_COUNT = 7;
 const USE_OPTIONS = [
   {value: 'normal', label: 'Normal'},
   {value: 'race', label: 'Race'},
@@ -80,6 +82,7 @@ export function SuggestionList({
   const formatter = useFormatter();
   const {drafts, updateDraft} = suggestions;
   const [editedKey, setEditedKey] = useState<TaskKey>();
+  const mountedDrafts = useDeferredItems(drafts, VISIBLE_DRAFT_COUNT);
   const editedDraft = drafts.find(draft => draft.taskKey === editedKey);
   return (
     <>
@@ -98,7 +101,7 @@ export function SuggestionList({
           />
         </>
         <Card>
-          {drafts.map(draft => (
+          {mountedDrafts.map(draft => (
             <Row key={draft.taskKey} gap="md">
               <IconButton
                 icon={Pencil}

@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ListX from 'lucide-react-native/icons/list-x';
 import {type ReactElement, useEffect} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {updateSettings} from '../../../account/settings';
 import {useAccount} from '../../../account/useAccount';
 import {useFormatter, useSettings} from '../../../account/useSettings';
@@ -13,8 +13,9 @@ import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Notice} from '../../../components/feedback/Notice';
 import {IconButton} from '../../../components/IconButton';
+import {CardList} from '../../../components/layout/CardList';
 import {Fill, Row} from '../../../components/layout/Row';
-import {Screen, screenContentStyle} from '../../../components/layout/Screen';
+import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {Text} from '../../../components/Text';
 import {useActiveBikes} from '../../../garage/hooks';
@@ -89,10 +90,9 @@ export function RemindersScreen({navigation}: ScreenProps<'Reminders'>): ReactEl
   );
   return (
     <Screen header={<ScreenHeader title="Reminders" actions={clearButton} />} isScrollable={false}>
-      <FlatList
+      <CardList
         tabIndex={0}
         data={inbox}
-        contentContainerStyle={screenContentStyle}
         renderItem={({item}) => <ReminderCard reminder={item} />}
         ListHeaderComponent={notificationsEnabled ? null : disabledNotice}
         ListEmptyComponent={

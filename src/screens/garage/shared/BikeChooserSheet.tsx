@@ -2,12 +2,15 @@ import {getBikeName} from '@roostline/core/garage/bikeName';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {useDeferredItems} from '../../../components/Deferred';
 import {Sheet, type SheetProps} from '../../../components/feedback/Sheet';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useActiveBikes} from '../../../garage/hooks';
 import {colors, radii, spacing} from '../../../theme';
 import {BikeRow} from './BikeRow';
+
+const VISIBLE_BIKE_COUNT = 9;
 
 export interface BikeChooserSheetProps extends Omit<SheetProps, 'title' | 'children'> {
   selectedBikeId: string | undefined;
@@ -21,7 +24,7 @@ export function BikeChooserSheet({
   onSelect,
   ...sheetProps
 }: BikeChooserSheetProps): ReactElement {
-  const bikes = useActiveBikes();
+  const bikes = useDeferredItems(useActiveBikes(), VISIBLE_BIKE_COUNT);
   return (
     <Sheet title="Choose a bike" {...sheetProps}>
       {bikes.length === 0 && (

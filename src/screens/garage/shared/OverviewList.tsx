@@ -1,17 +1,21 @@
 import type {ReactElement, ReactNode} from 'react';
-import {FlatList, type FlatListProps, StyleSheet, View} from 'react-native';
+import {type FlatListProps, StyleSheet, View} from 'react-native';
 import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
-import {cardListProps} from '../../../components/layout/cardListProps';
-import {screenContentStyle} from '../../../components/layout/Screen';
+import {CardList} from '../../../components/layout/CardList';
 import {SplitPanes} from '../../../components/layout/SplitPanes';
 import {spacing} from '../../../theme';
 
 // The overview and the list header leave room for no more.
-const INITIAL_ITEM_COUNT = 2;
+export const INITIAL_ITEM_COUNT = 2;
 
 interface OverviewListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'data' | 'renderItem' | 'keyExtractor' | 'initialNumToRender' | 'ListFooterComponent'
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'initialNumToRender'
+  | 'maxToRenderPerBatch'
+  | 'ListFooterComponent'
 > {
   /** Scrolls away above the list in portrait, and has its own pane in landscape. */
   overview: ReactNode;
@@ -35,12 +39,9 @@ export function OverviewList<Item>({
   );
   return (
     <SplitPanes side={overview}>
-      <FlatList
+      <CardList
         tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={screenContentStyle}
         ListHeaderComponent={isLandscape && !listHeader ? null : header}
-        {...cardListProps}
         initialNumToRender={INITIAL_ITEM_COUNT}
         {...listProps}
       />

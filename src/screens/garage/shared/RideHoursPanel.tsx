@@ -9,7 +9,7 @@ import type {Ride} from '@roostline/core/records/rides';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Timer from 'lucide-react-native/icons/timer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, memo, useState} from 'react';
 import {useAccount} from '../../../account/useAccount';
 import {useFormatter} from '../../../account/useSettings';
 import {Button} from '../../../components/Button';
@@ -26,7 +26,11 @@ import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {BikeChooserSheet} from './BikeChooserSheet';
 
 /** One row for the foot of Ride detail: adds the ride's hours once, and changes its bike. Renders nothing without a bike. */
-export function RideHoursPanel({ride}: {ride: Ride}): ReactElement | null {
+export const RideHoursPanel = memo(function RideHoursPanelView({
+  ride,
+}: {
+  ride: Ride;
+}): ReactElement | null {
   const {store} = useAccount();
   const dispatch = useAppDispatch();
   const {formatHours, formatDate} = useFormatter();
@@ -109,4 +113,4 @@ export function RideHoursPanel({ride}: {ride: Ride}): ReactElement | null {
       )}
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {useAccount} from '../../../account/useAccount';
-import {useObservableWhileVisible} from '../../../recording/usePosition';
+import {useObservableWhileVisible} from '../../../navigation/useObservableWhileVisible';
 import type {Guidance} from '../../../routes/startGuidance';
 
 /** Undefined unless the current ride follows a route. Re-renders on each fix while the screen is visible. */

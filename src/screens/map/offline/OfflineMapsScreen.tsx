@@ -2,13 +2,14 @@ import type {Route} from '@roostline/core/records/routes';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Trash from 'lucide-react-native/icons/trash';
 import {type ReactElement, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useAccount} from '../../../account/useAccount';
 import {ConfirmDialog} from '../../../components/feedback/ConfirmDialog';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {IconButton} from '../../../components/IconButton';
+import {CardList} from '../../../components/layout/CardList';
 import {Row} from '../../../components/layout/Row';
-import {Screen, screenContentStyle} from '../../../components/layout/Screen';
+import {Screen} from '../../../components/layout/Screen';
 import {ScreenHeader} from '../../../components/layout/ScreenHeader';
 import {Text} from '../../../components/Text';
 import {selectRoutes} from '../../../routes/selectors';
@@ -44,10 +45,9 @@ export function OfflineMapsScreen(): ReactElement {
 
   return (
     <Screen isScrollable={false} header={<ScreenHeader title="Offline maps" />}>
-      <FlatList
+      <CardList
         data={routes}
         renderItem={renderMap}
-        contentContainerStyle={screenContentStyle}
         ListHeaderComponent={TileUsageCards}
         ListEmptyComponent={
           <EmptyState

@@ -2,13 +2,14 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {getBikeName} from '@roostline/core/garage/bikeName';
 import {acceptOptionalText} from '@roostline/core/input/textSchemas';
 import {MAX_ROUTE_NAME_LENGTH, routeSchema} from '@roostline/core/records/routes';
-import {type ReactElement, useRef} from 'react';
+import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/feedback/Sheet';
 import {FormChoiceField, FormTextField} from '../../../components/forms/formFields';
-import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
+import {useActionAfterClose} from '../../../components/hooks/useActionAfterClose';
+import {useSaveAction} from '../../../components/hooks/useSaveAction';
 import {useActiveBikes} from '../../../garage/hooks';
 
 const formSchema = z.object({
@@ -43,28 +44,17 @@ export function RouteFormSheet<Result>({
     resolver: zodResolver(formSchema),
     values: {name, bikeId},
   });
-  const saved = useRef<{result: Result}>(undefined);
-  const submit = useAsyncAction(() =>
-    form.handleSubmit(async values => {
-      // The sheet stays pressable during its closing animation.
-      saved.current ??= {result: await onSave(values)};
-      sheetProps.onClose();
-    })(),
-  );
-
-  function handleClosed(): void {
-    if (saved.current) {
-      onSaved?.(saved.current.result);
-      saved.current = undefined;
-    }
-  }
+  const {closeAndRun, runPendingAction} = useActionAfterClose(sheetProps.onClose);
+  const save = useSaveAction(onSave, result => closeAndRun(() => onSaved?.(result)));
 
   return (
     <Sheet
       {...sheetProps}
-      onClose={() => !submit.isRunning && sheetProps.onClose()}
-      onClosed={handleClosed}
-      footer={<Button label="Save route" isBusy={submit.isRunning} onPress={submit.run} />}>
+      onClose={() => !save.isRunning && sheetProps.onClose()}
+      onClosed={runPendingAction}
+      footer={
+        <Button label="Save route" isBusy={save.isRunning} onPress={form.handleSubmit(save.run)} />
+      }>
       <FormTextField
         control={form.control}
         name="name"

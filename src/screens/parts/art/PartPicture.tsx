@@ -1,7 +1,8 @@
 import type {Category} from '@roostline/core/catalogue/categories';
 import type {Terrain} from '@roostline/core/tires/tireModel';
 import type {ReactElement} from 'react';
-import Svg, {Path} from 'react-native-svg';
+import {Path} from 'react-native-svg';
+import {Drawing} from '../../../components/illustrations/Drawing';
 import {ThumbnailFrame} from '../../../components/ThumbnailFrame';
 import {CATEGORY_SHAPES} from './categoryShapes';
 import {findPartShapes} from './partShapes';
@@ -27,11 +28,11 @@ export function PartPicture({
       {category === 'tires' ? (
         <TreadArt terrain={terrain} size={size * 0.88} />
       ) : (
-        <Svg width={size * 0.78} height={size * 0.78} viewBox="0 0 64 64" aria-hidden>
+        <Drawing width={size * 0.78} height={size * 0.78} viewBox="0 0 64 64">
           {(findPartShapes(name) ?? CATEGORY_SHAPES[category]).map((shape, index) => (
             <Path key={index} strokeLinejoin="round" {...shape} />
           ))}
-        </Svg>
+        </Drawing>
       )}
     </ThumbnailFrame>
   );

@@ -1,7 +1,8 @@
 import type {Terrain} from '@roostline/core/tires/tireModel';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {type ReactElement, memo} from 'react';
-import Svg, {Path, Rect} from 'react-native-svg';
+import {Path, Rect} from 'react-native-svg';
+import {Drawing} from '../../../components/illustrations/Drawing';
 import {illustrationColors} from '../../../theme/illustration';
 import {terrainColors} from '../../../theme/terrainColors';
 import {buildKnobRows} from './treadGeometry';
@@ -25,7 +26,7 @@ export const TreadArt = memo(function TreadArtView({
   size: number;
 }): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+    <Drawing width={size} height={size} viewBox="0 0 100 100">
       <Rect x={27} y={6} width={46} height={86} rx={21} ry={19} fill={engineShade} />
       {getKnobRows(terrain).map(({path, opacity}) => (
         <Path
@@ -39,6 +40,6 @@ export const TreadArt = memo(function TreadArtView({
         />
       ))}
       <Path d={GROUND_PATHS[terrain]} fill={terrainColors[terrain]} />
-    </Svg>
+    </Drawing>
   );
 });

@@ -41,11 +41,8 @@ export function DeliveredPartsPicker({onPick}: DeliveredPartsPickerProps): React
   }
 
   function pickItem({name, qty}: OrderItem): void {
-    // The sheet stays pressable during its closing animation.
-    if (isOpen) {
-      setIsOpen(false);
-      onPick({name: name.slice(0, MAX_NAME_LENGTH), qty});
-    }
+    setIsOpen(false);
+    onPick({name: name.slice(0, MAX_NAME_LENGTH), qty});
   }
 
   return (

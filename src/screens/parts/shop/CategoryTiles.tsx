@@ -3,18 +3,22 @@ import {CATEGORIES} from '@roostline/core/catalogue/categories';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {useDeferredItems} from '../../../components/Deferred';
 import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
 import {Text} from '../../../components/Text';
 import {colors, radii, spacing} from '../../../theme';
 import {PartPicture} from '../art/PartPicture';
 import {CATEGORY_LABELS} from '../labels';
 
+const VISIBLE_TILE_COUNT = 9;
+
 export function CategoryTiles({bikeId}: {bikeId: string | undefined}): ReactElement {
   const navigation = useNavigation();
   const isLandscape = useIsLandscape();
+  const categories = useDeferredItems(CATEGORIES, VISIBLE_TILE_COUNT);
   return (
     <View style={styles.grid}>
-      {CATEGORIES.map(category => (
+      {categories.map(category => (
         <Card
           key={category}
           onPress={() => navigation.navigate('PartSearch', {bikeId, category})}

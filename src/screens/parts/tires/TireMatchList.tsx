@@ -6,15 +6,14 @@ import {type TireMatch, matchTires} from '@roostline/core/tires/matchTires';
 import {parseTireSize} from '@roostline/core/tires/tireSize';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement, ReactNode} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../../account/useAccount';
 import {useFormatter} from '../../../account/useSettings';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {LoadingState} from '../../../components/feedback/LoadingState';
 import {Notice} from '../../../components/feedback/Notice';
-import {cardListProps} from '../../../components/layout/cardListProps';
-import {screenContentStyle} from '../../../components/layout/Screen';
+import {CardList} from '../../../components/layout/CardList';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {useRefresh, useTireCatalogue} from '../../../parts/hooks';
 import {spacing} from '../../../theme';
@@ -82,12 +81,11 @@ export function TireMatchList({
   }
 
   return (
-    <FlatList
-      {...cardListProps}
+    <CardList
+      // The fields above leave room for no more.
+      initialNumToRender={2}
       data={matches}
       keyExtractor={match => match.offer.sku}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={screenContentStyle}
       renderItem={({item}) =>
         info ? (
           <TireMatchCard

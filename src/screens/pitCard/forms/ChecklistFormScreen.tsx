@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import {useFieldArray, useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 import {Button} from '../../../components/Button';
+import {useDeferredItems} from '../../../components/Deferred';
 import {FirstSyncGate} from '../../../components/feedback/FirstSyncGate';
 import {FieldListRow} from '../../../components/forms/FieldListRow';
 import {FormTextField} from '../../../components/forms/formFields';
@@ -18,6 +19,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {saveRecord} from '../../../store/records/edits';
 
 const TITLE = 'Edit checklist';
+const VISIBLE_ROW_COUNT = 7;
 const formSchema = checklistSchema.pick({items: true});
 
 function ChecklistForm(): ReactElement {
@@ -25,13 +27,14 @@ function ChecklistForm(): ReactElement {
   const {id, items} = useChecklist();
   const form = useForm({resolver: zodResolver(formSchema), defaultValues: {items}});
   const {fields, append, remove, swap} = useFieldArray({control: form.control, name: 'items'});
+  const mountedFields = useDeferredItems(fields, VISIBLE_ROW_COUNT);
   const isFull = fields.length >= MAX_CHECKLIST_ITEMS;
   return (
     <FormScreen
       title={TITLE}
       form={form}
       onSave={values => dispatch(saveRecord('checklists', {id, ...values}))}>
-      {fields.map((row, index) => (
+      {mountedFields.map((row, index) => (
         <FieldListRow
           key={row.id}
           buttons={

@@ -4,6 +4,7 @@ import {type SetupSettings, createSetupForm} from '@roostline/core/pitCard/setup
 import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
+import {Deferred} from '../../../components/Deferred';
 import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {Notice} from '../../../components/feedback/Notice';
 import {FieldRow} from '../../../components/forms/FieldRow';
@@ -103,7 +104,7 @@ export function SetupFormScreen({navigation, route}: ScreenProps<'SetupForm'>): 
           {renderNumberFields('shockRebound')}
           {renderNumberFields('riderSagMm', 'staticSagMm')}
         </>
-        <>
+        <Deferred>
           <SectionHeader title="Tires and engine" />
           {renderNumberFields('frontPressureBar', 'rearPressureBar')}
           {renderNumberFields('frontTeeth', 'rearTeeth')}
@@ -114,7 +115,7 @@ export function SetupFormScreen({navigation, route}: ScreenProps<'SetupForm'>): 
             label={SETUP_FIELDS.notes.label}
             multiline
           />
-        </>
+        </Deferred>
       </Columns>
     </FormScreen>
   );

@@ -1,6 +1,6 @@
 import {getBikeName} from '@roostline/core/garage/bikeName';
 import type {Ride} from '@roostline/core/records/rides';
-import type {ReactElement} from 'react';
+import {type ReactElement, memo} from 'react';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
 import {DetailRow} from '../../../components/DetailRow';
@@ -10,7 +10,7 @@ import {Text} from '../../../components/Text';
 import {getRideDate, getRideTitle} from '../../../rides/rideTime';
 import {useRecord} from '../../../store/hooks';
 
-export function AboutSection({ride}: {ride: Ride}): ReactElement {
+export const AboutSection = memo(function AboutSectionView({ride}: {ride: Ride}): ReactElement {
   const {formatDate, formatTimeOfDay} = useFormatter();
   const bike = useRecord('bikes', ride.bikeId);
   const setup = useRecord('bikeSetups', ride.setupId);
@@ -35,4 +35,4 @@ export function AboutSection({ride}: {ride: Ride}): ReactElement {
       </Card>
     </>
   );
-}
+});

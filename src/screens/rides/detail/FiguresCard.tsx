@@ -1,5 +1,5 @@
 import type {Ride} from '@roostline/core/records/rides';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
@@ -14,7 +14,10 @@ interface FiguresCardProps {
   header?: ReactNode;
 }
 
-export function FiguresCard({ride, header}: FiguresCardProps): ReactElement {
+export const FiguresCard = memo(function FiguresCardView({
+  ride,
+  header,
+}: FiguresCardProps): ReactElement {
   const {formatQuantity, formatStopwatch} = useFormatter();
   const ascent =
     ride.ascentM === undefined
@@ -45,7 +48,7 @@ export function FiguresCard({ride, header}: FiguresCardProps): ReactElement {
       <SyncMarker recordId={ride.id} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {gap: spacing.xs, paddingVertical: spacing.md},

@@ -1,6 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../../components/Button';
+import {useDeferredItems} from '../../../components/Deferred';
 
+const FIRST_FRAME_COUNT = 6;
 const FIRST_PAGE_SIZE = 12;
 const PAGE_SIZE = 50;
 
@@ -19,10 +21,11 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const [requestedCount, setRequestedCount] = useState(FIRST_PAGE_SIZE);
   const visibleCount = Math.max(requestedCount, focusIndex + 1);
+  const mountedItems = useDeferredItems(items.slice(0, visibleCount), FIRST_FRAME_COUNT);
   const nextPageSize = Math.min(PAGE_SIZE, items.length - visibleCount);
   return (
     <>
-      {items.slice(0, visibleCount).map(renderItem)}
+      {mountedItems.map(renderItem)}
       {nextPageSize > 0 && (
         <Button
           variant="link"

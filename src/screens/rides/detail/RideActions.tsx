@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import type {Ride} from '@roostline/core/records/rides';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Trash from 'lucide-react-native/icons/trash';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, memo, useState} from 'react';
 import {Card} from '../../../components/Card';
 import {ConfirmDialog} from '../../../components/feedback/ConfirmDialog';
 import {showToast} from '../../../components/feedback/toast';
@@ -17,13 +18,21 @@ import {deleteRecord} from '../../../store/records/edits';
 import {SaveAsRouteRow} from '../../map/ride/SaveAsRouteRow';
 import type {RideView} from '../track/useRideView';
 
-export function RideActions({view: {ride, status, track}}: {view: RideView}): ReactElement {
+interface RideActionsProps {
+  ride: Ride;
+  /** Undefined until every point is on this phone. */
+  completeTrack: RideView['track'];
+}
+
+export const RideActions = memo(function RideActionsView({
+  ride,
+  completeTrack,
+}: RideActionsProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const hasAddedHours = useAppSelector(state => selectRideReading(state, ride.id) !== undefined);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const {closeAndRun, runPendingAction} = useActionAfterClose(() => setIsConfirmingDeletion(false));
-  const completeTrack = status === 'complete' ? track : undefined;
   const params = {rideId: ride.id};
 
   function deleteRide(): void {
@@ -72,4 +81,4 @@ export function RideActions({view: {ride, status, track}}: {view: RideView}): Re
       />
     </Card>
   );
-}
+});

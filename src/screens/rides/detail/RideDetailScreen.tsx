@@ -1,10 +1,11 @@
 import type {Ride} from '@roostline/core/records/rides';
 import {splitIntoLines} from '@roostline/core/rides/samples';
 import Share2 from 'lucide-react-native/icons/share-2';
-import {type ReactElement, useDeferredValue, useMemo, useRef, useState} from 'react';
+import {type ReactElement, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useAccount} from '../../../account/useAccount';
 import {Card} from '../../../components/Card';
+import {Deferred} from '../../../components/Deferred';
 import {Notice} from '../../../components/feedback/Notice';
 import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
 import {useIsLandscape} from '../../../components/hooks/useIsLandscape';
@@ -44,8 +45,6 @@ function RideDetail({ride, isSummary}: {ride: Ride; isSummary?: boolean}): React
     [analysis, isComplete],
   );
   const [chosenTab, setChosenTab] = useState<BreakdownTab>();
-  // The sections below the first screenful follow in a second render, so the screen opens sooner.
-  const isFirstRender = useDeferredValue(false, true);
   const scrollView = useRef<ScrollView>(null);
   const figuresHeight = useRef(0);
   const share = useAsyncAction(() => view.track && exportRide(account, ride, view.track.points));
@@ -70,7 +69,9 @@ function RideDetail({ride, isSummary}: {ride: Ride; isSummary?: boolean}): React
       <Fill style={isLandscape && styles.panes}>
         <View style={[styles.map, isLandscape ? styles.sideMap : styles.topMap]}>
           {analysis ? (
-            <MapPreview view={view} analysis={analysis} onEventPress={revealEvent} />
+            <Deferred>
+              <MapPreview view={view} analysis={analysis} onEventPress={revealEvent} />
+            </Deferred>
           ) : (
             <TrackPlaceholder state={view} />
           )}
@@ -96,14 +97,12 @@ function RideDetail({ride, isSummary}: {ride: Ride; isSummary?: boolean}): React
                 <RideChart view={view} samples={analysis.samples} height={CHART_HEIGHT} />
               </Card>
             )}
-            <Breakdown view={view} chosenTab={chosenTab} onTabChange={setChosenTab} />
-            {!isFirstRender && (
-              <>
-                <PlannedComparison ride={ride} riddenLines={riddenLines} />
-                <AboutSection ride={ride} />
-                <RideActions view={view} />
-              </>
-            )}
+            <Deferred>
+              <Breakdown view={view} chosenTab={chosenTab} onTabChange={setChosenTab} />
+              <PlannedComparison ride={ride} riddenLines={riddenLines} />
+              <AboutSection ride={ride} />
+              <RideActions ride={ride} completeTrack={isComplete ? view.track : undefined} />
+            </Deferred>
           </ScrollView>
           <View style={styles.footer}>
             <RideHoursPanel ride={ride} />

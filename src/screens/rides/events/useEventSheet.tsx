@@ -9,7 +9,7 @@ import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/feedback/Sheet';
 import {ChoiceField} from '../../../components/forms/ChoiceField';
 import {FormTextField} from '../../../components/forms/formFields';
-import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
+import {useSaveAction} from '../../../components/hooks/useSaveAction';
 import {Text} from '../../../components/Text';
 import {annotateEvent} from '../../../rides/annotateEvent';
 import {EVENT_LABEL_NAMES} from '../../../rides/eventLabels';
@@ -59,9 +59,9 @@ export function useEventSheet(): EventSheet {
     if (event && (label !== event.label || values.note !== event.note)) {
       dispatch(annotateEvent(event, {label, note: values.note}));
     }
-    setIsVisible(false);
   }
-  const submit = useAsyncAction(() => form.handleSubmit(saveValues)());
+  const save = useSaveAction(saveValues, () => setIsVisible(false));
+  const submitForm = form.handleSubmit(save.run);
 
   if (!event) {
     return {openSheet, sheet: undefined};
@@ -73,8 +73,8 @@ export function useEventSheet(): EventSheet {
       <Sheet
         title={event.title}
         isVisible={isVisible}
-        onClose={submit.run}
-        footer={<Button label="Done" onPress={submit.run} />}>
+        onClose={submitForm}
+        footer={<Button label="Done" isBusy={save.isRunning} onPress={submitForm} />}>
         <Text selectable color="muted" align="center">
           {formatEventHeadline(event, formatter)} · {formatCoordinates(event)}
         </Text>

@@ -1,9 +1,9 @@
 import type {GpxItem} from '@roostline/core/gpx/gpxItem';
 import {type ReactElement, useState} from 'react';
-import {FlatList} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {Button} from '../../../components/Button';
-import {Screen, screenContentStyle} from '../../../components/layout/Screen';
+import {CardList} from '../../../components/layout/CardList';
+import {Screen} from '../../../components/layout/Screen';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {importHeader} from './ImportStatus';
 import {formatItemCounts} from './importText';
@@ -39,7 +39,7 @@ export function ItemChooser({items, onChoose}: ItemChooserProps): ReactElement {
           onPress={() => onChoose(checkedItems)}
         />
       }>
-      <FlatList
+      <CardList
         data={items}
         extraData={checkedItems}
         renderItem={({item}) => (
@@ -58,7 +58,6 @@ export function ItemChooser({items, onChoose}: ItemChooserProps): ReactElement {
             }}
           />
         }
-        contentContainerStyle={screenContentStyle}
       />
     </Screen>
   );

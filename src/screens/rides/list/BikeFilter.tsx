@@ -1,9 +1,12 @@
 import {getShortBikeName} from '@roostline/core/garage/bikeName';
 import type {Bike} from '@roostline/core/records/garage';
-import type {ReactElement} from 'react';
+import {type ReactElement, memo} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip} from '../../../components/Chip';
+import {useDeferredItems} from '../../../components/Deferred';
 import {spacing} from '../../../theme';
+
+const VISIBLE_BIKE_COUNT = 3;
 
 interface BikeFilterProps {
   bikes: readonly Bike[];
@@ -11,7 +14,12 @@ interface BikeFilterProps {
   onChange: (bikeId: string | undefined) => void;
 }
 
-export function BikeFilter({bikes, bikeId, onChange}: BikeFilterProps): ReactElement {
+export const BikeFilter = memo(function BikeFilterView({
+  bikes,
+  bikeId,
+  onChange,
+}: BikeFilterProps): ReactElement {
+  const mountedBikes = useDeferredItems(bikes, VISIBLE_BIKE_COUNT);
   return (
     <ScrollView
       horizontal
@@ -26,7 +34,7 @@ export function BikeFilter({bikes, bikeId, onChange}: BikeFilterProps): ReactEle
         isSelected={bikeId === undefined}
         onPress={() => onChange(undefined)}
       />
-      {bikes.map(bike => (
+      {mountedBikes.map(bike => (
         <Chip
           key={bike.id}
           label={getShortBikeName(bike)}
@@ -36,7 +44,7 @@ export function BikeFilter({bikes, bikeId, onChange}: BikeFilterProps): ReactEle
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroller: {marginHorizontal: -spacing.screen},

@@ -5,9 +5,8 @@ import {type ReactElement, useCallback, useMemo, useRef} from 'react';
 import {SectionList, StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {cardListProps} from '../../../components/layout/cardListProps';
+import {cardListProps} from '../../../components/layout/CardList';
 import {Row} from '../../../components/layout/Row';
-import {screenContentStyle} from '../../../components/layout/Screen';
 import {Text} from '../../../components/Text';
 import {type MonthSection, groupRidesByMonth} from '../../../rides/rideList';
 import {type DatedRide, sumRides} from '../../../rides/rideTotals';
@@ -68,15 +67,11 @@ export function MonthList({rides, today, header}: MonthListProps): ReactElement 
       stickySectionHeadersEnabled={false}
       {...cardListProps}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // A virtualised list measures its cells, so spacing belongs inside them, not in a gap.
-  content: {...screenContentStyle, gap: 0},
   month: {
     justifyContent: 'space-between',
     alignItems: 'baseline',

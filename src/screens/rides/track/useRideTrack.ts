@@ -1,11 +1,11 @@
 import type {Ride} from '@roostline/core/records/rides';
 import type {RideTrim} from '@roostline/core/tracks/applyTrim';
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useAccount} from '../../../account/useAccount';
 import {useAsyncValue} from '../../../components/hooks/useAsyncValue';
 import {useRetryOnReconnect} from '../../../components/hooks/useRetryOnReconnect';
 import type {Observable} from '../../../device/system';
-import {loadRideTrack} from '../../../rides/loadRideTrack';
+import {findCachedTrack, loadRideTrack} from '../../../rides/loadRideTrack';
 import type {RideTrack} from '../../../rides/rideRecord';
 import {createObservable} from '../../../store/createObservable';
 
@@ -39,16 +39,16 @@ export function useRideTrack({
 }: Pick<Ride, 'id' | 'pointCount'> & RideTrim): TrackState {
   const account = useAccount();
   const [progress] = useState(() => createObservable(0));
+  const ride = useMemo(
+    () => ({id, pointCount, trimStartAt, trimEndAt}),
+    [id, pointCount, trimStartAt, trimEndAt],
+  );
   const result = useAsyncValue(
     useCallback(
-      signal =>
-        loadRideTrack(
-          account,
-          {id, pointCount, trimStartAt, trimEndAt},
-          {signal, onProgress: progress.setValue},
-        ),
-      [account, id, pointCount, trimStartAt, trimEndAt, progress],
+      signal => loadRideTrack(account, ride, {signal, onProgress: progress.setValue}),
+      [account, ride, progress],
     ),
+    useMemo(() => findCachedTrack(account, ride), [account, ride]),
   );
   const state: TrackState = {
     ...(result.status === 'loaded' ? getLoadedState(result.value, pointCount) : result),

@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {GeoPoint} from '@roostline/core/geo/point';
 import type {RideAnalysis} from '@roostline/core/rides/analysis';
 import {useMemo, useState} from 'react';
@@ -21,6 +22,23 @@ function createCamera(center: GeoPoint | undefined, fitPoints: GeoPoint[]): MapC
     : {kind: 'fit', points: fitPoints};
 }
 
+// Shared by Ride detail and its full-screen map.
+const getColoredLines = weakMapMemoize((analysis: RideAnalysis, stretch: RideFocus | undefined) => {
+  const stretches = stretch
+    ? [analysis.samples.slice(stretch.startIndex, stretch.endIndex + 1)]
+    : listColoredStretches(analysis);
+  const colored = buildSpeedLines(stretches);
+  // The end of a gap, or a ride that never moved, may be on no solid line.
+  const lineStarts = stretches.flatMap(samples =>
+    samples.filter(({motion}, index) => index === 0 || motion === 'gap'),
+  );
+  return {
+    speedLines: colored,
+    fitPoints: colored.lines.flatMap(line => line.points).concat(lineStarts),
+    hasGreyParts: stretch !== undefined || stretches.length > 1,
+  };
+});
+
 /** Colours the focused stretch and greys the rest; with a stop or nothing in focus, it colours the ride. */
 export function useTrackDrawing(
   analysis: RideAnalysis,
@@ -29,21 +47,7 @@ export function useTrackDrawing(
   const center = focus?.center;
   const stretch = center ? undefined : focus;
 
-  const {speedLines, fitPoints, hasGreyParts} = useMemo(() => {
-    const stretches = stretch
-      ? [analysis.samples.slice(stretch.startIndex, stretch.endIndex + 1)]
-      : listColoredStretches(analysis);
-    const colored = buildSpeedLines(stretches);
-    // The end of a gap, or a ride that never moved, may be on no solid line.
-    const lineStarts = stretches.flatMap(samples =>
-      samples.filter(({motion}, index) => index === 0 || motion === 'gap'),
-    );
-    return {
-      speedLines: colored,
-      fitPoints: colored.lines.flatMap(line => line.points).concat(lineStarts),
-      hasGreyParts: stretch !== undefined || stretches.length > 1,
-    };
-  }, [analysis, stretch]);
+  const {speedLines, fitPoints, hasGreyParts} = getColoredLines(analysis, stretch);
   const backgroundLines = useMemo(() => {
     const greyLines = hasGreyParts ? simplifyTrack(analysis.samples) : [];
     return [
