@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type ColorName, colors, sizes} from '../theme';
+import {createTokenStyles} from './createTokenStyles';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -28,16 +29,12 @@ export function IconButton({
   isDisabled,
   badgeCount = 0,
 }: IconButtonProps): ReactElement {
-  const size = isLarge ? sizes.ridingTarget : sizes.target;
   return (
     <Touchable
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[
-        styles.button,
-        {width: size, height: size, backgroundColor: colors[backgroundColor]},
-      ]}>
+      style={[styles.button, isLarge && styles.large, backgroundStyles[backgroundColor]]}>
       <Icon size={isLarge ? 26 : 22} color={colors[color]} />
       {badgeCount > 0 && (
         <View style={styles.badge}>
@@ -50,8 +47,17 @@ export function IconButton({
   );
 }
 
+const backgroundStyles = createTokenStyles(colors, backgroundColor => ({backgroundColor}));
+
 const styles = StyleSheet.create({
-  button: {alignItems: 'center', justifyContent: 'center', borderRadius: sizes.ridingTarget / 2},
+  button: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.ridingTarget / 2,
+  },
+  large: {width: sizes.ridingTarget, height: sizes.ridingTarget},
   badge: {
     position: 'absolute',
     top: -2,

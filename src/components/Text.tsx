@@ -44,7 +44,7 @@ export function Text({
       style={[
         variantStyles[variant],
         colorStyles[color],
-        align && {textAlign: align},
+        align && alignStyles[align],
         props.adjustsFontSizeToFit && getFittingStyle(variant, maxFontSizeMultiplier),
         style,
       ]}
@@ -53,5 +53,6 @@ export function Text({
   );
 }
 
+const alignStyles = StyleSheet.create({center: {textAlign: 'center'}, right: {textAlign: 'right'}});
 const variantStyles = StyleSheet.create(typography);
 const colorStyles = createTokenStyles(colors, color => ({color}));

@@ -28,6 +28,7 @@ export async function startFaultProxy(targetUrl, isOnline = () => true) {
           upstreamResponse.resume();
           response.destroy();
         } else {
+          upstreamResponse.on('error', () => response.destroy());
           upstreamResponse.pipe(
             response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers),
           );

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip} from '../../../components/Chip';
-import {Deferred} from '../../../components/Deferred';
+import {Deferred, useDeferredItems} from '../../../components/Deferred';
 import {FieldRow} from '../../../components/forms/FieldRow';
 import {FormChoiceField, FormTextField} from '../../../components/forms/formFields';
 import {Columns} from '../../../components/layout/Columns';
@@ -23,6 +23,7 @@ const COMMON_MAKES = [
   'Suzuki',
   'Sherco',
 ];
+const VISIBLE_MAKE_COUNT = 5;
 const TYPE_OPTIONS = bikeSchema.shape.type.options.map(value => ({
   value,
   label: BIKE_TYPE_LABELS[value],
@@ -32,6 +33,7 @@ const STANDARD_VIN = /^[A-HJ-NPR-Z0-9]{17}$/i;
 
 function MakeField({form}: {form: BikeForm}): ReactElement {
   const typedMake = useWatch({control: form.control, name: 'make'});
+  const makes = useDeferredItems(COMMON_MAKES, VISIBLE_MAKE_COUNT);
   return (
     <>
       <FormTextField
@@ -47,7 +49,7 @@ function MakeField({form}: {form: BikeForm}): ReactElement {
         showsHorizontalScrollIndicator={false}
         style={styles.makes}>
         <Row role="radiogroup" aria-label="Common makes">
-          {COMMON_MAKES.map(make => (
+          {makes.map(make => (
             <Chip
               key={make}
               label={make}

@@ -8,6 +8,7 @@ import {useController, useWatch} from 'react-hook-form';
 import {v4 as createId} from 'uuid';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
+import {Deferred} from '../../../components/Deferred';
 import {DeletedRecordScreen} from '../../../components/feedback/DeletedRecordScreen';
 import {Notice} from '../../../components/feedback/Notice';
 import {showToast} from '../../../components/feedback/toast';
@@ -67,15 +68,17 @@ function NewBikeForm({onDone}: {onDone: () => void}): ReactElement {
       onSave={addBike}
       onSaved={onDone}>
       <BikeFields form={form} isNew />
-      <SectionHeader title="Suggested plans" />
-      {bikeClass ? (
-        <SuggestionList
-          suggestions={suggestions}
-          currentHours={hoursTextSchema.safeParse(hoursText).data ?? 0}
-        />
-      ) : (
-        <Notice message="Choose the type, engine size and stroke to see service plans for this bike." />
-      )}
+      <Deferred>
+        <SectionHeader title="Suggested plans" />
+        {bikeClass ? (
+          <SuggestionList
+            suggestions={suggestions}
+            currentHours={hoursTextSchema.safeParse(hoursText).data ?? 0}
+          />
+        ) : (
+          <Notice message="Choose the type, engine size and stroke to see service plans for this bike." />
+        )}
+      </Deferred>
     </FormScreen>
   );
 }
@@ -112,16 +115,18 @@ function EditBikeForm({bike, onDone}: {bike: Bike; onDone: () => void}): ReactEl
       onSaved={onDone}
       deletion={deletion}>
       <BikeFields form={form} isNew={false} />
-      <Card>
-        <ToggleRow
-          role="switch"
-          icon={Archive}
-          label="Archive this bike"
-          description="For a bike you sold. Keeps its history and stops its reminders."
-          value={archiveField.value}
-          onChange={archiveField.onChange}
-        />
-      </Card>
+      <Deferred>
+        <Card>
+          <ToggleRow
+            role="switch"
+            icon={Archive}
+            label="Archive this bike"
+            description="For a bike you sold. Keeps its history and stops its reminders."
+            value={archiveField.value}
+            onChange={archiveField.onChange}
+          />
+        </Card>
+      </Deferred>
     </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../../account/useSettings';
 import {Card} from '../../../components/Card';
+import {Deferred} from '../../../components/Deferred';
 import {DetailRow} from '../../../components/DetailRow';
 import {SyncMarker} from '../../../components/feedback/SyncMarker';
 import {Fill, Row} from '../../../components/layout/Row';
@@ -78,18 +79,20 @@ export function TiresTab({bikeId}: {bikeId: string}): ReactElement | null {
     <View style={styles.tab}>
       <WheelCard bike={ledger.bike} position="front" history={front} />
       <WheelCard bike={ledger.bike} position="rear" history={rear} />
-      {earlierFittings.length > 0 && (
-        <>
-          <SectionHeader title="Earlier tires" />
-          <Card>
-            {earlierFittings.map(fitting => (
-              <EarlierTireRow key={fitting.setup.id} {...fitting} />
-            ))}
-          </Card>
-        </>
-      )}
-      <SectionHeader title="Starting pressures" />
-      <StartingPressureCard />
+      <Deferred>
+        {earlierFittings.length > 0 && (
+          <>
+            <SectionHeader title="Earlier tires" />
+            <Card>
+              {earlierFittings.map(fitting => (
+                <EarlierTireRow key={fitting.setup.id} {...fitting} />
+              ))}
+            </Card>
+          </>
+        )}
+        <SectionHeader title="Starting pressures" />
+        <StartingPressureCard />
+      </Deferred>
     </View>
   );
 }
