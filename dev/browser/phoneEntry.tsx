@@ -14,6 +14,7 @@ import type {PhoneHandle} from './phoneHandle';
 import {createBrowserPickers} from './pickers';
 import {postControl} from './postControl';
 import {readFileUrl} from './readFileUrl';
+import {reportMovedViews} from './reportMovedViews';
 
 /** The browser entry: the real app, with stand-ins for the phone's devices. */
 async function startPhone(): Promise<PhoneHandle> {
@@ -66,4 +67,5 @@ async function startPhone(): Promise<PhoneHandle> {
 
 // Hides inactive tabs as the phones do; the library leaves this off in browsers.
 enableScreens();
+reportMovedViews();
 window.phone = startPhone();

@@ -44,7 +44,7 @@ export function Text({
       style={[
         variantStyles[variant],
         colorStyles[color],
-        align && alignStyles[align],
+        align && {textAlign: align},
         props.adjustsFontSizeToFit && getFittingStyle(variant, maxFontSizeMultiplier),
         style,
       ]}
@@ -53,6 +53,5 @@ export function Text({
   );
 }
 
-const alignStyles = StyleSheet.create({center: {textAlign: 'center'}, right: {textAlign: 'right'}});
 const variantStyles = StyleSheet.create(typography);
 const colorStyles = createTokenStyles(colors, color => ({color}));

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {Platform, Pressable, StyleSheet, useWindowDimensions} from 'react-native';
 import Modal from 'react-native-modal';
 import {colors} from '../../theme';
@@ -24,8 +24,16 @@ export function Overlay({
   onClose,
   onClosed,
   children,
-}: OverlayProps): ReactElement {
+}: OverlayProps): ReactElement | null {
   const {width, height} = useWindowDimensions();
+  const [hasOpened, setHasOpened] = useState(isVisible);
+  if (isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  // Most of a screen's overlays are never opened.
+  if (!hasOpened) {
+    return null;
+  }
   const isAtBottom = position === 'bottom';
   return (
     <Modal

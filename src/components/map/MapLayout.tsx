@@ -1,6 +1,7 @@
 import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../theme';
+import {Deferred} from '../Deferred';
 import {useIsLandscape} from '../hooks/useIsLandscape';
 import {useScreenInsets} from '../layout/Screen';
 import {type MapInsets, MapInsetsContext} from './mapInsets';
@@ -49,7 +50,9 @@ export function MapLayout({map, header, controls, children, footer}: MapLayoutPr
         <MapInsetsContext value={insets}>{map}</MapInsetsContext>
         <View style={[styles.overlay, insets.covered]}>
           <View style={styles.header}>{header}</View>
-          <View style={styles.controls}>{controls}</View>
+          <View style={styles.controls}>
+            <Deferred>{controls}</Deferred>
+          </View>
         </View>
       </View>
       <View style={[styles.panel, panelStyle, {paddingRight: right, paddingBottom: bottom}]}>

@@ -5,6 +5,7 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import {type ReactElement, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {useDeferredItems} from '../../components/Deferred';
 import {AccountNotice} from '../../components/feedback/AccountNotice';
 import {useIsOnline} from '../../components/hooks/useIsOnline';
 import {Row} from '../../components/layout/Row';
@@ -32,8 +33,10 @@ export function MapScreen(): ReactElement {
   const routes = useAppSelector(selectRoutes);
   const position = usePosition();
   const coarsePosition = useCoarsePosition(position);
+  // Ranking the routes can wait for the map, which mounts after the first frame.
+  const cameraRoutes = useDeferredItems(routes, 0);
   const control = useMapCamera(
-    useMemo(() => createHomeCamera(routes, coarsePosition), [routes, coarsePosition]),
+    useMemo(() => createHomeCamera(cameraRoutes, coarsePosition), [cameraRoutes, coarsePosition]),
   );
   const {viewport} = control;
   const {lines, markers} = useMemo(

@@ -28,17 +28,16 @@ export function useScreenLocks(): ScreenLocks {
   }, [screen, lockedOrientation]);
   // Ignores Android's back button and gesture.
   usePreventRemove(isTouchLocked, () => undefined);
-  // The iOS back gesture would still drag the screen aside before it is cancelled.
-  useEffect(() => {
-    navigation.setOptions({gestureEnabled: !isTouchLocked});
-  }, [navigation, isTouchLocked]);
 
   return {
     isTouchLocked,
     isOrientationLocked: lockedOrientation !== undefined,
     toggleTouchLock() {
       alerts.playHaptic();
-      setIsTouchLocked(!isTouchLocked);
+      const isLocking = !isTouchLocked;
+      setIsTouchLocked(isLocking);
+      // The iOS back gesture would still drag the screen aside before it is cancelled.
+      navigation.setOptions({gestureEnabled: !isLocking});
     },
     toggleOrientationLock() {
       alerts.playHaptic();

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {Card} from '../../../components/Card';
+import {Deferred} from '../../../components/Deferred';
 import {BikeShapes} from '../../../components/illustrations/BikeIllustration';
 import {Text} from '../../../components/Text';
 import {colors} from '../../../theme';
@@ -9,7 +10,9 @@ export function SagInstructions(): ReactElement {
   return (
     <Card>
       <Svg aria-hidden width="100%" height={130} viewBox="0 0 240 150">
-        <BikeShapes color={colors.info} />
+        <Deferred>
+          <BikeShapes color={colors.info} />
+        </Deferred>
         <Path d="M46 42V108" stroke={colors.inset} strokeWidth={10} />
         <Path d="M46 42V108" stroke={colors.accent} strokeWidth={5} />
         {[42, 108].map(y => (
