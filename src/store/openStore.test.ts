@@ -91,6 +91,26 @@ test('a kill after any write leaves no edit unqueued, no orphan and no cursor ah
   }
 });
 
+test('an edit is written without waiting for a timer', async () => {
+  const values = new Map();
+  const {store, flushStore} = await openOnValues(values);
+  await flushStore();
+  jest.useFakeTimers({doNotFake: ['setImmediate']});
+  store.dispatch(saveRecord('bikes', bike));
+  await new Promise(setImmediate);
+  jest.useRealTimers();
+  expect(values.get(BIKES_KEY)).toContain(bike.id);
+});
+
+test('pulling a record that the phone already has keeps its identity', async () => {
+  const {store} = await openOnValues(new Map());
+  const action = createPulledReadings(1, '1');
+  store.dispatch(JSON.parse(JSON.stringify(action)));
+  const readings = selectRecords(store.getState(), 'hourReadings');
+  store.dispatch(JSON.parse(JSON.stringify(action)));
+  expect(selectRecords(store.getState(), 'hourReadings')).toBe(readings);
+});
+
 test('a failed read rejects and leaves storage untouched', async () => {
   const values = await createStoredValues();
   const before = [...values];

@@ -129,3 +129,38 @@ test('a ride from before the last meter reading is added only on confirmation', 
   await phone.pressDialogButton('Add 1.0 h anyway');
   expect(await getServerHours(phone, rider, bikeId)).toBe(13);
 });
+
+test.describe('with slow storage', () => {
+  test.beforeEach(async ({phone, rider}) => {
+    await putBikeWithPlans(rider, BIKE_AT_12_HOURS);
+    await phone.signIn(rider);
+    await phone.evaluate(
+      ({
+        simulator: {
+          devices: {storage},
+        },
+      }) => {
+        const {multiSet} = storage;
+        storage.multiSet = entries =>
+          new Promise(resolve => setTimeout(resolve, 500)).then(() => multiSet(entries));
+      },
+    );
+    await phone.pressButton(/^Log hours/);
+    await phone.pressButton('+1 h');
+  });
+
+  test('a kill directly after the confirmation loses no reading', async ({phone, page}) => {
+    await phone.setOnline(false);
+    await phone.pressButton('Save reading');
+    await phone.getText('Logged 13.0 h').waitFor();
+    await page.reload();
+    await expect(getCard(phone, 'bike-card')).toContainText('13.0');
+  });
+
+  test('a double tap saves one reading', async ({phone, rider}) => {
+    await phone.getButton('Save reading').dblclick();
+    await phone.getText('Logged 13.0 h').waitFor();
+    await phone.syncNow();
+    expect((await rider.http.get('/hour-readings')).data.items).toHaveLength(1);
+  });
+});

@@ -136,7 +136,7 @@ function ServiceEditor({summary, service, planIds}: ServiceEditorProps): ReactEl
           )}
           <ServicePlansField control={control} plans={summary.plans} />
         </>
-        <>
+        <Deferred>
           <ServicePartsField control={control} />
           <FieldRow>
             <FormTextField control={control} name="cost" label="Cost" inputMode="decimal" />
@@ -149,11 +149,9 @@ function ServiceEditor({summary, service, planIds}: ServiceEditorProps): ReactEl
               selectTextOnFocus
             />
           </FieldRow>
-          <Deferred>
-            <FormTextField control={control} name="notes" label="Notes" multiline />
-            <PhotoListField photoUrls={photosField.value} onChange={photosField.onChange} />
-          </Deferred>
-        </>
+          <FormTextField control={control} name="notes" label="Notes" multiline />
+          <PhotoListField photoUrls={photosField.value} onChange={photosField.onChange} />
+        </Deferred>
       </Columns>
     </FormScreen>
   );
