@@ -27,12 +27,14 @@ const NATIVE_ESM_PACKAGES = [
 
 module.exports = {
   testTimeout: 60_000,
-  // The default leaves one of two cores idle. More than four would exhaust PostgreSQL's connections.
+  // The default leaves one of two cores idle. More than four would exhaust PostgreSQL's
+  // connections.
   maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: 'node',
-      // Jest otherwise resolves Math through a proxy on each use, which slows numeric code many times.
+      // Jest otherwise resolves Math through a proxy on each use, which slows numeric code many
+      // times.
       sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       setupFiles: ['<rootDir>/test/support/seedProperties.ts'],

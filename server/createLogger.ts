@@ -1,6 +1,9 @@
 import {type DestinationStream, type Logger, pino} from 'pino';
 
-/** Omits the message and properties: database and HTTP errors embed request values such as positions. */
+/**
+ * Omits the message and properties: database and HTTP errors embed request values such as
+ * positions.
+ */
 export function serializeError(error: Error & {code?: unknown; parent?: {code?: unknown}}): object {
   return {
     type: error.name,

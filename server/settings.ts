@@ -14,7 +14,10 @@ const environmentSchema = z.object({
 export type Environment = Record<string, string | undefined>;
 export type ServerSettings = z.output<typeof environmentSchema>;
 
-/** Parses `environment` with `schema`, treating blank values as unset. The error names every invalid setting. */
+/**
+ * Parses `environment` with `schema`, treating blank values as unset. The error names every invalid
+ * setting.
+ */
 export function parseEnvironment<Output>(
   schema: z.ZodType<Output>,
   environment: Environment,

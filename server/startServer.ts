@@ -15,7 +15,8 @@ import {startRideLineJobs} from './routing/ownTracks/rideLineJobs';
 import {type Environment, readServerSettings} from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
-// Longer than a proxy's usual 60 s, so the proxy never reuses a connection that the server is closing.
+// Longer than a proxy's usual 60 s, so the proxy never reuses a connection that the server is
+// closing.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface RunningServer {

@@ -30,7 +30,9 @@ export const segmentResponseSchema = z.discriminatedUnion('kind', [
   }),
   z.object({
     kind: z.literal('straight'),
-    /** Runs from exactly `from` to exactly `to`, with intermediate points for the elevation profile. */
+    /**
+     * Runs from exactly `from` to exactly `to`, with intermediate points for the elevation profile.
+     */
     points: routePointsSchema,
     reason: z.enum(['requested', 'no_track_nearby', 'not_connected', 'too_far']),
   }),

@@ -7,7 +7,10 @@ export function createSearchText(text: string): string {
   return ['', ...new Set([...splitIntoWords(text), ...joinedWords])].join(' ');
 }
 
-/** Returns the substrings that a search text must all contain to match `query`. Each matches the start of a term. */
+/**
+ * Returns the substrings that a search text must all contain to match `query`. Each matches the
+ * start of a term.
+ */
 export function listSearchSubstrings(query: string): string[] {
   const tireSize = parseTireSize(query);
   if (tireSize) {

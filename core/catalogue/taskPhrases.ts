@@ -35,7 +35,10 @@ const IGNORED_WORDS = new Set(
   'a adjust and change check clean fit inspect new of or renew replace service the'.split(' '),
 );
 
-/** Returns the search phrases for the parts that a maintenance task uses. Any one of them is a match. */
+/**
+ * Returns the search phrases for the parts that a maintenance task uses. Any one of them is a
+ * match.
+ */
 export function listTaskPhrases(task: string): string[] {
   const words = splitIntoWords(task.replaceAll('&', ' and '));
   const text = words.join(' ');

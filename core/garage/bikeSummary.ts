@@ -50,7 +50,10 @@ export function summarizeBike(
   };
 }
 
-/** Returns the plans as they will stand on `date` after `addedTenths` more riding, most urgent first. */
+/**
+ * Returns the plans as they will stand on `date` after `addedTenths` more riding, most urgent
+ * first.
+ */
 export function projectPlans(
   {plans, ledger, usage}: BikeSummary,
   addedTenths: number,

@@ -10,7 +10,10 @@ const MAX_ESTIMATE_DAYS = 365;
 export type Forecast =
   {kind: 'rides'; rideCount: number} | {kind: 'estimatedDate' | 'dueDate'; date: CalendarDate};
 
-/** Returns when a plan falls due. Undefined if it is due already, or depends on hours and there is too little history. */
+/**
+ * Returns when a plan falls due. Undefined if it is due already, or depends on hours and there is
+ * too little history.
+ */
 export function forecastPlan(
   {tenthsLeft = Infinity, daysLeft = Infinity, limitedBy}: PlanProgress,
   {tenthsPerDay, tenthsPerRide}: Usage,

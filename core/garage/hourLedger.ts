@@ -33,7 +33,10 @@ export interface HourLedger {
   lifetimeHours: number;
 }
 
-/** Hours as a record stores them. Without a valid `meterId`, the meter in use when they were read applies. */
+/**
+ * Hours as a record stores them. Without a valid `meterId`, the meter in use when they were read
+ * applies.
+ */
 export interface RecordedHours {
   hours: number;
   date: CalendarDate;
@@ -147,7 +150,10 @@ export function toLifetimeTenths(ledger: HourLedger, recorded: RecordedHours): n
   return toTenths(recorded.hours) + findMeterOf(ledger, recorded).offsetTenths;
 }
 
-/** Returns the `readAt` for a reading taken now. It sorts last even if another phone's clock ran ahead. */
+/**
+ * Returns the `readAt` for a reading taken now. It sorts last even if another phone's clock ran
+ * ahead.
+ */
 export function stampReading(ledger: HourLedger, nowMs: number): string {
   return new Date(Math.max(nowMs, ledger.latestEntry.timeMs + 1)).toISOString();
 }

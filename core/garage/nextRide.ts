@@ -12,7 +12,10 @@ export interface PlannedRide {
 export interface RideJob {
   /** The plan as it stands today. */
   progress: PlanProgress;
-  /** `dueByDate` and `dueByHours` fall due by the end of the ride; `dueAfter` is only due soon by then. */
+  /**
+   * `dueByDate` and `dueByHours` fall due by the end of the ride; `dueAfter` is only due soon by
+   * then.
+   */
   reason: 'overdue' | 'dueByDate' | 'dueByHours' | 'dueAfter';
 }
 

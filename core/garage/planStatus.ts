@@ -24,7 +24,9 @@ export interface PlanProgress {
   /** Negative when overdue; undefined if the plan has no such interval. */
   tenthsLeft?: number;
   daysLeft?: number;
-  /** The interval that decides the status: the one with the worse status, else the one more used up. */
+  /**
+   * The interval that decides the status: the one with the worse status, else the one more used up.
+   */
   limitedBy: 'hours' | 'days';
   /** The used share of that interval; above 1 when overdue. */
   usedFraction: number;
@@ -65,7 +67,10 @@ export function sortServicesNewestFirst(
   });
 }
 
-/** The latest service that covers `plan`, else its typed baseline, else the bike's starting hours and creation date. */
+/**
+ * The latest service that covers `plan`, else its typed baseline, else the bike's starting hours
+ * and creation date.
+ */
 export function findLastDone(
   ledger: HourLedger,
   plan: ServicePlan,

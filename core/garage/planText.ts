@@ -14,7 +14,10 @@ export const STATUS_LABELS: Record<MaintenanceStatus, string> = {
   overdue: 'Overdue',
 };
 
-/** `2.6 h left`, `1.4 h over`, `12 days left` or `Due today`, for the interval that decides the status. */
+/**
+ * `2.6 h left`, `1.4 h over`, `12 days left` or `Due today`, for the interval that decides the
+ * status.
+ */
 export function describeRemaining(progress: PlanProgress, formatter: Formatter): string {
   const isInDays = progress.limitedBy === 'days';
   const remaining = isInDays ? progress.daysLeft : progress.tenthsLeft;
@@ -73,7 +76,10 @@ export function describeForecast(
   return `${forecast.kind === 'dueDate' ? 'due' : 'about'} ${describeDate(forecast.date, today, formatter)}`;
 }
 
-/** `last at 65.0 h`, `last on 8 Mar`, or `from 12.0 h` where the bike's start stands in for that figure. */
+/**
+ * `last at 65.0 h`, `last on 8 Mar`, or `from 12.0 h` where the bike's start stands in for that
+ * figure.
+ */
 export function describeLastDone(
   {plan, lastDone}: PlanProgress,
   {ledger, today}: BikeSummary,

@@ -10,7 +10,10 @@ const MAX_HOURS_PER_READING = 100;
 
 export const hoursTextSchema = acceptDecimalText(hoursField);
 
-/** Returns why `hours` cannot follow `currentHours` without a meter correction. Applies at entry, never at sync. */
+/**
+ * Returns why `hours` cannot follow `currentHours` without a meter correction. Applies at entry,
+ * never at sync.
+ */
 export function findRangeError(
   currentHours: number,
   hours: number,

@@ -76,7 +76,9 @@ export function getDueStatuses(summaries: readonly BikeSummary[]): DueStatuses {
   return toDueStatuses(summaries.flatMap(listDuePlans));
 }
 
-/** Returns one reminder for each bike with plans whose status is worse than the one in `announced`. */
+/**
+ * Returns one reminder for each bike with plans whose status is worse than the one in `announced`.
+ */
 export function listNewReminders(
   summaries: readonly BikeSummary[],
   announced: DueStatuses,

@@ -28,7 +28,10 @@ export interface ServiceEffect {
   error?: string;
 }
 
-/** A service dated today follows the latest reading. An earlier one goes at the end of its day, and `storedService` keeps its position. */
+/**
+ * A service dated today follows the latest reading. An earlier one goes at the end of its day, and
+ * `storedService` keeps its position.
+ */
 export function getServicePosition(
   ledger: HourLedger,
   date: CalendarDate,

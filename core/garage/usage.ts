@@ -21,7 +21,10 @@ export interface UsageInterval {
   isRide: boolean;
 }
 
-/** Newest first. Neither a correction nor the part of a reading that was later corrected counts as use. */
+/**
+ * Newest first. Neither a correction nor the part of a reading that was later corrected counts as
+ * use.
+ */
 export function listUsageIntervals({entries, latestEntry}: HourLedger): UsageInterval[] {
   const intervals: UsageInterval[] = [];
   let later: LedgerEntry = latestEntry;

@@ -6,7 +6,10 @@ export const TILE_PIXELS = 256;
 
 const MAX_LATITUDE = 85.051128;
 
-/** Web Mercator, with the world as a unit square and the origin at its north-west corner. Multiply by `2 ** zoom` for tile coordinates. */
+/**
+ * Web Mercator, with the world as a unit square and the origin at its north-west corner. Multiply
+ * by `2 ** zoom` for tile coordinates.
+ */
 export function toMercator({lat, lon}: GeoPoint): PlanePoint {
   const latitude = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return {x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI)};

@@ -21,7 +21,9 @@ export function wrapDegrees(degrees: number): number {
   return degrees >= -180 && degrees <= 180 ? degrees : degrees - 360 * Math.round(degrees / 360);
 }
 
-/** Equirectangular projection. At 45° latitude its scale is off by 0.16% per 10 km from `origin`. */
+/**
+ * Equirectangular projection. At 45° latitude its scale is off by 0.16% per 10 km from `origin`.
+ */
 export function createProjection(origin: GeoPoint): Projection {
   const metresPerDegreeLon = METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
   return {

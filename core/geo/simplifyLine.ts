@@ -15,7 +15,9 @@ function simplifyPiece<Point extends GeoPoint>(points: Point[], toleranceM: numb
   return (simplify(projected, toleranceM) as typeof projected).map(({point}) => point);
 }
 
-/** Returns the subset of `points` that stays within about `toleranceM` of the line, ends included. */
+/**
+ * Returns the subset of `points` that stays within about `toleranceM` of the line, ends included.
+ */
 export function simplifyLine<Point extends GeoPoint>(
   points: readonly Point[],
   toleranceM: number,

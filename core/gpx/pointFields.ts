@@ -5,7 +5,8 @@ import {quantizePoint} from '../tracks/fixedPoint';
 import {parseNumber, parseTime} from './parseValues';
 import {getLocalName} from './xml';
 
-// The layout that nearly every recorder writes. Matching it is several times faster than parsing it.
+// The layout that nearly every recorder writes. Matching it is several times faster than parsing
+// it.
 const USUAL_TRACK_POINT = new RegExp(
   [
     '\\s*<trkpt lat="([^"<]*)" lon="([^"<]*)">',

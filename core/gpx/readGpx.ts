@@ -21,7 +21,9 @@ function hasRideTime({t}: TrackPoint): boolean {
   return t >= MIN_RIDE_T && t < MAX_RIDE_T;
 }
 
-/** Keeps the points whose times advance. Where time steps back, the shorter side is the wrong one. */
+/**
+ * Keeps the points whose times advance. Where time steps back, the shorter side is the wrong one.
+ */
 function dropOutOfOrder(points: readonly TrackPoint[]): TrackPoint[] {
   const ordered: TrackPoint[] = [];
   let latest: TrackPoint | undefined;

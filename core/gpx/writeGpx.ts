@@ -50,7 +50,9 @@ function* formatPoints<Point>(
   return lines.join('\n');
 }
 
-/** Returns a GPX 1.1 document: a ride as a `trk` with one `trkseg` per segment, a route as an `rte`. */
+/**
+ * Returns a GPX 1.1 document: a ride as a `trk` with one `trkseg` per segment, a route as an `rte`.
+ */
 export function* writeGpx(item: GpxItem): Steps<string> {
   const name = formatName(item.name);
   if (item.kind === 'route') {

@@ -17,7 +17,10 @@ function resolveSeparator(text: string, isAllowed: (value: number) => boolean): 
   return {error: `${text} can be read two ways. Type ${grouped} or ${toDecimalText(fractional)}`};
 }
 
-/** Returns text that `parseDecimal` reads back as `value`. A fourth decimal rules out digit grouping. */
+/**
+ * Returns text that `parseDecimal` reads back as `value`. A fourth decimal rules out digit
+ * grouping.
+ */
 export function toDecimalText(value: number, decimals?: number): string {
   const text = decimals === undefined ? String(value) : value.toFixed(decimals);
   return SINGLE_SEPARATOR_BEFORE_THREE_DIGITS.test(text) ? `${text}0` : text;

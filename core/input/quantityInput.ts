@@ -7,7 +7,9 @@ import {acceptOptionalDecimalText} from './textSchemas';
 export interface QuantityInput<Output> {
   unit: string;
   initialText: string;
-  /** Converts the text to the stored unit, then applies the record's rule. Blank text is undefined. */
+  /**
+   * Converts the text to the stored unit, then applies the record's rule. Blank text is undefined.
+   */
   schema: z.ZodType<Output, string>;
 }
 

@@ -25,7 +25,9 @@ export function getCountryName(code: string): string {
   return COUNTRIES[code]?.name ?? code;
 }
 
-/** Transforms an English or native name, an abbreviation or a code to the ISO 3166-1 alpha-2 code. */
+/**
+ * Transforms an English or native name, an abbreviation or a code to the ISO 3166-1 alpha-2 code.
+ */
 export const countryTextSchema = z
   .string()
   .transform(findCountryCode)

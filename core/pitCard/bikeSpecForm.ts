@@ -7,7 +7,9 @@ import {premixRatioTextSchema} from './premix';
 
 export type BikeSpecFields = Omit<BikeSpec, 'id' | 'updatedAt' | 'bikeId'>;
 
-/** A row carries its own `storedTorqueNm`, because its index changes when another row is removed. */
+/**
+ * A row carries its own `storedTorqueNm`, because its index changes when another row is removed.
+ */
 interface TorqueRow {
   fastener: string;
   torqueText: string;

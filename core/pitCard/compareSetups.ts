@@ -9,7 +9,10 @@ export interface ComparisonRow {
   isDifferent: boolean;
 }
 
-/** Lists the fields set in either setup. Displayed text is compared, so rounding noise from a unit conversion is no difference. */
+/**
+ * Lists the fields set in either setup. Displayed text is compared, so rounding noise from a unit
+ * conversion is no difference.
+ */
 export function compareSetups(
   first: BikeSetup,
   second: BikeSetup,

@@ -5,7 +5,10 @@ function getActivationTime(setup: BikeSetup): number {
   return Date.parse(setup.activatedAt ?? '');
 }
 
-/** Returns the setup activated last among one bike's `setups`. The id breaks a tie, so all phones agree. */
+/**
+ * Returns the setup activated last among one bike's `setups`. The id breaks a tie, so all phones
+ * agree.
+ */
 export function findCurrentSetup(setups: readonly BikeSetup[]): BikeSetup | undefined {
   return setups
     .filter(setup => setup.activatedAt !== undefined)

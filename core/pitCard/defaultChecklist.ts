@@ -14,7 +14,10 @@ const DEFAULT_CHECKS = [
   'Ride plan shared',
 ];
 
-/** The list until the rider edits it. Its ids are stable, so ticks survive a restart and the first edit. */
+/**
+ * The list until the rider edits it. Its ids are stable, so ticks survive a restart and the first
+ * edit.
+ */
 export function createDefaultChecklistItems(checklistId: string): Checklist['items'] {
   return DEFAULT_CHECKS.map(text => ({id: deriveId(checklistId, text), text}));
 }

@@ -74,7 +74,9 @@ export function classifySag(sagMm: number, {minMm, maxMm}: SagRange): 'low' | 't
   return Math.round(sagMm) > maxMm ? 'high' : 'typical';
 }
 
-/** Preload sets rider sag. Only once that is right does static sag say anything about the spring. */
+/**
+ * Preload sets rider sag. Only once that is right does static sag say anything about the spring.
+ */
 export function getSagAdvice({staticSagMm, riderSagMm}: Sag): string {
   const preloadAdvice = {
     low: 'Back off the spring preload for more rider sag, then measure again.',

@@ -40,7 +40,10 @@ export const bikeSchema = recordSchema.extend({
   startingHours: hoursField.default(0),
   nickname: createTextField(40).optional(),
   archivedAt: instantField.optional(),
-  /** Where the bike was added. Gives the rider's calendar day to code that runs in another time zone. */
+  /**
+   * Where the bike was added. Gives the rider's calendar day to code that runs in another time
+   * zone.
+   */
   utcOffsetMin: z.int().min(-720).max(840).default(0),
 });
 
@@ -68,7 +71,9 @@ export const servicePlanSchema = recordSchema.extend({
     .min(1, 'Enter 1 day or more')
     .max(3650, 'Enter 3650 days at most')
     .optional(),
-  /** The last-done values that the rider typed. They apply until a service record covers the plan. */
+  /**
+   * The last-done values that the rider typed. They apply until a service record covers the plan.
+   */
   baselineHours: hoursField.optional(),
   baselineDate: calendarDateField.optional(),
   baselineMeterId: idField.optional(),

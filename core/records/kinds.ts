@@ -15,7 +15,10 @@ import {settingsSchema} from './settings';
 const ownedByBike = {field: 'bikeId', kind: 'bikes', onDelete: 'cascade'} as const;
 const linkedToBike = {field: 'bikeId', kind: 'bikes', onDelete: 'clear'} as const;
 
-/** Every synced record kind, parents before children. Phone and server both derive sync from this table. */
+/**
+ * Every synced record kind, parents before children. Phone and server both derive sync from this
+ * table.
+ */
 export const recordKinds = {
   settings: {path: '/settings', schema: settingsSchema, references: []},
   healthNotes: {path: '/health-notes', schema: healthNotesSchema, references: []},

@@ -16,7 +16,9 @@ export const MAX_RIDE_MS = 12 * MS_PER_HOUR;
 export const STOP_LABELS = ['fuel', 'rest', 'repair', 'crash', 'photo'] as const;
 export const TURNAROUND_LABELS = ['deadEnd', 'blocked', 'tooHard', 'wrongTurn'] as const;
 
-/** Track points are stored apart from the record. `hoursAdded` is derived from the hour readings. */
+/**
+ * Track points are stored apart from the record. `hoursAdded` is derived from the hour readings.
+ */
 export const rideSchema = recordSchema.extend({
   routeId: idField.optional(),
   bikeId: idField.optional(),
@@ -35,10 +37,16 @@ export const rideSchema = recordSchema.extend({
   notes: createTextField(2000).default(''),
   utcOffsetMin: z.int().min(-720).max(840).default(0),
   setupId: idField.optional(),
-  /** Number of stored track points, trimmed ones included; tells a complete download from a partial one. */
+  /**
+   * Number of stored track points, trimmed ones included; tells a complete download from a partial
+   * one.
+   */
   pointCount: countField.default(0),
   lapCount: countField.default(0),
-  /** SVG path data, so that a list draws the track without reading points. Malformed data crashes the native parser. */
+  /**
+   * SVG path data, so that a list draws the track without reading points. Malformed data crashes
+   * the native parser.
+   */
   outline: z
     .string()
     .max(MAX_OUTLINE_LENGTH)
@@ -46,12 +54,17 @@ export const rideSchema = recordSchema.extend({
     .default(''),
   /** Identify the track as recorded and as trimmed, so that a repeated import is recognised. */
   trackFingerprints: z.array(createTextField(100)).max(2).default([]),
-  /** Points before `trimStartAt` or after `trimEndAt` stay stored but are left out of the analysis. */
+  /**
+   * Points before `trimStartAt` or after `trimEndAt` stay stored but are left out of the analysis.
+   */
   trimStartAt: instantField.optional(),
   trimEndAt: instantField.optional(),
 });
 
-/** An event of the whole recording. A trim changes none, so it cannot overwrite a label from another phone. */
+/**
+ * An event of the whole recording. A trim changes none, so it cannot overwrite a label from another
+ * phone.
+ */
 export const rideEventSchema = recordSchema.extend({
   rideId: idField,
   kind: z.enum(['stop', 'turnaround']),

@@ -41,7 +41,10 @@ const routePlanSchema = z.object({
     .max(MAX_WAYPOINTS),
 });
 
-/** `points` accompany the record in `PUT` and `GET /routes/{id}`, but not in lists, changes or the store. */
+/**
+ * `points` accompany the record in `PUT` and `GET /routes/{id}`, but not in lists, changes or the
+ * store.
+ */
 export const routeSchema = recordSchema.extend({
   name: createTextField(MAX_ROUTE_NAME_LENGTH).min(1, 'Name the route'),
   distanceM: countField,

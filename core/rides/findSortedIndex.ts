@@ -1,4 +1,6 @@
-/** Binary search: the index of the first item whose `key` is at least `value`, else the last index. */
+/**
+ * Binary search: the index of the first item whose `key` is at least `value`, else the last index.
+ */
 export function findSortedIndex<Key extends string>(
   items: readonly Record<Key, number>[],
   key: Key,

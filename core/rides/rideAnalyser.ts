@@ -22,7 +22,9 @@ export interface RideAnalyser {
   readonly samples: readonly RideSample[];
   /** Takes constant time, however long the ride is. */
   addPoint(point: TrackPoint): void;
-  /** Brings samples and totals up to the last point. Call at a pause: no line joins the next point. */
+  /**
+   * Brings samples and totals up to the last point. Call at a pause: no line joins the next point.
+   */
   endSegment(): void;
   /** Totals up to the last sample. */
   getTotals(): RideTotals;

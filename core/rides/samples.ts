@@ -14,7 +14,9 @@ export function findSampleIndex(
   return findSortedIndex(samples, axis, value);
 }
 
-/** Position, time and running totals at `value`, clamped to the ride. `samples` must not be empty. */
+/**
+ * Position, time and running totals at `value`, clamped to the ride. `samples` must not be empty.
+ */
 export function interpolateSample(
   samples: readonly RideSample[],
   axis: SampleAxis,

@@ -14,7 +14,9 @@ const MAX_ZOOM = 16;
 const SAMPLES_PER_TILE = 4;
 const NEIGHBOUR_OFFSETS = [-1, 0, 1];
 
-/** Returns `x * tileCount + y` for each tile under the line, stopping early once there are too many. */
+/**
+ * Returns `x * tileCount + y` for each tile under the line, stopping early once there are too many.
+ */
 function findLineTiles(points: readonly GeoPoint[], tileCount: number): Set<number> {
   const tiles = new Set<number>();
   const projected = points.map(toMercator);

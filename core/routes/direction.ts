@@ -11,7 +11,9 @@ const MIN_MEAN_WIDTH_M = 5;
 // The head of a lollipop route has a direction however long its stem is.
 const DECISIVE_AREA_M2 = 20_000;
 
-/** False for a loop that encloses almost no area, such as an out-and-back or an even figure-eight. */
+/**
+ * False for a loop that encloses almost no area, such as an out-and-back or an even figure-eight.
+ */
 export function isCounterClockwise(loop: readonly GeoPoint[]): boolean {
   const [origin] = loop;
   if (!origin) {

@@ -29,7 +29,10 @@ function dropRepeatedPoints(points: readonly RoutePoint[]): RoutePoint[] {
   );
 }
 
-/** Returns the points as they are stored, a loop clockwise, and the record fields that follow from them. */
+/**
+ * Returns the points as they are stored, a loop clockwise, and the record fields that follow from
+ * them.
+ */
 export function prepareRoute(
   drawnPoints: readonly RoutePoint[],
   segments?: RoutePlan['segments'],

@@ -19,7 +19,9 @@ const PROGRESS_TOLERANCE_M = 15;
 /** Returns the match for the next position, or undefined if no leg is within the radius. */
 export type ProgressMatcher = (position: PlanePoint) => LegMatch | undefined;
 
-/** Chooses among the legs near each position by offset, heading and continuity with the last match. */
+/**
+ * Chooses among the legs near each position by offset, heading and continuity with the last match.
+ */
 export function createProgressMatcher(
   line: MeasuredLine,
   index: LineIndex,

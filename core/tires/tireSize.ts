@@ -30,7 +30,10 @@ function parseInchSize(text: string): string | undefined {
   return isInRange(width, 2, 6) && isRimDiameter(rim) ? `${width.toFixed(2)}-${rim}` : undefined;
 }
 
-/** Returns the canonical spelling (`110/100-18` or `4.00-18`), or undefined if `input` is not a tire size. */
+/**
+ * Returns the canonical spelling (`110/100-18` or `4.00-18`), or undefined if `input` is not a tire
+ * size.
+ */
 export function parseTireSize(input: string): string | undefined {
   if (input.length > MAX_TEXT_LENGTH) {
     return undefined;

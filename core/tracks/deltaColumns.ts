@@ -1,12 +1,17 @@
 import type {TrackPoint} from '../geo/point';
 import {type FixedPointRow, fromFixedPointRow, toFixedPointRow} from './fixedPoint';
 
-/** One array per field of `FixedPointRow`. Each value is the difference from the last non-null one. */
+/**
+ * One array per field of `FixedPointRow`. Each value is the difference from the last non-null one.
+ */
 export type DeltaColumns = (number | null)[][];
 
 const COLUMN_COUNT: FixedPointRow['length'] = 7;
 
-/** Deltas are small and repetitive: a fifth of the size of point objects as JSON, and they deflate well. */
+/**
+ * Deltas are small and repetitive: a fifth of the size of point objects as JSON, and they deflate
+ * well.
+ */
 export function toDeltaColumns(points: readonly TrackPoint[]): DeltaColumns {
   const rows = points.map(toFixedPointRow);
   return Array.from({length: COLUMN_COUNT}, (_, columnIndex) => {

@@ -46,7 +46,9 @@ export function fromFixedPointRow(row: FixedPointRow): TrackPoint {
   };
 }
 
-/** Rounds `point` to stored precision, so figures computed before and after storage are identical. */
+/**
+ * Rounds `point` to stored precision, so figures computed before and after storage are identical.
+ */
 export function quantizePoint(point: TrackPoint): TrackPoint {
   return fromFixedPointRow(toFixedPointRow(point));
 }

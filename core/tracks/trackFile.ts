@@ -7,7 +7,10 @@ const COMPLETE_ROW = new RegExp(
   'g',
 );
 
-/** Encodes one JSON row per line. Each starts with its newline, so an append after a torn write begins a new line. */
+/**
+ * Encodes one JSON row per line. Each starts with its newline, so an append after a torn write
+ * begins a new line.
+ */
 export function encodeTrackLines(points: readonly TrackPoint[]): string {
   return points.map(point => `\n${JSON.stringify(toFixedPointRow(point))}`).join('');
 }

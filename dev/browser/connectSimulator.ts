@@ -22,7 +22,10 @@ export async function syncClock({clock}: Simulator): Promise<void> {
   clock.offsetMs.setValue(Math.max(offsetMs, clock.offsetMs.getSnapshot()));
 }
 
-/** Keeps the phone's conditions across a reload, which stands for an app restart, and shares them with the dev server. */
+/**
+ * Keeps the phone's conditions across a reload, which stands for an app restart, and shares them
+ * with the dev server.
+ */
 export async function connectSimulator(simulator: Simulator): Promise<void> {
   persistValue('isOnline', simulator.isOnline);
   persistValue('freeBytes', simulator.freeBytes);

@@ -7,7 +7,10 @@ export interface PhoneHandle {
   session: Session;
   /** Signs in with a real code from the local inbox. */
   signIn(email: string): Promise<void>;
-  /** Moves the clock of both the app and the server, as if the app had been in the background meanwhile. */
+  /**
+   * Moves the clock of both the app and the server, as if the app had been in the background
+   * meanwhile.
+   */
   advanceClock(durationMs: number): Promise<void>;
   openFileWithApp(file: File): Promise<void>;
 }

@@ -16,7 +16,10 @@ export interface PhoneAction {
   detail: string;
 }
 
-/** The controls and observations of a simulated phone. It needs no browser, so Node tests use it too. */
+/**
+ * The controls and observations of a simulated phone. It needs no browser, so Node tests use it
+ * too.
+ */
 export interface Simulator {
   devices: Omit<
     Devices,

@@ -31,7 +31,10 @@ function concatenateBytes(chunks: Uint8Array[]): Bytes {
   return bytes;
 }
 
-/** A file system with the phone's strictness: writes need their directory, and a move never replaces. */
+/**
+ * A file system with the phone's strictness: writes need their directory, and a move never
+ * replaces.
+ */
 export async function createFileStandIn(
   backend: StorageBackend,
   isOnline: () => boolean,

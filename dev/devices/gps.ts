@@ -6,7 +6,10 @@ import type {DevClock} from './clock';
 
 export interface GpsStandIn {
   device: LocationDevice;
-  /** Setting it stands for a trip to the system settings, so the app leaves the foreground and returns. */
+  /**
+   * Setting it stands for a trip to the system settings, so the app leaves the foreground and
+   * returns.
+   */
   permission: WritableObservable<LocationPermission>;
   /** Android's location switch. A watch that starts while it is off fails and never recovers. */
   isSwitchedOn: WritableObservable<boolean>;
@@ -14,7 +17,10 @@ export interface GpsStandIn {
   countWatchers(): number;
   /** Delivers `fix` with its own timestamp, if the app may receive fixes. */
   deliverFix(fix: Fix): void;
-  /** Delivers `fixes` at once, shifted to begin a second from now, and moves the clock along with them. */
+  /**
+   * Delivers `fixes` at once, shifted to begin a second from now, and moves the clock along with
+   * them.
+   */
   emitFixes(fixes: readonly Fix[]): void;
 }
 

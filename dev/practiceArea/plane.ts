@@ -16,7 +16,10 @@ export function getPlaneDistance(from: PlanePoint, to: PlanePoint): number {
   return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
-/** The point at `fraction` of the way from `from` to `to`, shifted left by `offset` times their distance. */
+/**
+ * The point at `fraction` of the way from `from` to `to`, shifted left by `offset` times their
+ * distance.
+ */
 export function interpolateOnPlane(
   from: PlanePoint,
   to: PlanePoint,

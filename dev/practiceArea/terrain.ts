@@ -15,7 +15,9 @@ export function getValleyY(x: number): number {
   return 0.22 * x + 600 * Math.sin(x / 1900) - 250;
 }
 
-/** Folding noise at zero leaves rounded hills with a branching network of side valleys between them. */
+/**
+ * Folding noise at zero leaves rounded hills with a branching network of side valleys between them.
+ */
 function sampleFoldedNoise(x: number, y: number, seed: number): number {
   const value = sampleNoise(x, y, seed);
   return Math.sqrt(value * value + 0.012);

@@ -5,7 +5,10 @@ import {getPlaneDistance, interpolateOnPlane} from './plane';
 import {getLandformHeight, getValleyY} from './terrain';
 
 const STATION_SPACING_M = 75;
-/** How far a way may stray from the straight line, as a share of its length. It keeps neighbours apart. */
+/**
+ * How far a way may stray from the straight line, as a share of its length. It keeps neighbours
+ * apart.
+ */
 const MAX_OFFSET = 0.24;
 const OFFSETS = Array.from({length: 17}, (_, index) => (index / 8 - 1) * MAX_OFFSET);
 const GRADE_PENALTY = 60;
@@ -24,7 +27,9 @@ export function roundCorners(points: PlanePoint[], passCount: number): PlanePoin
   return roundCorners([points[0]!, ...cutPoints.slice(1, -1), points.at(-1)!], passCount - 1);
 }
 
-/** Chooses one sideways offset per station so that the whole line is as short and level as possible. */
+/**
+ * Chooses one sideways offset per station so that the whole line is as short and level as possible.
+ */
 function findGentleLine(from: PlanePoint, to: PlanePoint): PlanePoint[] {
   const stepCount = Math.ceil(getPlaneDistance(from, to) / STATION_SPACING_M);
   let candidates = [{line: [from], point: from, height: getLandformHeight(from), cost: 0}];

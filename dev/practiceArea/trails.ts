@@ -69,7 +69,9 @@ export function getJunction(name: JunctionName): TerrainPoint {
   return toTerrainPoint(JUNCTIONS[name]);
 }
 
-/** Points about 12 m apart along the area's ways, starting at the paddock. A loop also ends there. */
+/**
+ * Points about 12 m apart along the area's ways, starting at the paddock. A loop also ends there.
+ */
 export function getTrailPoints(name: TrailName): TerrainPoint[] {
   const junctions: JunctionName[] = TRAILS[name];
   return junctions

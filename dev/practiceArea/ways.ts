@@ -38,7 +38,10 @@ export const DESIGNED_LINKS: Link[] = CHAINS.flatMap(({kind, junctions}) =>
     .map((name, index) => ({kind, from: JUNCTIONS[junctions[index]!], to: JUNCTIONS[name]})),
 );
 
-/** True if `point` is inside the circle whose diameter is the link. Links with empty circles never cross (a Gabriel graph). */
+/**
+ * True if `point` is inside the circle whose diameter is the link. Links with empty circles never
+ * cross (a Gabriel graph).
+ */
 function isInsideLinkCircle(point: PlanePoint, {from, to}: Link): boolean {
   const radius = getPlaneDistance(from, to) / 2;
   return getPlaneDistance(point, interpolateOnPlane(from, to, 0.5)) < radius - 1;

@@ -12,12 +12,16 @@ export interface RetailerOrder {
   currency: string;
 }
 
-/** The stand-in's order book. It has its own schema in the dev database, so it survives a restart. */
+/**
+ * The stand-in's order book. It has its own schema in the dev database, so it survives a restart.
+ */
 export interface RetailerOrders {
   findOrder(reference: string): Promise<RetailerOrder | undefined>;
   /** Does nothing for a known reference. */
   addOrder(order: Pick<RetailerOrder, 'reference' | 'items' | 'currency'>): Promise<void>;
-  /** Changes every order in one of `fromStatuses`, or only `reference`. Returns how many changed. */
+  /**
+   * Changes every order in one of `fromStatuses`, or only `reference`. Returns how many changed.
+   */
   changeStatus(
     fromStatuses: RetailerStatus[],
     status: RetailerStatus,

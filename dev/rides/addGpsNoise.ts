@@ -22,7 +22,9 @@ const VERTICAL_DRIFT_RATIO = 1.6;
 // A receiver's own filter smooths the drift over about this long.
 const RECEIVER_RESPONSE_SEC = 1;
 
-/** Adds what a receiver does to exact `points`: drift, spikes of 50 to 150 m, and short dropouts. */
+/**
+ * Adds what a receiver does to exact `points`: drift, spikes of 50 to 150 m, and short dropouts.
+ */
 export function addGpsNoise(
   points: readonly TrackPoint[],
   reception: Reception,

@@ -8,7 +8,8 @@ export interface Random {
 
 /** A Lehmer generator: the same `seed` always gives the same sequence. */
 export function createRandom(seed: number): Random {
-  // The sine scatters consecutive seeds, whose sequences would otherwise be multiples of each other.
+  // The sine scatters consecutive seeds, whose sequences would otherwise be multiples of each
+  // other.
   let state = 1 + Math.floor((Math.abs(Math.sin(seed + 1) * 10_000) % 1) * (MODULUS - 1));
 
   function drawUniform(min: number, max: number): number {

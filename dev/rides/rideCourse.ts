@@ -57,7 +57,9 @@ function limitAcceleration(nodes: RiddenNode[], accelerationMps2: number): void 
   }
 }
 
-/** Gives each node a speed and a time: a varying pace, slower in corners, with limited acceleration. */
+/**
+ * Gives each node a speed and a time: a varying pace, slower in corners, with limited acceleration.
+ */
 export function rideCourse(
   course: readonly CourseNode[],
   {cruiseKph, paceDeviation, accelerationMps2}: (typeof RIDING_STYLES)[RidingStyle],

@@ -9,7 +9,10 @@ import {seedRegion} from './seedRegion';
 import {seedRides} from './seedRides';
 import {seedRoutes} from './seedRoutes';
 
-/** Loads the practice area, the sample catalogue and the demo rider's season, each unless it is there already. */
+/**
+ * Loads the practice area, the sample catalogue and the demo rider's season, each unless it is
+ * there already.
+ */
 export async function seedDemo(stack: Stack): Promise<void> {
   await seedRegion(stack);
   await seedCatalogue(stack);

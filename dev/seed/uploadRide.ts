@@ -12,7 +12,10 @@ export interface EventAnnotation {
   note?: string;
 }
 
-/** Analyses `points` as the app does and stores the ride through the API. `annotations` apply to each kind's events in order. */
+/**
+ * Analyses `points` as the app does and stores the ride through the API. `annotations` apply to
+ * each kind's events in order.
+ */
 export async function uploadRide(
   rider: ApiRider,
   details: RideDetails,

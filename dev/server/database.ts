@@ -29,7 +29,10 @@ async function runAdminStatement(sql: string): Promise<void> {
   }
 }
 
-/** Creates the database `name`, if missing, on the server that DATABASE_URL names, and returns its URL. */
+/**
+ * Creates the database `name`, if missing, on the server that DATABASE_URL names, and returns its
+ * URL.
+ */
 export async function ensureDatabase(name: string): Promise<string> {
   await runAdminStatement(
     `CREATE DATABASE ${escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`,

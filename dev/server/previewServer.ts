@@ -19,7 +19,10 @@ const EXTENSIONS = [
 ];
 const MODULE_TYPES = {'.js': 'jsx'} as const;
 
-/** While the simulated phone is offline, its API requests fail at the socket as they do with no signal. */
+/**
+ * While the simulated phone is offline, its API requests fail at the socket as they do with no
+ * signal.
+ */
 const dropOfflineRequests: Connect.NextHandleFunction = (request, _response, next) => {
   if (
     request.url?.startsWith('/api/') &&

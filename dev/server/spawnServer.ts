@@ -17,7 +17,10 @@ async function stopProcess(child: ChildProcess, signal: NodeJS.Signals): Promise
   return child.exitCode;
 }
 
-/** Runs `entryFile`, by default the production server, in its own process. Its first log line must carry its `port`. */
+/**
+ * Runs `entryFile`, by default the production server, in its own process. Its first log line must
+ * carry its `port`.
+ */
 export async function spawnServer(
   environment: Environment,
   entryFile = 'server/main.ts',

@@ -34,7 +34,9 @@ export interface Stack {
   stop(): Promise<void>;
 }
 
-/** The dev server entry: the real server, with its real clients pointed at stand-ins on loopback. */
+/**
+ * The dev server entry: the real server, with its real clients pointed at stand-ins on loopback.
+ */
 export async function startStack(options: StackOptions): Promise<Stack> {
   const databaseUrl = await ensureDatabase(options.databaseName);
   const clock = createDevClock();

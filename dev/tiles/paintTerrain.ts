@@ -130,7 +130,10 @@ function createWoodlandRaster(tile: Tile): Float64Array {
   return interpolateRaster(tile, gridValues);
 }
 
-/** Returns the tile's RGB pixels, given the heights at `listGridPoints(tile)`; NaN is unknown and drawn plain. */
+/**
+ * Returns the tile's RGB pixels, given the heights at `listGridPoints(tile)`; NaN is unknown and
+ * drawn plain.
+ */
 export function paintTerrain(tile: Tile, style: TerrainStyle, gridHeights: number[]): Uint8Array {
   if (gridHeights.every(Number.isNaN)) {
     return Buffer.alloc(CHANNEL_COUNT, Buffer.from(PLAIN[style]));

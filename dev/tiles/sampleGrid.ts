@@ -7,7 +7,10 @@ export const RASTER_SIDE = TILE_PIXELS + 1;
 
 const SPLINE_SUPPORT = 4;
 
-/** Samples lie about 50 m apart from zoom 13 on. The step divides the tile, so neighbours match at their edges. */
+/**
+ * Samples lie about 50 m apart from zoom 13 on. The step divides the tile, so neighbours match at
+ * their edges.
+ */
 function getStepPixels({z}: Tile): number {
   return Math.max(4, 2 ** (z - 11));
 }
@@ -16,7 +19,10 @@ function getGridSide(tile: Tile): number {
   return TILE_PIXELS / getStepPixels(tile) + SPLINE_SUPPORT;
 }
 
-/** A coarse grid of points over `tile`, row by row. Sampling every pixel would cost 16 times as much. */
+/**
+ * A coarse grid of points over `tile`, row by row. Sampling every pixel would cost 16 times as
+ * much.
+ */
 export function listGridPoints(tile: Tile): GeoPoint[] {
   const step = getStepPixels(tile);
   const diagonal = Array.from({length: getGridSide(tile)}, (_, index) =>
@@ -25,7 +31,9 @@ export function listGridPoints(tile: Tile): GeoPoint[] {
   return diagonal.flatMap(({lat}) => diagonal.map(({lon}) => ({lat, lon})));
 }
 
-/** Replaces each run of NaN that has a known value at both ends of it in its row by a linear ramp. */
+/**
+ * Replaces each run of NaN that has a known value at both ends of it in its row by a linear ramp.
+ */
 function fillVoids(values: Float64Array, rowLength: number): Float64Array {
   let knownIndex = -1;
   values.forEach((value, index) => {
@@ -43,7 +51,9 @@ function fillVoids(values: Float64Array, rowLength: number): Float64Array {
   return values;
 }
 
-/** Resamples each row of `values` to `RASTER_SIDE` with a cubic B-spline, and transposes the result. */
+/**
+ * Resamples each row of `values` to `RASTER_SIDE` with a cubic B-spline, and transposes the result.
+ */
 function resampleRows(values: Float64Array, rowLength: number, step: number): Float64Array {
   const rowCount = values.length / rowLength;
   const result = new Float64Array(RASTER_SIDE * rowCount);
@@ -66,7 +76,9 @@ function resampleRows(values: Float64Array, rowLength: number, step: number): Fl
   return result;
 }
 
-/** Interpolates the values at `listGridPoints(tile)` to a smooth raster. NaN marks an unknown value. */
+/**
+ * Interpolates the values at `listGridPoints(tile)` to a smooth raster. NaN marks an unknown value.
+ */
 export function interpolateRaster(tile: Tile, gridValues: number[]): Float64Array {
   const side = getGridSide(tile);
   const step = getStepPixels(tile);

@@ -29,7 +29,9 @@ export async function deleteAccount(context: ServerContext, ownerId: string): Pr
   });
 }
 
-/** Idempotent. The user row goes first: without it, an upload in flight cannot write another photo. */
+/**
+ * Idempotent. The user row goes first: without it, an upload in flight cannot write another photo.
+ */
 async function eraseAccount({database, mediaStore}: ServerContext, ownerId: string): Promise<void> {
   await database.users.destroy({where: {id: ownerId}});
   // pg-boss has no API that finds jobs by their data or removes archived ones.

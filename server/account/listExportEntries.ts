@@ -29,7 +29,10 @@ function createJsonEntry(path: string, readValue: () => Promise<unknown>): ZipEn
   return {path, readContent: async () => JSON.stringify(await readValue(), null, 2)};
 }
 
-/** Keeps only letters and digits of `name`, so it cannot form a path. `id` makes the file name unique. */
+/**
+ * Keeps only letters and digits of `name`, so it cannot form a path. `id` makes the file name
+ * unique.
+ */
 function createGpxFileName(instant: string, name: string, id: string): string {
   const shortName = Array.from(name).slice(0, MAX_FILE_NAME_CHARACTERS).join('');
   const words = shortName.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
@@ -62,7 +65,8 @@ async function listRouteEntries({database}: ServerContext, ownerId: string): Pro
   return routes.map(({id, name, createdAt, pointsVersion}) => ({
     path: `routes/${createGpxFileName(createdAt, name, id)}`,
     async readContent() {
-      // The server sets `pointsVersion` on every route. The points are gone if it was deleted since the listing.
+      // The server sets `pointsVersion` on every route. The points are gone if it was deleted since
+      // the listing.
       const points = (await readRoutePoints(database, ownerId, id, pointsVersion as string)) ?? [];
       return runSteps(writeGpx({kind: 'route', name, points}));
     },

@@ -6,7 +6,10 @@ import {listReferencedMediaIds} from './listReferencedMediaIds';
 /** A phone that was offline can still send an edit that refers to the photo again. */
 const UNREFERENCED_PHOTO_RETENTION_MS = 30 * MS_PER_DAY;
 
-/** Holds the rider's write lock, so no record can gain a reference between the check and the removal. */
+/**
+ * Holds the rider's write lock, so no record can gain a reference between the check and the
+ * removal.
+ */
 function removeUnreferencedPhotos(
   {database, mediaStore, clock}: ServerContext,
   ownerId: string,

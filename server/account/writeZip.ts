@@ -10,7 +10,10 @@ export interface ZipEntry {
   isPrecompressed?: boolean;
 }
 
-/** Reads each entry only when `destination` has taken the previous one, so memory use does not grow with the archive. */
+/**
+ * Reads each entry only when `destination` has taken the previous one, so memory use does not grow
+ * with the archive.
+ */
 export async function writeZip(entries: ZipEntry[], destination: Writable): Promise<void> {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;

@@ -19,7 +19,10 @@ function hashCredentials(
   };
 }
 
-/** Mails a new code to `email`, replacing any earlier one. Never reads `users`, so the response cannot reveal an account. */
+/**
+ * Mails a new code to `email`, replacing any earlier one. Never reads `users`, so the response
+ * cannot reveal an account.
+ */
 export async function sendSignInCode(context: ServerContext, email: string): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const expiresAt = new Date(context.clock.now() + SIGN_IN_CODE_LIFETIME_MIN * MS_PER_MINUTE);

@@ -96,7 +96,10 @@ async function readContentHashes(
   return new Map(rows.map(row => [row.sku, row.content_hash]));
 }
 
-/** Replaces the catalogue with a feed in one transaction. Only changed items are written, and missing ones are retired. */
+/**
+ * Replaces the catalogue with a feed in one transaction. Only changed items are written, and
+ * missing ones are retired.
+ */
 export function importCatalogue(
   database: Database,
   {items, currency}: Feed,

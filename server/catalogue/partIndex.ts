@@ -67,7 +67,10 @@ async function loadPartIndex(database: Database): Promise<PartIndex> {
   return index;
 }
 
-/** Returns a function that gives the index of the current catalogue version. Each instance derives its own copy. */
+/**
+ * Returns a function that gives the index of the current catalogue version. Each instance derives
+ * its own copy.
+ */
 export function createPartIndexCache(database: Database): () => Promise<PartIndex> {
   let cached: {version: string | undefined; index: Promise<PartIndex>} | undefined;
   return async () => {

@@ -4,7 +4,10 @@ import {migrations} from './migrations';
 
 const MIGRATION_LOCK_ID = 7_214_001;
 
-/** Applies pending migrations and their log in one transaction, under a lock that serialises instances. */
+/**
+ * Applies pending migrations and their log in one transaction, under a lock that serialises
+ * instances.
+ */
 export async function migrateDatabase(sequelize: Sequelize): Promise<void> {
   await sequelize.transaction(async transaction => {
     async function runStatement(sql: string, bind?: string[]): Promise<void> {

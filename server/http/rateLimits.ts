@@ -12,7 +12,10 @@ export interface RateLimit {
 
 const RIDER_LIMIT: RateLimit = {name: 'rider', maxRequests: 20_000, windowSec: 600};
 
-/** Returns a function that counts one request for `key` and throws a 429 above `limit`. All instances share the counters. */
+/**
+ * Returns a function that counts one request for `key` and throws a 429 above `limit`. All
+ * instances share the counters.
+ */
 export function createRateLimiter(
   context: ServerContext,
   limit: RateLimit,

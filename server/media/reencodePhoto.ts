@@ -6,7 +6,9 @@ const MAX_INPUT_PIXELS = 120_000_000;
 // Excludes SVG, which sharp would otherwise rasterise.
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 
-/** Returns `bytes` as an upright JPEG. Re-encoding drops all metadata, the GPS position included. */
+/**
+ * Returns `bytes` as an upright JPEG. Re-encoding drops all metadata, the GPS position included.
+ */
 export async function reencodePhoto(bytes: Buffer): Promise<Buffer> {
   try {
     const image = sharp(bytes, {limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true});

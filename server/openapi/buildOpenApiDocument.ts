@@ -52,7 +52,10 @@ function describeOperation(path: string, endpoint: Endpoint, components: object)
   };
 }
 
-/** Returns the OpenAPI 3.1 document as JSON text, built from the schemas that the server validates with. */
+/**
+ * Returns the OpenAPI 3.1 document as JSON text, built from the schemas that the server validates
+ * with.
+ */
 export function buildOpenApiDocument(): string {
   const schemas = {};
   const paths: Record<string, object> = {};

@@ -81,7 +81,10 @@ async function fetchPartnerUpdate(
   return sendOrder(retailer, order, nowMs);
 }
 
-/** Hands the order to the partner, or stores its current status there. Safe to call concurrently from any instance. */
+/**
+ * Hands the order to the partner, or stores its current status there. Safe to call concurrently
+ * from any instance.
+ */
 export async function advanceOrder(context: ServerContext, orderId: string): Promise<void> {
   const {database, retailer, clock, logger} = context;
   const order = retailer && (await acquireLease(context, orderId));

@@ -20,7 +20,10 @@ function requireAvailablePart(parts: Part[], sku: string): Part {
   );
 }
 
-/** Stores `request` with the catalogue's prices. Stores nothing if it conflicts with an existing order. */
+/**
+ * Stores `request` with the catalogue's prices. Stores nothing if it conflicts with an existing
+ * order.
+ */
 export async function createDraftOrder(
   {database, retailer, clock}: ServerContext,
   ownerId: string,

@@ -31,7 +31,9 @@ const reasonSchema = z
   .transform(text => text.slice(0, MAX_REASON_LENGTH))
   .pipe(createTextField(MAX_REASON_LENGTH).min(1));
 
-/** An invalid optional field is dropped, since the rest of the reply still says where the order is. */
+/**
+ * An invalid optional field is dropped, since the rest of the reply still says where the order is.
+ */
 function makeLenient(schema: z.ZodType<string>): z.ZodType<string | undefined> {
   return schema.optional().catch(undefined);
 }
@@ -65,7 +67,9 @@ function isRefusal({status}: AxiosResponse): boolean {
   return status >= 400 && status < 500 && !INCONCLUSIVE_STATUSES.includes(status);
 }
 
-/** Implements the contract in docs/partner.md. Returns undefined if no PARTNER_* setting is present. */
+/**
+ * Implements the contract in docs/partner.md. Returns undefined if no PARTNER_* setting is present.
+ */
 export function createHttpRetailer(environment: Environment): Retailer | undefined {
   if (!Object.keys(settingsSchema.shape).some(name => environment[name]?.trim())) {
     return undefined;

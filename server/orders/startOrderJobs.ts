@@ -24,7 +24,10 @@ export async function enqueueOrderChecks(
   }
 }
 
-/** The schedule is derived from the orders table, so a lost job only delays a check until the next sweep. */
+/**
+ * The schedule is derived from the orders table, so a lost job only delays a check until the next
+ * sweep.
+ */
 export async function enqueueDueOrders(context: ServerContext): Promise<void> {
   const orders = await getOrderModel(context.database).findAll({
     attributes: ['id', 'ownerId'],

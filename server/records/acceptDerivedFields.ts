@@ -22,7 +22,9 @@ const planBodySchema = z.object({
   lastDoneDate: calendarDateField.nullish(),
 });
 
-/** Without `startingHours`, a new bike starts at `currentHours` and an existing one keeps its start. */
+/**
+ * Without `startingHours`, a new bike starts at `currentHours` and an existing one keeps its start.
+ */
 const acceptCurrentHours: AcceptFields = async ({database}, ownerId, bike, body) => {
   const {startingHours, currentHours} = parseInput(bikeBodySchema, body);
   if (typeof startingHours === 'number') {
@@ -32,7 +34,9 @@ const acceptCurrentHours: AcceptFields = async ({database}, ownerId, bike, body)
   return {...bike, startingHours: stored?.startingHours ?? currentHours ?? bike.startingHours};
 };
 
-/** A last-done value becomes the plan's baseline, unless it only repeats the value in a response. */
+/**
+ * A last-done value becomes the plan's baseline, unless it only repeats the value in a response.
+ */
 const acceptLastDone: AcceptFields = async (context, ownerId, plan, body) => {
   const {lastDoneHours = null, lastDoneDate = null} = parseInput(planBodySchema, body);
   if (lastDoneHours === null && lastDoneDate === null) {
@@ -62,7 +66,10 @@ const ACCEPTORS: Partial<Record<RecordKind, AcceptFields>> = {
   servicePlans: acceptLastDone,
 };
 
-/** Returns the parsed `record`, with derived fields in the request `body` applied to the stored fields behind them. */
+/**
+ * Returns the parsed `record`, with derived fields in the request `body` applied to the stored
+ * fields behind them.
+ */
 export async function acceptDerivedFields(
   context: ServerContext,
   ownerId: string,

@@ -38,7 +38,10 @@ function describeColumns(kind: RecordKind): Column[] {
   );
 }
 
-/** Each kind's columns, derived from its schema so that a field is declared once. Arrays and objects are jsonb. */
+/**
+ * Each kind's columns, derived from its schema so that a field is declared once. Arrays and objects
+ * are jsonb.
+ */
 export const columnsByKind = Object.fromEntries(
   RECORD_KINDS.map(kind => [kind, describeColumns(kind)]),
 ) as Record<RecordKind, Column[]>;

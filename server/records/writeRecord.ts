@@ -21,7 +21,10 @@ function createDeletedError(): HttpError {
   return new HttpError(410, ERROR_CODES.recordDeleted, 'This was deleted on another phone.');
 }
 
-/** A ride's reading has a fixed id. If it went with its bike, the ride's hours may still go to another bike. */
+/**
+ * A ride's reading has a fixed id. If it went with its bike, the ride's hours may still go to
+ * another bike.
+ */
 function canRecreate(entry: ChangeEntry, record: AnyRecord): boolean {
   return (
     entry.outcome === 'cascaded' && entry.kind === 'hourReadings' && record.rideId !== undefined
@@ -34,7 +37,10 @@ function listParentIds(kind: RecordKind, record: AnyRecord): string[] {
   );
 }
 
-/** Returns `record` with links to deleted parents cleared. Throws if it cannot exist without one, or a parent is not the rider's. */
+/**
+ * Returns `record` with links to deleted parents cleared. Throws if it cannot exist without one, or
+ * a parent is not the rider's.
+ */
 function resolveReferences(
   scope: RiderTransaction,
   kind: RecordKind,

@@ -22,7 +22,10 @@ function findOffGroundRanges({legWays}: Path): PointRange[] {
   return ranges;
 }
 
-/** Gives each tunnel and bridge an even grade between its ends, so the hill above or the gorge below adds no ascent. */
+/**
+ * Gives each tunnel and bridge an even grade between its ends, so the hill above or the gorge below
+ * adds no ascent.
+ */
 function levelOffGroundHeights(path: Path, line: MeasuredLine, terrainHeights: Heights): Heights {
   const heights = [...terrainHeights];
   for (const {first, last} of findOffGroundRanges(path)) {
@@ -41,7 +44,10 @@ function levelOffGroundHeights(path: Path, line: MeasuredLine, terrainHeights: H
   return heights;
 }
 
-/** A coarse grid mixes the slopes beside a way into its heights, and that ripple would count as ascent. */
+/**
+ * A coarse grid mixes the slopes beside a way into its heights, and that ripple would count as
+ * ascent.
+ */
 function smoothHeights(line: MeasuredLine, heights: Heights): Heights {
   return line.map(({alongM}, index) => {
     // The window narrows to nothing at the ends, so neighbouring segments meet at one height.

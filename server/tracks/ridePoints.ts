@@ -31,7 +31,10 @@ function sortUniqueByTime(points: TrackPoint[]): TrackPoint[] {
   return [...new Map(points.map(point => [point.t, point])).values()].sort((a, b) => a.t - b.t);
 }
 
-/** Merges `points` into the ride by timestamp, so repeated, overlapping and reordered batches store each point once. Returns the ride's point count. */
+/**
+ * Merges `points` into the ride by timestamp, so repeated, overlapping and reordered batches store
+ * each point once. Returns the ride's point count.
+ */
 export async function storeRidePoints(
   {database, transaction}: RiderTransaction,
   rideId: string,
@@ -73,7 +76,10 @@ export async function storeRidePoints(
   return pointCount;
 }
 
-/** Returns the points later than `afterTime` from up to `batchCount` batches; by default, the whole track. */
+/**
+ * Returns the points later than `afterTime` from up to `batchCount` batches; by default, the whole
+ * track.
+ */
 export async function readRidePoints(
   database: Database,
   rideId: string,

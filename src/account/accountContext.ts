@@ -11,12 +11,16 @@ export interface AccountContext {
   api: ApiClient;
   /** The `FileDevice` path under which all of this rider's files live. Sign-out removes it. */
   directory: string;
-  /** Resolves when the current state is in storage, and rejects if the write fails. Uses no timer. */
+  /**
+   * Resolves when the current state is in storage, and rejects if the write fails. Uses no timer.
+   */
   flushStore(): Promise<void>;
 }
 
 /** Runs for as long as the account is open. */
 export interface AccountService {
-  /** `isErasing` is true on sign-out and account deletion. No write may follow the returned promise. */
+  /**
+   * `isErasing` is true on sign-out and account deletion. No write may follow the returned promise.
+   */
   stop(options: {isErasing: boolean}): Promise<void>;
 }

@@ -1,6 +1,9 @@
 import type {FileDevice} from '../device/files';
 
-/** Writes `text` so that a kill leaves either the old content or the new. Read the file with `readAtomicFile`. */
+/**
+ * Writes `text` so that a kill leaves either the old content or the new. Read the file with
+ * `readAtomicFile`.
+ */
 export async function writeAtomicFile(
   files: FileDevice,
   path: string,

@@ -20,7 +20,10 @@ export type SessionState =
   | {status: 'unreadable'}
   | {status: 'signedIn'; account: Account};
 
-/** Which rider is signed in on this phone. It outlives the React tree, which Android can recreate during a ride. */
+/**
+ * Which rider is signed in on this phone. It outlives the React tree, which Android can recreate
+ * during a ride.
+ */
 export interface Session {
   state: Observable<SessionState>;
   /** Opens the account that was signed in last, unless it is open already. */

@@ -10,7 +10,10 @@ export interface ApiClient {
   sendRequest<Result = void>(request: ApiRequest<Result>): Promise<Result>;
   /** Downloads the API resource `path` to the `FileDevice` path `targetPath`. */
   downloadFile(path: string, targetPath: string): Promise<void>;
-  /** For an image view, which sends its own request. Pass `isRetry` after it fails, to refresh the token. */
+  /**
+   * For an image view, which sends its own request. Pass `isRetry` after it fails, to refresh the
+   * token.
+   */
   getImageRequest(path: string, isRetry: boolean): Promise<{url: string; headers: Headers}>;
 }
 

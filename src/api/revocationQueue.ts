@@ -6,7 +6,10 @@ import {sendRequest} from './sendRequest';
 const SECRET_KEY = 'pendingRevocations';
 const tokenListSchema = z.array(z.string());
 
-/** Holds the refresh tokens of signed-out accounts in the keychain until the server has revoked them. */
+/**
+ * Holds the refresh tokens of signed-out accounts in the keychain until the server has revoked
+ * them.
+ */
 export interface RevocationQueue {
   /** Resolves once `refreshToken` is stored, without waiting for the server. */
   enqueueToken(refreshToken: string): Promise<void>;

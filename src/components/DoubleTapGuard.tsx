@@ -9,7 +9,10 @@ export interface DoubleTapGuardProps {
   children: ReactNode;
 }
 
-/** Ignores touches briefly after mounting and after `actionKey` changes, so that a double tap cannot trigger two actions. */
+/**
+ * Ignores touches briefly after mounting and after `actionKey` changes, so that a double tap cannot
+ * trigger two actions.
+ */
 export function DoubleTapGuard({actionKey, children}: DoubleTapGuardProps): ReactElement {
   const [enabledActionKey, setEnabledActionKey] = useState<string>();
   useEffect(() => {

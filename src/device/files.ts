@@ -10,14 +10,19 @@ export interface FileTransfer {
   headers?: Record<string, string>;
 }
 
-/** Paths are relative to the app's document directory, whose absolute path changes between iOS updates. */
+/**
+ * Paths are relative to the app's document directory, whose absolute path changes between iOS
+ * updates.
+ */
 export interface FileDevice {
   exists(path: string): Promise<boolean>;
   getSize(path: string): Promise<number>;
   readText(path: string): Promise<string>;
   /** Reads the whole file, or only its first `maxLength` bytes. */
   readBytes(path: string, maxLength?: number): Promise<Uint8Array>;
-  /** Truncates in place, so it is not atomic. Writes and appends need an existing parent directory. */
+  /**
+   * Truncates in place, so it is not atomic. Writes and appends need an existing parent directory.
+   */
   writeText(path: string, text: string): Promise<void>;
   appendText(path: string, text: string): Promise<void>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
@@ -30,7 +35,10 @@ export interface FileDevice {
   /** Resolves to an empty list if `path` does not exist. */
   listDirectory(path: string): Promise<FileEntry[]>;
   getFreeBytes(): Promise<number>;
-  /** Writes nothing for a non-2xx status. Rejects on a network error, and may then leave a partial file. */
+  /**
+   * Writes nothing for a non-2xx status. Rejects on a network error, and may then leave a partial
+   * file.
+   */
   downloadFile(transfer: FileTransfer): Promise<{status: number}>;
   /** Appends the file to a multipart request body, for upload through the API client. */
   appendToForm(

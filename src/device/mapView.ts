@@ -37,7 +37,10 @@ export const MAX_FIT_ZOOM = 17;
 
 export type MapCamera =
   | {kind: 'fit'; points: readonly GeoPoint[]; padding?: MapPadding}
-  /** An undefined `zoom` keeps the current one. `headingDeg` is the bearing that points up, 0 by default. */
+  /**
+   * An undefined `zoom` keeps the current one. `headingDeg` is the bearing that points up, 0 by
+   * default.
+   */
   | {kind: 'center'; point: GeoPoint; zoom?: number; headingDeg?: number};
 
 /** The view fills its parent. Later lines and markers are drawn over earlier ones. */
@@ -48,7 +51,9 @@ export interface MapViewProps {
   tileCacheDirectory?: string;
   /** Reads tiles from the cache only. */
   isOffline?: boolean;
-  /** The view moves whenever this object's identity changes; between changes the rider pans freely. */
+  /**
+   * The view moves whenever this object's identity changes; between changes the rider pans freely.
+   */
   camera?: MapCamera;
   lines?: readonly MapLine[];
   markers?: readonly MapMarker[];

@@ -6,7 +6,10 @@ import {selectRecord} from '../store/records/selectors';
 import type {AppThunk} from '../store/rootReducer';
 import {selectHourLedger} from './selectors';
 
-/** Saves a reading taken now, together with `relatedEdits`, and returns its id. The caller checks the range. */
+/**
+ * Saves a reading taken now, together with `relatedEdits`, and returns its id. The caller checks
+ * the range.
+ */
 export function logReading(
   reading: Pick<HourReading, 'bikeId' | 'hours' | 'correction'>,
   relatedEdits: RecordEdit[] = [],

@@ -71,7 +71,10 @@ export function setRideBike(rideId: string, bikeId: string): AppThunk {
   };
 }
 
-/** Does nothing if the ride's hours are already added. If the meter was read after the ride, the reading is dated now. */
+/**
+ * Does nothing if the ride's hours are already added. If the meter was read after the ride, the
+ * reading is dated now.
+ */
 export function addRideHours(rideId: string, bikeId: string): AppThunk {
   return (dispatch, getState, {clock}) => {
     const ride = selectRecord(getState(), 'rides', rideId);

@@ -15,7 +15,9 @@ async function shareGpx(account: AccountContext, title: string, item: GpxItem): 
   await shareTextFile(account, {title, extension: 'gpx', mimeType: 'application/gpx+xml', text});
 }
 
-/** Shares the ride as GPX. Trimmed points are left out, because they often lead to the rider's home. */
+/**
+ * Shares the ride as GPX. Trimmed points are left out, because they often lead to the rider's home.
+ */
 export async function exportRide(
   account: AccountContext,
   ride: Ride,

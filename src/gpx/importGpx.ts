@@ -24,7 +24,10 @@ export type ImportResult =
   /** The track has no fix that the analysis can use. */
   | {kind: 'ride'; status: 'unusable'};
 
-/** Splits as the recorder does, so a logger's track of several days becomes several rides. A lone fix is no ride. */
+/**
+ * Splits as the recorder does, so a logger's track of several days becomes several rides. A lone
+ * fix is no ride.
+ */
 function splitLongRide(ride: GpxRide): GpxRide[] {
   const parts: TrackPoint[][] = [];
   for (const point of ride.points) {
@@ -39,7 +42,10 @@ function splitLongRide(ride: GpxRide): GpxRide[] {
   return rides.length > 0 ? rides : [ride];
 }
 
-/** Returns the file's rides, then its routes, and removes the temporary copy. Rejects with a `GpxError` for a bad file. */
+/**
+ * Returns the file's rides, then its routes, and removes the temporary copy. Rejects with a
+ * `GpxError` for a bad file.
+ */
 export async function readGpxFile(
   {devices}: AccountContext,
   file: PickedFile,
@@ -105,7 +111,9 @@ async function importRouteItem(
   return {kind, status: isDuplicate ? 'duplicate' : 'imported', id: route.id};
 }
 
-/** Saves each item that the rider does not have yet. Rejects with a `GpxError` if none is usable. */
+/**
+ * Saves each item that the rider does not have yet. Rejects with a `GpxError` if none is usable.
+ */
 export async function importGpxItems(
   account: AccountContext,
   items: readonly GpxItem[],

@@ -17,7 +17,10 @@ function toFileName(title: string, extension: string): string {
   return `${baseName || 'Roostline'}.${extension}`;
 }
 
-/** Opens the share sheet for `text` as a file. The file stays until the next share, as the receiving app may read it late. */
+/**
+ * Opens the share sheet for `text` as a file. The file stays until the next share, as the receiving
+ * app may read it late.
+ */
 export async function shareTextFile(
   {devices, directory}: AccountContext,
   {title, extension, mimeType, text}: SharedText,

@@ -34,7 +34,10 @@ export type StackParams = GuestParams & RiderParams;
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
-/** A getter for every screen name in `Params`. With Metro's inline requires, a screen's code is evaluated when it first opens. */
+/**
+ * A getter for every screen name in `Params`. With Metro's inline requires, a screen's code is
+ * evaluated when it first opens.
+ */
 export type ScreenTable<Params> = {
   [Name in keyof Params & keyof StackParams]: () => ComponentType<ScreenProps<Name>>;
 };

@@ -42,7 +42,9 @@ export interface Refresh {
   refresh: () => void;
 }
 
-/** Refreshes `cache` when the screen gains focus, on reconnecting, and every `intervalMs` if given. */
+/**
+ * Refreshes `cache` when the screen gains focus, on reconnecting, and every `intervalMs` if given.
+ */
 export function useRefresh(cache: {refresh(): Promise<void>}, intervalMs?: number): Refresh {
   const {isOnline} = useDevices();
   const [error, setError] = useState<unknown>();

@@ -24,7 +24,10 @@ export interface ResourceCacheOptions<Value> {
   downloadValue(cachedValue: Value | undefined, signal: AbortSignal): Promise<Value>;
 }
 
-/** Keeps a read-only server resource in a file, and refreshes it after syncs, so that it is available offline. */
+/**
+ * Keeps a read-only server resource in a file, and refreshes it after syncs, so that it is
+ * available offline.
+ */
 export function startResourceCache<Value>(
   {devices, store, directory}: AccountContext,
   {fileName, schema, downloadValue}: ResourceCacheOptions<Value>,

@@ -6,7 +6,10 @@ import {saveRecord} from '../store/records/edits';
 import {selectBikeRecords} from '../store/records/selectors';
 import type {AppThunk, RootState} from '../store/rootReducer';
 
-/** The bike's current setup, if its pressure overrides that of `tire`. It never overrides an earlier tire's. */
+/**
+ * The bike's current setup, if its pressure overrides that of `tire`. It never overrides an earlier
+ * tire's.
+ */
 export function selectPressureSetup(state: RootState, tire: TireSetupDraft): BikeSetup | undefined {
   const {id, bikeId, position} = tire;
   const bikeSetup = selectCurrentSetup(state, bikeId);
@@ -18,7 +21,10 @@ export function selectPressureSetup(state: RootState, tire: TireSetupDraft): Bik
   return hasPressure && !earlierTires.some(earlier => earlier.id === id) ? bikeSetup : undefined;
 }
 
-/** Also writes a changed pressure to the setup that overrides it, so that screens show what was saved. */
+/**
+ * Also writes a changed pressure to the setup that overrides it, so that screens show what was
+ * saved.
+ */
 export function saveTire(tire: TireSetupDraft): AppThunk {
   return (dispatch, getState) => {
     dispatch(saveRecord('tireSetups', tire));

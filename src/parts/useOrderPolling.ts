@@ -4,7 +4,9 @@ import {type Refresh, useRefresh} from './hooks';
 
 const POLL_INTERVAL_MS = 3000;
 
-/** Refreshes the orders on focus, and repeatedly while `isStatusPending` and the screen is visible. */
+/**
+ * Refreshes the orders on focus, and repeatedly while `isStatusPending` and the screen is visible.
+ */
 export function useOrderPolling(isStatusPending: boolean): Refresh {
   const {orders, devices} = useAccount();
   const isForeground = useObservable(devices.isForeground);

@@ -6,7 +6,10 @@ import type {PickedFile} from '../device/pickers';
 import {selectRecords} from '../store/records/selectors';
 import {getPhotoDirectory, getPhotoPath} from '../sync/photoFiles';
 
-/** Moves a picked file into the pending photos. Sync uploads it once a saved record has its `photoUrl`. */
+/**
+ * Moves a picked file into the pending photos. Sync uploads it once a saved record has its
+ * `photoUrl`.
+ */
 export async function importPhoto(
   account: AccountContext,
   file: PickedFile,

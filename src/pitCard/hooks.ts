@@ -31,7 +31,10 @@ export function usePhoneNumber(contactText: string): string | undefined {
   return useMemo(() => findPhoneNumber(contactText, locale.getCountry()), [contactText, locale]);
 }
 
-/** The formatter at mount. If the units change on another phone, text already typed keeps its meaning. */
+/**
+ * The formatter at mount. If the units change on another phone, text already typed keeps its
+ * meaning.
+ */
 export function useInitialFormatter(): Formatter {
   const account = useAccount();
   const [formatter] = useState(() => getFormatter(account));

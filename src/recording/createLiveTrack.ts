@@ -15,7 +15,8 @@ export interface TrackChunk {
 
 /**
  * The drawn track: immutable chunks, and a short tail that alone changes with each fix. A stretch
- * over ground that is drawn already is dropped, so lapping one circuit all day adds nothing to draw.
+ * over ground that is drawn already is dropped, so lapping one circuit all day adds nothing to
+ * draw.
  */
 export interface LiveTrack {
   addSample(sample: RideSample): void;

@@ -22,7 +22,10 @@ async function restoreRecording(
   };
 }
 
-/** Returns the rides that an earlier run left unsaved, oldest first. An unreadable one waits for the next launch. */
+/**
+ * Returns the rides that an earlier run left unsaved, oldest first. An unreadable one waits for the
+ * next launch.
+ */
 export async function restoreRecordings(
   account: AccountContext,
   options: StepOptions,

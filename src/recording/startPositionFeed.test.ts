@@ -18,7 +18,10 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-/** Delivers one fix a second, each dated `skewMs` from the phone's clock, and returns the accepted skews. */
+/**
+ * Delivers one fix a second, each dated `skewMs` from the phone's clock, and returns the accepted
+ * skews.
+ */
 function listAcceptedSkews(skewsMs) {
   const accepted = [];
   feed.subscribeToFixes(fix => accepted.push(fix.t - simulator.clock.now()));

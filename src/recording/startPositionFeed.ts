@@ -42,7 +42,10 @@ export async function startPositionFeed({
   let previousSkewMs = 0;
   let stopWatch: Unsubscribe | undefined;
 
-  /** Rejects a cached or misdated fix, but accepts the constant skew of a phone whose clock is wrong. */
+  /**
+   * Rejects a cached or misdated fix, but accepts the constant skew of a phone whose clock is
+   * wrong.
+   */
   function checkTimestamp(fix: Fix): boolean {
     const skewMs = fix.t - clock.now();
     const deviationMs = Math.min(Math.abs(skewMs), Math.abs(skewMs - previousSkewMs));

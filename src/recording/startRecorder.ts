@@ -45,8 +45,8 @@ export interface Recorder extends AccountService {
   resumeRide(): void;
   setBike(bikeId: string | undefined): void;
   /**
-   * Resolves to the saved ride's id, or to undefined if it had no usable fixes. If its points cannot
-   * be written, rejects and leaves the ride paused.
+   * Resolves to the saved ride's id, or to undefined if it had no usable fixes. If its points
+   * cannot be written, rejects and leaves the ride paused.
    */
   finishRide(onProgress?: (fraction: number) => void): Promise<string | undefined>;
 }
@@ -172,7 +172,8 @@ export async function startRecorder(
   }
 
   function handleStorageChange(): void {
-    // iOS suspends a background app that has no GPS watch, and may then kill it with its unwritten points.
+    // iOS suspends a background app that has no GPS watch, and may then kill it with its unwritten
+    // points.
     releaseGps?.();
     releaseGps = writer.isFailing.getSnapshot()
       ? position.subscribeToFixes(() => undefined)

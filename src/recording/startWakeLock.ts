@@ -16,7 +16,10 @@ export interface WakeLockSources {
   hasBackgroundFailed: Observable<boolean>;
 }
 
-/** Also keeps every screen on during a ride that records only in the foreground, which a screen timeout would interrupt. */
+/**
+ * Also keeps every screen on during a ride that records only in the foreground, which a screen
+ * timeout would interrupt.
+ */
 export function startWakeLock(
   {screen}: Devices,
   {ride, permission, hasBackgroundFailed}: WakeLockSources,

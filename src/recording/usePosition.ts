@@ -4,7 +4,9 @@ import type {LocationPermission} from '../device/location';
 import {useObservableWhileVisible} from '../navigation/useObservableWhileVisible';
 import {useObservable} from '../store/useObservable';
 
-/** The latest fix. Keeps the GPS on, and re-renders on each fix, only while the screen is visible. */
+/**
+ * The latest fix. Keeps the GPS on, and re-renders on each fix, only while the screen is visible.
+ */
 export function usePosition(): Fix | undefined {
   const {subscribeToFixes, getLastFix} = useAccount().recorder.position;
   return useObservableWhileVisible({subscribe: subscribeToFixes, getSnapshot: getLastFix});

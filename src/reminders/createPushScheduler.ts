@@ -12,7 +12,10 @@ const MAX_SCHEDULED_COUNT = 20;
 const FIRE_HOUR = 9;
 
 export interface PushScheduler {
-  /** Displays `newReminders` now, and keeps the upcoming reminders of `summaries`, and no others, scheduled. */
+  /**
+   * Displays `newReminders` now, and keeps the upcoming reminders of `summaries`, and no others,
+   * scheduled.
+   */
   updateNotifications(summaries: readonly BikeSummary[], newReminders: readonly Reminder[]): void;
   waitUntilIdle(): Promise<void>;
 }
@@ -39,7 +42,10 @@ export function createPushScheduler(
   // False at launch and after a failure, because the system may then hold a different schedule.
   let isScheduleCurrent = false;
 
-  /** Calls run in order. A failure loses no reminder, since the inbox does not depend on the gateway. */
+  /**
+   * Calls run in order. A failure loses no reminder, since the inbox does not depend on the
+   * gateway.
+   */
   function enqueueCall(call: () => Promise<void>): void {
     callQueue.enqueue(call).catch(() => {
       isScheduleCurrent = false;

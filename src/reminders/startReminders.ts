@@ -20,7 +20,10 @@ export interface Reminders extends AccountService {
   dismissBanner: () => void;
 }
 
-/** Announces each plan once on becoming due soon and once on becoming overdue. Any improvement re-arms it. */
+/**
+ * Announces each plan once on becoming due soon and once on becoming overdue. Any improvement
+ * re-arms it.
+ */
 export function startReminders(account: AccountContext): Reminders {
   const {store, devices} = account;
   const pushScheduler = devices.pushGateway && createPushScheduler(account, devices.pushGateway);

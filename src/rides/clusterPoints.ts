@@ -2,7 +2,10 @@ import {getMetresPerPixel} from '@roostline/core/geo/mercator';
 import type {GeoPoint} from '@roostline/core/geo/point';
 import {estimateDistanceM} from '@roostline/core/geo/projection';
 
-/** Groups the `points` that lie within `radiusPixels` of a group's first member on a map at `zoom`. Keeps their order. */
+/**
+ * Groups the `points` that lie within `radiusPixels` of a group's first member on a map at `zoom`.
+ * Keeps their order.
+ */
 export function clusterPoints<Point extends GeoPoint>(
   points: readonly Point[],
   zoom: number,

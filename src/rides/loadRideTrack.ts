@@ -14,7 +14,9 @@ interface CacheEntry {
   track: RideTrack;
 }
 
-/** The latest track of each open account, so that Stop, Ride detail and its map share one analysis. */
+/**
+ * The latest track of each open account, so that Stop, Ride detail and its map share one analysis.
+ */
 const cachedTracks = new WeakMap<object, CacheEntry>();
 
 export function cacheRideTrack({store}: AccountContext, ride: TrimmedRide, track: RideTrack): void {
@@ -40,7 +42,10 @@ export function findCachedTrack(
   return entry && isSameTrim(entry.ride, ride) ? entry.track : undefined;
 }
 
-/** Reads or downloads the ride's points, as `loadTrack` does, and analyses those that its trim keeps. */
+/**
+ * Reads or downloads the ride's points, as `loadTrack` does, and analyses those that its trim
+ * keeps.
+ */
 export async function loadRideTrack(
   account: AccountContext,
   ride: RequestedRide,

@@ -45,7 +45,10 @@ export function isAnnotated(event: RideEventDraft): boolean {
   return event.label !== undefined || event.note !== '';
 }
 
-/** Pairs each draft with at most one record of its kind: annotated records first, then by overlap in time. */
+/**
+ * Pairs each draft with at most one record of its kind: annotated records first, then by overlap in
+ * time.
+ */
 function matchRecords(
   drafts: readonly RideEventDraft[],
   records: readonly RideEventDraft[],
@@ -85,7 +88,10 @@ function matchRecords(
   return recordsByDraft;
 }
 
-/** Returns the events of `analysis` in time order. Each takes the id, label and note of the record at the same time. */
+/**
+ * Returns the events of `analysis` in time order. Each takes the id, label and note of the record
+ * at the same time.
+ */
 export function listRideEvents(
   rideId: string,
   {stops, turnarounds}: Pick<RideAnalysis, 'stops' | 'turnarounds'>,

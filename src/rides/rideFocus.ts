@@ -10,7 +10,10 @@ export interface NumberedEvent extends RideEventDraft {
   title: string;
 }
 
-/** The part of a ride that the map and the chart pick out. Indices refer to its samples, both included. */
+/**
+ * The part of a ride that the map and the chart pick out. Indices refer to its samples, both
+ * included.
+ */
 export interface RideFocus {
   id: string;
   title: string;

@@ -56,7 +56,10 @@ const getSearchText = weakMapMemoize(
     ),
 );
 
-/** Newest first. A ride must contain every word of `query` in its name, notes, month, bike or labels. */
+/**
+ * Newest first. A ride must contain every word of `query` in its name, notes, month, bike or
+ * labels.
+ */
 export function selectFilteredRides(
   state: RootState,
   {query, bikeId}: RideFilter,

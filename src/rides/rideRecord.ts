@@ -30,7 +30,10 @@ export type RideDetails = Pick<Ride, 'id'> &
     >
   >;
 
-/** Uses whole seconds and about 100 m, so the same track exported by another app has the same fingerprint. */
+/**
+ * Uses whole seconds and about 100 m, so the same track exported by another app has the same
+ * fingerprint.
+ */
 export function getTrackFingerprint(points: readonly TrackPoint[]): string {
   return [points[0], points[points.length - 1]]
     .flatMap(point =>

@@ -17,8 +17,9 @@ export interface RideSeries {
 export type AxisField = 'totalSec' | 'distanceM';
 
 /**
- * Inserts samples so that none is further than `maxStep` from the next along `field`. A sample's speed holds for
- * the whole interval before it, so a chart must draw a signal gap or an automatic pause flat, not as a slope.
+ * Inserts samples so that none is further than `maxStep` from the next along `field`. A sample's
+ * speed holds for the whole interval before it, so a chart must draw a signal gap or an automatic
+ * pause flat, not as a slope.
  */
 function fillLongIntervals(
   samples: readonly RideSample[],
@@ -41,7 +42,10 @@ function fillLongIntervals(
   return filled;
 }
 
-/** Speed and elevation against `field`, in the rider's units. Pauses take up neither time nor distance. */
+/**
+ * Speed and elevation against `field`, in the rider's units. Pauses take up neither time nor
+ * distance.
+ */
 export function buildRideSeries(
   samples: readonly RideSample[],
   field: AxisField,

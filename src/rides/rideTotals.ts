@@ -38,7 +38,10 @@ export function sumRides(rides: readonly DatedRide[]): RideSums {
   return sums;
 }
 
-/** A season is the last 12 months: a calendar year would cut a winter series or a southern summer in two. */
+/**
+ * A season is the last 12 months: a calendar year would cut a winter series or a southern summer in
+ * two.
+ */
 export function filterSeason(rides: readonly DatedRide[], today: CalendarDate): DatedRide[] {
   const yearAgo = toCalendarDate(subYears(toLocalMidnight(today), 1));
   return rides.filter(({date}) => date > yearAgo);

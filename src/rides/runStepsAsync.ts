@@ -10,7 +10,10 @@ export interface StepOptions {
   signal?: AbortSignal;
 }
 
-/** Runs `steps` in time slices, so that the screen keeps responding. It suspends with a timer, and timers can stop in the background. */
+/**
+ * Runs `steps` in time slices, so that the screen keeps responding. It suspends with a timer, and
+ * timers can stop in the background.
+ */
 export async function runStepsAsync<Result>(
   steps: Steps<Result>,
   {onProgress, signal}: StepOptions = {},

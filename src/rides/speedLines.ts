@@ -76,7 +76,10 @@ function mergeByColor(
   return merged;
 }
 
-/** Returns the whole ride, or with many laps all but the slower ones, which would only cover each other in coarse sections. */
+/**
+ * Returns the whole ride, or with many laps all but the slower ones, which would only cover each
+ * other in coarse sections.
+ */
 export function listColoredStretches({samples, laps}: RideAnalysis): (readonly RideSample[])[] {
   if (laps.length <= MAX_COLORED_LAP_COUNT) {
     return [samples];
@@ -91,7 +94,10 @@ export function listColoredStretches({samples, laps}: RideAnalysis): (readonly R
   return [...stretches, samples.slice(startIndex)];
 }
 
-/** Returns the solid lines of `stretches`, coloured by speed over a dark casing. Pauses and gaps break them. */
+/**
+ * Returns the solid lines of `stretches`, coloured by speed over a dark casing. Pauses and gaps
+ * break them.
+ */
 export function buildSpeedLines(stretches: readonly (readonly RideSample[])[]): SpeedLines {
   const solidLines = stretches.flatMap(splitIntoLines);
   const distanceM = sumBy(solidLines, line => line.at(-1)!.distanceM - line[0]!.distanceM);

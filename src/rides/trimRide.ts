@@ -40,7 +40,10 @@ export function toRideTrim(samples: readonly RideSample[], {start, end}: TrimRan
   };
 }
 
-/** Returns the nearest sample that is at least `offsetSec` away from the one at `index`, or else that end of the ride. */
+/**
+ * Returns the nearest sample that is at least `offsetSec` away from the one at `index`, or else
+ * that end of the ride.
+ */
 function offsetIndex(samples: readonly RideSample[], index: number, offsetSec: number): number {
   const nextIndex = findSampleIndex(samples, 'totalSec', samples[index]!.totalSec + offsetSec);
   const isPastTarget =
@@ -68,7 +71,10 @@ export function findNudgeIndex(
   return offsetIndex(samples, index, direction * NUDGE_SEC);
 }
 
-/** Returns where riding resumes after the adjacent stop, or for the end edge where it ceases; else that end of the ride. */
+/**
+ * Returns where riding resumes after the adjacent stop, or for the end edge where it ceases; else
+ * that end of the ride.
+ */
 export function findAdjacentStopIndex(
   {samples, stops}: RideAnalysis,
   range: TrimRange,
@@ -83,7 +89,10 @@ export function findAdjacentStopIndex(
     : (indices.filter(index => index < range[edge]).at(-1) ?? 0);
 }
 
-/** Analyses the ride again within `trim` and saves the result. No point is removed, so `NO_TRIM` undoes it. */
+/**
+ * Analyses the ride again within `trim` and saves the result. No point is removed, so `NO_TRIM`
+ * undoes it.
+ */
 export async function trimRide(
   account: AccountContext,
   {id, pointCount}: Ride,

@@ -23,7 +23,10 @@ export function selectChosenLayer(state: RootState): MapLayer | undefined {
   return selectLayer(state, state.routes.layerId) ?? state.serverConfig.mapLayers[0];
 }
 
-/** The layer to show with no connection: the one downloaded for `routeId`, else the chosen one if it has downloads, else any that has. */
+/**
+ * The layer to show with no connection: the one downloaded for `routeId`, else the chosen one if it
+ * has downloads, else any that has.
+ */
 export function selectOfflineLayer(state: RootState, routeId?: string): MapLayer | undefined {
   const {offlineMaps} = state.routes;
   const chosenLayer = selectChosenLayer(state);

@@ -59,11 +59,17 @@ function buildGuidance(route: Route, line: MeasuredLine, progress?: RouteProgres
   };
 }
 
-/** Follows the recorder's points along the ride's route. It uses no timer, so the alarm also sounds with the screen off. */
+/**
+ * Follows the recorder's points along the ride's route. It uses no timer, so the alarm also sounds
+ * with the screen off.
+ */
 export function startGuidance(account: AccountContext, recorder: Recorder): GuidanceService {
   const {store, devices} = account;
   const guidance = createObservable<Guidance | undefined>(undefined);
-  /** Exists from the start of loading until the ride ends; it outlasts the 12 h split and edits to the route. */
+  /**
+   * Exists from the start of loading until the ride ends; it outlasts the 12 h split and edits to
+   * the route.
+   */
   let session: {unsubscribe?: Unsubscribe} | undefined;
 
   function publishGuidance(next: Guidance): void {

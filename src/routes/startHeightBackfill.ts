@@ -41,7 +41,9 @@ export function startHeightBackfill(account: AccountContext): AccountService {
     return heightsByPoint;
   }
 
-  /** Resolves to false if the route's points changed meanwhile, so that it needs another request. */
+  /**
+   * Resolves to false if the route's points changed meanwhile, so that it needs another request.
+   */
   async function backfillRoute(routeId: string): Promise<boolean> {
     const route = selectRecord(store.getState(), 'routes', routeId);
     if (!route) {

@@ -6,7 +6,10 @@ import {downloadRoutePoints, getRoutePath, writeRoutePoints} from '../sync/route
 import {subscribeToSyncs} from '../sync/subscribeToSyncs';
 import {selectRoutes} from './selectors';
 
-/** After each successful sync, stores the points of routes from other phones, so that they can be ridden offline. */
+/**
+ * After each successful sync, stores the points of routes from other phones, so that they can be
+ * ridden offline.
+ */
 export function startRoutePrefetch(account: AccountContext): AccountService {
   const {store, devices} = account;
   const abortController = new AbortController();

@@ -14,7 +14,10 @@ import {routesSlice} from './slices/routesSlice';
 import {serverConfigSlice} from './slices/serverConfigSlice';
 import {syncStatusSlice} from './slices/syncStatusSlice';
 
-/** `records` is synced. The other slices belong to this phone, and each is stored as one small value. */
+/**
+ * `records` is synced. The other slices belong to this phone, and each is stored as one small
+ * value.
+ */
 export const rootReducer = combineReducers({
   records: recordsReducer,
   syncStatus: syncStatusSlice.reducer,

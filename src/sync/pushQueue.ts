@@ -18,7 +18,10 @@ function isReadyToSend({queue, tables}: RecordsState, entry: QueueEntry): boolea
   );
 }
 
-/** Records a permanent refusal on the entry. A temporary failure rejects, and the entry stays queued. */
+/**
+ * Records a permanent refusal on the entry. A temporary failure rejects, and the entry stays
+ * queued.
+ */
 async function attemptEntry(
   account: AccountContext,
   entry: QueueEntry,
@@ -40,7 +43,9 @@ async function attemptEntry(
   }
 }
 
-/** Sends the entries with one of `operations` in order, one request at a time, until none is ready. */
+/**
+ * Sends the entries with one of `operations` in order, one request at a time, until none is ready.
+ */
 export async function pushQueue(
   account: AccountContext,
   operations: QueueEntry['operation'][],

@@ -43,7 +43,10 @@ export async function downloadRoutePoints(
   return points;
 }
 
-/** Returns the route's points from this phone, or else from the server; rejects with an `ApiError` if neither is available. */
+/**
+ * Returns the route's points from this phone, or else from the server; rejects with an `ApiError`
+ * if neither is available.
+ */
 export async function loadRoutePoints(
   account: AccountContext,
   route: RouteVersion,

@@ -13,11 +13,17 @@ const FIRST_RETRY_DELAY_MS = 2000;
 const EDIT_DEBOUNCE_MS = 300;
 
 export interface SyncEngine extends AccountService {
-  /** Resolves after a full cycle that started after the call. A failure goes to `syncStatus`; it never rejects. */
+  /**
+   * Resolves after a full cycle that started after the call. A failure goes to `syncStatus`; it
+   * never rejects.
+   */
   syncNow(): Promise<void>;
 }
 
-/** Syncs after each edit, on reconnecting, on returning to the foreground and on a timer with back-off. */
+/**
+ * Syncs after each edit, on reconnecting, on returning to the foreground and on a timer with
+ * back-off.
+ */
 export function startSync(account: AccountContext): SyncEngine {
   const {store, api, devices} = account;
   const abortController = new AbortController();

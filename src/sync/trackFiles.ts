@@ -54,8 +54,9 @@ async function downloadTrack({api}: AccountContext, rideId: string): Promise<Tra
 }
 
 /**
- * Returns the ride's points from this phone, or else from the server; rejects with an `ApiError` if neither is available.
- * Fewer than `ride.pointCount` are returned while the recording phone is still uploading.
+ * Returns the ride's points from this phone, or else from the server; rejects with an `ApiError` if
+ * neither is available. Fewer than `ride.pointCount` are returned while the recording phone is
+ * still uploading.
  */
 export async function loadTrack(
   account: AccountContext,

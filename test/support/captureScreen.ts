@@ -19,7 +19,10 @@ export function scrollToTop(locator) {
   return locator.evaluate(element => element.scrollIntoView({block: 'start'}));
 }
 
-/** Writes `screenshots/<name>.png` with the screen at all three sizes, and reports serious axe findings. */
+/**
+ * Writes `screenshots/<name>.png` with the screen at all three sizes, and reports serious axe
+ * findings.
+ */
 export async function captureScreen(page, name) {
   const landscape = await captureViewport(page, LANDSCAPE);
   const small = await captureViewport(page, SMALL_PORTRAIT);

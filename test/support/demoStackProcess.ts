@@ -3,7 +3,8 @@ import {seedDemo} from '../../dev/seed/seedDemo';
 import {startTemporaryStack} from '../../dev/server/startTemporaryStack';
 import {sendSignInCode} from '../../server/auth/signInCodes';
 
-// Serves the demo data from its own process, since the server cannot load under React Native's Jest preset.
+// Serves the demo data from its own process, since the server cannot load under React Native's Jest
+// preset.
 async function main() {
   const stack = await startTemporaryStack();
   await seedDemo(stack);

@@ -32,7 +32,10 @@ export function addRideOn(date, addedHours) {
   return readMeterOn(date, 0, {source: 'ride', addedHours});
 }
 
-/** Evaluates a bike added on 1 January 2026. Each record is given as overrides; a service covers every plan by default. */
+/**
+ * Evaluates a bike added on 1 January 2026. Each record is given as overrides; a service covers
+ * every plan by default.
+ */
 export function buildSummary({
   bike,
   readings = [],

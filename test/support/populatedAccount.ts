@@ -26,7 +26,10 @@ async function placeOrder(stack, rider, name) {
   return order;
 }
 
-/** Creates a rider with one record of every kind, a track, two photos and an order. `markers` are the strings that identify this rider's data. */
+/**
+ * Creates a rider with one record of every kind, a track, two photos and an order. `markers` are
+ * the strings that identify this rider's data.
+ */
 export async function createPopulatedRider(stack) {
   const rider = await signInRider(stack);
   const text = `text-${randomUUID().slice(0, 8)}`;
@@ -48,7 +51,10 @@ export async function createPopulatedRider(stack) {
   return {...rider, records, points, photos, order, text, markers: [rider.email, text, ...ids]};
 }
 
-/** Counts the rows of every table in every schema, and the media paths, that contain one of `markers`. Omits counts of zero. */
+/**
+ * Counts the rows of every table in every schema, and the media paths, that contain one of
+ * `markers`. Omits counts of zero.
+ */
 export async function countTraces(stack, markers) {
   const {runQuery} = stack.context.database;
   // The stand-in retailer's schema represents the partner's own systems.

@@ -1,7 +1,10 @@
 import {finishRecording, startRecording} from './recordRide';
 import {waitForTrack} from './rideScreens';
 
-/** Records `points` through the Recording screen, pausing between segments, and waits for the summary. */
+/**
+ * Records `points` through the Recording screen, pausing between segments, and waits for the
+ * summary.
+ */
 export async function recordPoints(phone, points) {
   await startRecording(phone);
   for (const segment of new Set(points.map(point => point.segment))) {

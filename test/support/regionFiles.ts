@@ -21,7 +21,9 @@ export function buildOsmWay(positions, tags = {}) {
   return {tags: {highway: 'track', ...tags}, points: buildLine(positions)};
 }
 
-/** Tile N47E011, with `getHeight({x, y})` within about 1.5 km of the test origin and voids beyond. */
+/**
+ * Tile N47E011, with `getHeight({x, y})` within about 1.5 km of the test origin and voids beyond.
+ */
 export function buildHgt(getHeight = () => 800, samplesPerDegree = 1200) {
   const bounds = {southWest: {lat: 47.03, lon: 11.03}, northEast: {lat: 47.07, lon: 11.07}};
   return encodeHgt(bounds, point => getHeight(testPlane.project(point)), samplesPerDegree);

@@ -37,7 +37,10 @@ export async function savePlannedRoute(phone, name) {
   await expect(phone.page.getByRole('heading', {name})).toBeVisible();
 }
 
-/** Opens the planner on `position`, for a rider with no routes, and returns gestures in map coordinates. */
+/**
+ * Opens the planner on `position`, for a rider with no routes, and returns gestures in map
+ * coordinates.
+ */
 export async function openPlannerAt(phone, position) {
   const {page} = phone;
   let zoom = OPENING_ZOOM;

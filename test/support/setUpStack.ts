@@ -22,7 +22,10 @@ async function addSecondInstance(stack) {
   };
 }
 
-/** Runs a real server on its own database for one Jest file. The returned stack is populated before the first test. */
+/**
+ * Runs a real server on its own database for one Jest file. The returned stack is populated before
+ * the first test.
+ */
 export function setUpStack({hasTwoInstances = false, ...options} = {}) {
   const stack = {};
   beforeAll(async () => {

@@ -1,6 +1,9 @@
 const TAP_INTERVAL_MS = 200;
 
-/** Simulates a double tap whose second tap lands on `secondButton`. Page timers are paused, so load cannot stretch the interval. */
+/**
+ * Simulates a double tap whose second tap lands on `secondButton`. Page timers are paused, so load
+ * cannot stretch the interval.
+ */
 export async function tapTwice(page, firstButton, secondButton) {
   await firstButton.hover();
   await page.clock.pauseAt(Date.now() + 60_000);

@@ -13,7 +13,10 @@ export async function stopTestPhones() {
 
 afterEach(stopTestPhones);
 
-/** The app's real services without React, on in-memory devices, signed in as `email`. It stops after the test. */
+/**
+ * The app's real services without React, on in-memory devices, signed in as `email`. It stops after
+ * the test.
+ */
 export async function startTestPhone(stack, email) {
   const stored = {files: new Map(), storage: new Map(), secrets: new Map()};
   const simulator = await createSimulator(name => createMemoryBackend(stored[name]));
@@ -44,7 +47,10 @@ export async function startTestPhone(stack, email) {
       await phone.session.verifyCode(address, data.code);
       await phone.syncNow();
     },
-    /** Kills the app, keeping only what was stored at this instant, runs `whileClosed`, and starts it again. */
+    /**
+     * Kills the app, keeping only what was stored at this instant, runs `whileClosed`, and starts
+     * it again.
+     */
     async killAndRestart(whileClosed = () => undefined) {
       const snapshots = Object.values(stored).map(values => [values, [...values]]);
       await phone.account?.close({isErasing: false});

@@ -114,7 +114,10 @@ const DAY_INTERVALS: Partial<Record<TaskKey, number>> = {
   coolant: 730,
 };
 
-/** Chores for every ride, routine inspections and parts that not every bike has would bury the jobs that matter. */
+/**
+ * Chores for every ride, routine inspections and parts that not every bike has would bury the jobs
+ * that matter.
+ */
 const UNSELECTED_TASKS: TaskKey[] = [
   'reeds',
   'powerValve',

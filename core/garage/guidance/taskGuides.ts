@@ -6,7 +6,10 @@ export interface TaskGuide {
   duration: string;
 }
 
-/** General advice only. Torques, quantities and limits differ by model and belong to the owner's manual. */
+/**
+ * General advice only. Torques, quantities and limits differ by model and belong to the owner's
+ * manual.
+ */
 export const TASK_GUIDES = {
   engineOil: {
     task: 'Oil change',

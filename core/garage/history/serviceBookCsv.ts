@@ -9,7 +9,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** The library's default pattern misses a formula that contains a line break. */
 const FORMULA_PREFIX = /^[=+\-@\t\r]/;
 
-/** Oldest service first. A cell that a spreadsheet would run as a formula gets a leading apostrophe. */
+/**
+ * Oldest service first. A cell that a spreadsheet would run as a formula gets a leading apostrophe.
+ */
 export function renderServiceBookCsv(
   summary: BikeSummary,
   {includesCosts}: {includesCosts: boolean},

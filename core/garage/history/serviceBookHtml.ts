@@ -17,7 +17,9 @@ export interface ServiceBookOptions {
   includesCosts: boolean;
 }
 
-/** All text enters the document through this function, which escapes it. Empty text renders nothing. */
+/**
+ * All text enters the document through this function, which escapes it. Empty text renders nothing.
+ */
 function renderText(tag: string, text: string, className?: 'kicker' | 'figure' | 'detail'): string {
   const attributes = className ? ` class="${className}"` : '';
   return text && `<${tag}${attributes}>${escapeHtml(text)}</${tag}>`;

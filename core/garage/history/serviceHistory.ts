@@ -2,7 +2,10 @@ import type {ServiceRecord} from '../../records/garage';
 import {filterByWords, normalizeWords} from '../../text/words';
 import type {BikeSummary} from '../bikeSummary';
 
-/** Returns the names of the jobs that a service covered. A plan deleted since keeps the name it had then. */
+/**
+ * Returns the names of the jobs that a service covered. A plan deleted since keeps the name it had
+ * then.
+ */
 export function listServiceTasks(service: ServiceRecord, {plans}: BikeSummary): string[] {
   return service.planIds.flatMap(
     planId =>

@@ -16,7 +16,9 @@ const BEND_ARM_NODES = 30 / NODE_SPACING_M;
 const MAX_HAIRPIN_OPENING_M = 40;
 const SAME_BEND_RADIUS_M = 30;
 
-/** Distance between the points 30 m before and after `index`: 60 m on a straight, 0 at a reversal. */
+/**
+ * Distance between the points 30 m before and after `index`: 60 m on a straight, 0 at a reversal.
+ */
 function measureOpeningM(path: Path, index: number): number {
   return index >= BEND_ARM_NODES && index + BEND_ARM_NODES < path.nodeCount
     ? measureSeparationM(path, index - BEND_ARM_NODES, index + BEND_ARM_NODES)

@@ -23,7 +23,9 @@ const PROBE_COUNT = 20;
 const MAX_MISSED_PROBES = 5;
 const MAX_REPEATED_PROBES = 13;
 
-/** Index of the closest approach on the first pass of the node at `targetIndex` in its direction. */
+/**
+ * Index of the closest approach on the first pass of the node at `targetIndex` in its direction.
+ */
 function findPass(
   path: Path,
   targetIndex: number,
@@ -45,8 +47,8 @@ function findPass(
 }
 
 /**
- * The loop from `firstIndex` to the next pass of that node, up to `lastIndex`. Undefined if the pass
- * is wide enough to be on another lane: a real circuit closes tightly at some later node.
+ * The loop from `firstIndex` to the next pass of that node, up to `lastIndex`. Undefined if the
+ * pass is wide enough to be on another lane: a real circuit closes tightly at some later node.
  */
 export function findLoop(path: Path, firstIndex: number, lastIndex: number): PathRange | undefined {
   const passIndex = findPass(

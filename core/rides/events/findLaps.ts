@@ -77,7 +77,9 @@ function interpolateCrossing(
   return index === lineIndex || crossing.segment !== atNode.segment ? atNode : crossing;
 }
 
-/** Returns undefined if the rider paused, or stood for longer than they rode, away from the line. */
+/**
+ * Returns undefined if the rider paused, or stood for longer than they rode, away from the line.
+ */
 function measureLap(
   samples: readonly RideSample[],
   start: RideSample,

@@ -22,7 +22,9 @@ interface Match {
   separationM: number;
 }
 
-/** Pairs the nodes after `apexIndex` with those before it, down to `minIndex`, while within 30 m. */
+/**
+ * Pairs the nodes after `apexIndex` with those before it, down to `minIndex`, while within 30 m.
+ */
 function matchRetrace(path: Path, apexIndex: number, minIndex: number): Match[] {
   const matches: Match[] = [];
   let outIndex = apexIndex;

@@ -3,8 +3,8 @@ import type {Vector} from '../../geo/vector';
 export const NODE_SPACING_M = 10;
 
 /**
- * The ridden line resampled by distance, which makes shape independent of speed. Each array holds one
- * value per node, because a day's ride has too many nodes for an object each.
+ * The ridden line resampled by distance, which makes shape independent of speed. Each array holds
+ * one value per node, because a day's ride has too many nodes for an object each.
  */
 export interface Path {
   nodeCount: number;
@@ -68,7 +68,9 @@ export function findNodeNear(
   return undefined;
 }
 
-/** Like `findNodeNear`, but follows the path on for as long as it gets closer to the target node. */
+/**
+ * Like `findNodeNear`, but follows the path on for as long as it gets closer to the target node.
+ */
 export function findClosestApproach(
   path: Path,
   targetIndex: number,

@@ -12,7 +12,8 @@ import {
   measureSeparationM,
 } from './path';
 
-// This far from the line, the circuit differs from the opposite lane and from the way to the paddock.
+// This far from the line, the circuit differs from the opposite lane and from the way to the
+// paddock.
 const APPROACH_NODES = 40 / NODE_SPACING_M;
 const APPROACH_RADIUS_M = 30;
 const MIN_FULL_LENGTH_RATIO = 0.98;
@@ -28,7 +29,9 @@ export interface TimingLine {
   loops: PathRange[];
 }
 
-/** Signed distance by which the node at `index` is past the line through the node at `lineIndex`. */
+/**
+ * Signed distance by which the node at `index` is past the line through the node at `lineIndex`.
+ */
 export function measurePastLineM(path: Path, lineIndex: number, index: number): number {
   const cosine = computeDotProduct(
     measureDirection(path, lineIndex, index),
@@ -37,7 +40,9 @@ export function measurePastLineM(path: Path, lineIndex: number, index: number): 
   return measureSeparationM(path, lineIndex, index) * cosine;
 }
 
-/** Indices of the closest approaches to the node at `lineIndex`, in any direction, itself included. */
+/**
+ * Indices of the closest approaches to the node at `lineIndex`, in any direction, itself included.
+ */
 function listPasses(path: Path, lineIndex: number, endIndex: number): number[] {
   const passes = [lineIndex];
   let index = findClosestApproach(path, lineIndex, PASS_RADIUS_M, lineIndex + 1, endIndex);

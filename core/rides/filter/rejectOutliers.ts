@@ -44,7 +44,9 @@ function startsBeforeJump(fixes: readonly ScreenedFix[]): boolean {
   return false;
 }
 
-/** Whether the first fix is a stored position: long before the others, and too far for their speed. */
+/**
+ * Whether the first fix is a stored position: long before the others, and too far for their speed.
+ */
 function startsWithStaleFix([first, second, third]: readonly ScreenedFix[]): boolean {
   if (!first || !second || !third) {
     return false;
@@ -107,7 +109,10 @@ function countRepeatedFixes(
   return isHalt ? 0 : repeatCount;
 }
 
-/** Drops spikes, repeated positions and bad first or last fixes, and bridges a lasting position jump. */
+/**
+ * Drops spikes, repeated positions and bad first or last fixes, and bridges a lasting position
+ * jump.
+ */
 export function rejectOutliers(next: Stage<ScreenedFix>): Stage<ScreenedFix> {
   const pending: ScreenedFix[] = [];
   let last: ScreenedFix | undefined;

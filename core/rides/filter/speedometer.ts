@@ -8,7 +8,10 @@ const WINDOW_MS = 2000;
 const MAX_FIX_AGE_MS = 6000;
 
 export interface Speedometer extends Stage<ScreenedFix> {
-  /** Speed at time `t`. `isStanding` comes from the later stages, and raises the threshold above drift. */
+  /**
+   * Speed at time `t`. `isStanding` comes from the later stages, and raises the threshold above
+   * drift.
+   */
   getSpeedMps(t: number, isStanding: boolean): number;
 }
 

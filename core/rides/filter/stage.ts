@@ -1,4 +1,6 @@
-/** One step of the filter. It passes each fix on as soon as it has seen enough of the later ones. */
+/**
+ * One step of the filter. It passes each fix on as soon as it has seen enough of the later ones.
+ */
 export interface Stage<Input> {
   push(fix: Input): void;
   /** Ends the segment: passes on every fix that is still held, then flushes the next stage. */

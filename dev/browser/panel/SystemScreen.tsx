@@ -9,7 +9,10 @@ import {useObservable} from '../../../src/store/useObservable';
 import type {Simulator} from '../../devices/createSimulator';
 import {usePhoneTime} from './usePhoneTime';
 
-/** What the phone's system draws: the status bar, and the lock screen while the app is in the background. */
+/**
+ * What the phone's system draws: the status bar, and the lock screen while the app is in the
+ * background.
+ */
 export function SystemScreen({simulator}: {simulator: Simulator}): ReactElement {
   const isOnline = useObservable(simulator.isOnline);
   const isForeground = useObservable(simulator.isForeground);

@@ -16,7 +16,10 @@ export interface Detour {
 
 export const NO_DETOUR: Detour = {distanceM: 0, bearingDeg: 0};
 
-/** Moves one step further out, steering away from `line`, since a fixed bearing would cross it after a bend. */
+/**
+ * Moves one step further out, steering away from `line`, since a fixed bearing would cross it after
+ * a bend.
+ */
 export function extendDetour(
   detour: Detour,
   position: GeoPoint,

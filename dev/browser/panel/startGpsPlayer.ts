@@ -24,7 +24,9 @@ export interface PlayerState extends PlayerSettings {
   positionMs: number;
 }
 
-/** Feeds the simulated GPS: a ride's fixes while playing, and a standing fix every second otherwise. */
+/**
+ * Feeds the simulated GPS: a ride's fixes while playing, and a standing fix every second otherwise.
+ */
 export interface GpsPlayer {
   state: Observable<PlayerState>;
   /** The simulator is replaced whenever the app restarts. */

@@ -3,7 +3,10 @@ import type {Account} from '../../../src/account/openAccount';
 import {createAutomaticRide} from './playableRides';
 import type {GpsPlayer} from './startGpsPlayer';
 
-/** Starts playback when the app starts recording, and returns the phone to the paddock when the ride ends. */
+/**
+ * Starts playback when the app starts recording, and returns the phone to the paddock when the ride
+ * ends.
+ */
 export function useAutoplay(player: GpsPlayer, account: Account | undefined): void {
   useEffect(() => {
     let hasStarted = false;

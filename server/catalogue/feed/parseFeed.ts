@@ -94,7 +94,9 @@ function parseItem(row: FeedRow): FeedItem {
   return item;
 }
 
-/** A repeated SKU adds a bike to the item. Its product cells are empty or equal to the first row's. */
+/**
+ * A repeated SKU adds a bike to the item. Its product cells are empty or equal to the first row's.
+ */
 function addFitmentRow(entry: ItemEntry, row: FeedRow): void {
   const changedColumn = PRODUCT_COLUMNS.find(
     column => row[column] !== '' && row[column] !== entry.row[column],

@@ -90,7 +90,10 @@ function readCell(cells: string[], column: Column, index: number): string {
   return cell;
 }
 
-/** Calls `handleRow` for each non-empty data row, then throws a `FeedError` listing every `RowError`. */
+/**
+ * Calls `handleRow` for each non-empty data row, then throws a `FeedError` listing every
+ * `RowError`.
+ */
 export function readFeedRows(
   bytes: Uint8Array,
   handleRow: (row: FeedRow, rowNumber: number) => void,

@@ -1,4 +1,7 @@
-/** Returns the SQL for a synced record table with `columns` after the common ones. Migrations depend on this output: never change it. */
+/**
+ * Returns the SQL for a synced record table with `columns` after the common ones. Migrations depend
+ * on this output: never change it.
+ */
 export function createRecordTable(table: string, columns: string): string {
   return `
     CREATE TABLE ${table} (

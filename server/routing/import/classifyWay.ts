@@ -34,7 +34,10 @@ const PAVED_SURFACE =
 const UNPAVED_SURFACE =
   /^(unpaved|compacted|(fine_)?gravel|pebblestone|rock|ground|dirt|earth|clay|grass|mud|sand)\b/;
 
-/** Barriers that stop a motorcycle unless tagged open. Any other, such as a gate, is open unless tagged closed. */
+/**
+ * Barriers that stop a motorcycle unless tagged open. Any other, such as a gate, is open unless
+ * tagged closed.
+ */
 const FIXED_BARRIER =
   /^(block|bollard|chain|(motor)?cycle_barrier|debris|fence|jersey_barrier|kissing_gate|(turn)?stile|wall)$/;
 
@@ -47,7 +50,10 @@ function readAccess(tags: Tags, keys: string[]): boolean | undefined {
     .some(value => OPEN_ACCESS.has(value.trim()));
 }
 
-/** A general `access=yes` opens a footway or bollard only to its usual traffic, so it does not count. */
+/**
+ * A general `access=yes` opens a footway or bollard only to its usual traffic, so it does not
+ * count.
+ */
 function isTaggedOpen(tags: Tags): boolean {
   return readAccess(tags, ['motorcycle', 'motor_vehicle']) === true;
 }

@@ -33,7 +33,10 @@ interface RegionTransaction {
   regionId: number;
 }
 
-/** Drops what differs between two downloads of one region: `-latest`, a date, and a browser's ` (1)`. */
+/**
+ * Drops what differs between two downloads of one region: `-latest`, a date, and a browser's `
+ * (1)`.
+ */
 export function deriveRegionName(osmFile: string): string {
   return path
     .basename(osmFile)

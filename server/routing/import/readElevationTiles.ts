@@ -12,7 +12,9 @@ import {
 /** The sizes of a tile with 3 and with 1 arc-second between samples. */
 const TILE_SIZES = [1201, 3601].map(side => side ** 2 * BYTES_PER_SAMPLE);
 const TILE_NAME = /([NS])(\d{2})([EW])(\d{3})/;
-/** Real tiles have a few spikes, which are read as voids. More than this share means another format. */
+/**
+ * Real tiles have a few spikes, which are read as voids. More than this share means another format.
+ */
 const MAX_IMPLAUSIBLE_SHARE = 0.01;
 
 function countImplausibleSamples(samples: Buffer): number {

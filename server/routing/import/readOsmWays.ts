@@ -97,7 +97,10 @@ function splitIntoOpenLines(nodes: (OsmNode | undefined)[]): GeoPoint[][] {
   return lines;
 }
 
-/** Reads the ways open to motorcycles. It takes two passes, so that only their nodes are held in memory. */
+/**
+ * Reads the ways open to motorcycles. It takes two passes, so that only their nodes are held in
+ * memory.
+ */
 export async function readOsmWays(file: string, reportProgress: ProgressReporter): Promise<Way[]> {
   const openWays: {rules: OsmWayRules; nodeIds: number[]}[] = [];
   await scanOsmFile(

@@ -18,7 +18,10 @@ function createDamageError(file: string, cause: unknown): Error {
   );
 }
 
-/** Calls `visitElement` for each element of the PBF `file`. Only elements of `taggedType` carry their tags. */
+/**
+ * Calls `visitElement` for each element of the PBF `file`. Only elements of `taggedType` carry
+ * their tags.
+ */
 export async function scanOsmFile(
   file: string,
   taggedType: 'node' | 'way',

@@ -12,7 +12,9 @@ const EQUAL_POINT_RADIUS_M = 0.001;
 export class RiderGraph {
   readonly own: Network;
   readonly pointCount: number;
-  /** Maps the id of a node in either network to the id of the other's node at the same coordinates. */
+  /**
+   * Maps the id of a node in either network to the id of the other's node at the same coordinates.
+   */
   readonly joins = new Map<number, number>();
   /** The shared ways that have a join, possibly between their junctions. */
   readonly joinedWays = new Set<NetworkWay>();

@@ -1,4 +1,7 @@
-/** The cheapest known arrival at each node. The arrays are reused, as allocating them costs more than most searches. */
+/**
+ * The cheapest known arrival at each node. The arrays are reused, as allocating them costs more
+ * than most searches.
+ */
 export class SearchLabels {
   costs = new Float64Array(0);
   /** The points at which the last move to each node began and ended. */

@@ -96,7 +96,9 @@ export function buildNetwork(sourceWays: Way[]): Network {
   return network;
 }
 
-/** Returns runs of points that include every leg crossing the box from `southWest` to `northEast`. */
+/**
+ * Returns runs of points that include every leg crossing the box from `southWest` to `northEast`.
+ */
 export function findRuns(network: Network, southWest: GeoPoint, northEast: GeoPoint): PointRange[] {
   const runIndexes = network.runIndex?.search(
     southWest.lon * UNITS_PER_DEGREE,

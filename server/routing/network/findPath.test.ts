@@ -31,7 +31,9 @@ function formatPoint({lat, lon}) {
   return `${lat},${lon}`;
 }
 
-/** Every permitted move between neighbouring points, with `snaps` inserted as points of their ways. */
+/**
+ * Every permitted move between neighbouring points, with `snaps` inserted as points of their ways.
+ */
 function listEdges(ways, snaps = []) {
   let pointIndex = -1;
   return ways.flatMap(({coordinates, wayClass, isOneWay}) => {

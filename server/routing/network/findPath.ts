@@ -39,7 +39,9 @@ function isInsideLeg({fraction}: Snap): boolean {
   return fraction > 0 && fraction < 1;
 }
 
-/** The point that the snap lies on, or else the ends of its leg; of a one-way leg, only `oneWayEnd`. */
+/**
+ * The point that the snap lies on, or else the ends of its leg; of a one-way leg, only `oneWayEnd`.
+ */
 function listLegEnds(graph: RiderGraph, snap: Snap, oneWayEnd: 0 | 1): LegEnd[] {
   const openEnds = snap.way.isOneWay ? [oneWayEnd] : [0, 1];
   return (isInsideLeg(snap) ? openEnds : [snap.fraction]).map(end => {
@@ -164,7 +166,9 @@ class PathSearch {
   }
 }
 
-/** Returns the cheapest path from `start` to `goal`, or undefined if none costs less than `maxCost`. */
+/**
+ * Returns the cheapest path from `start` to `goal`, or undefined if none costs less than `maxCost`.
+ */
 export function findPath(
   graph: RiderGraph,
   start: Snap,

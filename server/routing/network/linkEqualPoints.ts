@@ -9,7 +9,10 @@ export interface PointLinks {
 
 const EMPTY_SLOT = -1;
 
-/** Uses an open-addressing table because a Map holds neither 64-bit keys nor a large region's points. */
+/**
+ * Uses an open-addressing table because a Map holds neither 64-bit keys nor a large region's
+ * points.
+ */
 export function linkEqualPoints(coordinates: Int32Array): PointLinks {
   const pointCount = coordinates.length / 2;
   const nodes = new Uint32Array(pointCount);

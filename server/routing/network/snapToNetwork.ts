@@ -8,7 +8,10 @@ import {
 import {type Network, type NetworkWay, findRuns, getWayAt} from './buildNetwork';
 import {UNITS_PER_DEGREE, getPoint} from './way';
 
-/** A snap this close to a point moves onto it, so that rounding cannot push a junction into a one-way. */
+/**
+ * A snap this close to a point moves onto it, so that rounding cannot push a junction into a
+ * one-way.
+ */
 const POINT_TOLERANCE_M = 0.5;
 
 /** A position on the leg from point `index` to point `index + 1`. */

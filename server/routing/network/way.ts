@@ -61,7 +61,9 @@ export function listPoints(coordinates: Int32Array): GeoPoint[] {
   return points;
 }
 
-/** Each way is 32-bit integers: class, one-way flag, off-ground flag, coordinate count, coordinates. */
+/**
+ * Each way is 32-bit integers: class, one-way flag, off-ground flag, coordinate count, coordinates.
+ */
 export function encodeWays(ways: Way[]): Buffer {
   const arrays = ways.flatMap(({wayClass, isOneWay, isOffGround, coordinates}) => [
     Int32Array.of(

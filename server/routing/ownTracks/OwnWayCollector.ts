@@ -39,7 +39,9 @@ export class OwnWayCollector {
   readonly ways: Way[] = [];
   pointCount = 0;
   private readonly ownPoints = new PointGrid();
-  /** Cells in which a sample touched a way. Riders repeat their trails, so this saves most searches. */
+  /**
+   * Cells in which a sample touched a way. Riders repeat their trails, so this saves most searches.
+   */
   private readonly touchingCells = new Set<number>();
   private readonly sharedGraph: RiderGraph;
 
@@ -83,7 +85,9 @@ export class OwnWayCollector {
     return true;
   }
 
-  /** Follows `samples` from `startIndex` until they touch a known way or close a loop on themselves. */
+  /**
+   * Follows `samples` from `startIndex` until they touch a known way or close a loop on themselves.
+   */
   private followStretch(samples: GeoPoint[], startIndex: number): Stretch {
     const previous = samples[startIndex - 1];
     const start = previous && this.findAnchor(previous, DRIFT_RADIUS_M);

@@ -54,7 +54,10 @@ async function buildRiderGraph(
   return new RiderGraph(shared, collector.ways);
 }
 
-/** Returns a function that gets a rider's graph, rebuilding it after their tracks or the regions change. */
+/**
+ * Returns a function that gets a rider's graph, rebuilding it after their tracks or the regions
+ * change.
+ */
 export function createRiderGraphCache(
   database: Database,
 ): (regions: LoadedRegions, ownerId: string) => Promise<RiderGraph> {

@@ -29,7 +29,10 @@ function omitStraightSegments(points: GeoPoint[], plan: RoutePlan | null): GeoPo
   );
 }
 
-/** Yields the lines of the rider's rides, newest first, then of their routes. None crosses a pause or a gap. */
+/**
+ * Yields the lines of the rider's rides, newest first, then of their routes. None crosses a pause
+ * or a gap.
+ */
 export async function* readOwnLines(
   database: Database,
   ownerId: string,

@@ -26,7 +26,9 @@ interface RideRow {
   ways: Buffer | null;
 }
 
-/** Filters the ride's fixes as its summary does, and stores the result so that this is done once. */
+/**
+ * Filters the ride's fixes as its summary does, and stores the result so that this is done once.
+ */
 async function deriveRideLines(database: Database, ride: RideRow): Promise<Buffer> {
   const trim = {
     trimStartAt: ride.trimStartAt?.toISOString(),

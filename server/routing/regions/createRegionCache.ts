@@ -22,7 +22,10 @@ export function listRegions(database: Database): Promise<Region[]> {
   return database.runQuery<Region>('SELECT id, name FROM regions ORDER BY id');
 }
 
-/** Returns a function that loads `regions` from the database, unless they are the ones it loaded last. */
+/**
+ * Returns a function that loads `regions` from the database, unless they are the ones it loaded
+ * last.
+ */
 export function createRegionCache(
   database: Database,
 ): (regions: Region[]) => Promise<LoadedRegions> {

@@ -8,7 +8,9 @@ export const VOID_SAMPLE = -32_768;
 const BLOCKS_PER_DEGREE = 10;
 
 const CELLS_PER_ROW = 360 * BLOCKS_PER_DEGREE;
-/** A height is known only if the samples that are not voids carry at least this share of its weight. */
+/**
+ * A height is known only if the samples that are not voids carry at least this share of its weight.
+ */
 const MIN_KNOWN_WEIGHT = 0.5;
 
 export interface ElevationTile {

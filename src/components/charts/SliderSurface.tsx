@@ -16,7 +16,9 @@ export interface SliderSurfaceProps extends Pick<ViewProps, 'children' | 'style'
   onStep: (direction: 1 | -1) => void;
 }
 
-/** The input side of a horizontal slider. A vertical drag is left to the surrounding scroll view. */
+/**
+ * The input side of a horizontal slider. A vertical drag is left to the surrounding scroll view.
+ */
 export function SliderSurface({
   label,
   fraction,

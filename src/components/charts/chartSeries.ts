@@ -53,7 +53,10 @@ function bucketRun<Item>(
   return buckets;
 }
 
-/** Reduces `runs`, each in ascending x from 0 to `maxX`, to as many buckets as a phone's width can show. */
+/**
+ * Reduces `runs`, each in ascending x from 0 to `maxX`, to as many buckets as a phone's width can
+ * show.
+ */
 export function buildChartSeries<Item>(
   runs: readonly (readonly Item[])[],
   options: SeriesOptions<Item>,

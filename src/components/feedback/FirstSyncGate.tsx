@@ -13,7 +13,10 @@ export interface FirstSyncGateProps {
   children: ReactElement;
 }
 
-/** Withholds a form for a record with a derived id until the first pull. Saved earlier, its blank fields would replace the server's record. */
+/**
+ * Withholds a form for a record with a derived id until the first pull. Saved earlier, its blank
+ * fields would replace the server's record.
+ */
 export function FirstSyncGate({title, children}: FirstSyncGateProps): ReactElement {
   const {sync} = useAccount();
   const hasCompletedPull = useAppSelector(state => state.records.hasCompletedPull);

@@ -40,7 +40,8 @@ export function Overlay({
       aria-label={label}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      // `onModalHide` precedes the native dismissal on iOS, where a picker presented then is dismissed too.
+      // `onModalHide` precedes the native dismissal on iOS, where a picker presented then is
+      // dismissed too.
       onModalHide={() => Platform.OS !== 'ios' && onClosed?.()}
       onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
       animationIn={isAtBottom ? 'slideInUp' : 'fadeIn'}

@@ -18,7 +18,9 @@ export interface SheetProps {
   title: string;
   isVisible: boolean;
   onClose: () => void;
-  /** Called after the closing animation. iOS cannot present a picker or another modal before then. */
+  /**
+   * Called after the closing animation. iOS cannot present a picker or another modal before then.
+   */
   onClosed?: () => void;
   footer?: ReactNode;
   children: ReactNode;

@@ -77,12 +77,17 @@ function renderToast({
 const toastConfig: ToastConfig = {message: renderToast, success: () => null};
 const HEADER_HEIGHT = 68;
 
-/** Mounted at the root, and again in each modal, which would cover the root one. Clears the header's buttons. */
+/**
+ * Mounted at the root, and again in each modal, which would cover the root one. Clears the header's
+ * buttons.
+ */
 export function ToastHost(): ReactElement {
   return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
 }
 
-/** Shows a toast after the next render, so that a modal closing in it does not receive the toast. */
+/**
+ * Shows a toast after the next render, so that a modal closing in it does not receive the toast.
+ */
 export function ToastListener(): null {
   const toast = useObservable(pendingToast);
   useEffect(() => {

@@ -10,7 +10,10 @@ export interface FieldListRowProps {
   children: ReactNode;
 }
 
-/** One row of an editable list: its fields, then icon buttons that stay in position when an error appears. */
+/**
+ * One row of an editable list: its fields, then icon buttons that stay in position when an error
+ * appears.
+ */
 export function FieldListRow({buttons, children}: FieldListRowProps): ReactElement {
   return (
     <Row style={styles.row}>

@@ -5,7 +5,10 @@ import {Button, type ButtonProps} from '../Button';
 import {Notice} from '../feedback/Notice';
 import {useIsLandscape} from '../hooks/useIsLandscape';
 
-/** The submit button with an error notice: only text fields scroll into view, so other errors could go unnoticed. */
+/**
+ * The submit button with an error notice: only text fields scroll into view, so other errors could
+ * go unnoticed.
+ */
 export function FormFooter({
   hasErrors,
   ...buttonProps

@@ -38,7 +38,8 @@ export function FormScreen<Values extends FieldValues, Output>({
   const guard = useDiscardGuard(isDirty);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  // By itself the form revalidates only the edited field, which leaves errors that involve two fields.
+  // By itself the form revalidates only the edited field, which leaves errors that involve two
+  // fields.
   const hasErrors = Object.keys(errors).length > 0;
   useEffect(() => {
     const subscription = hasErrors ? form.watch(() => form.trigger()) : undefined;

@@ -6,7 +6,10 @@ export interface ActionAfterClose {
   runPendingAction: () => void;
 }
 
-/** Defers an action until a sheet or dialog has closed, since iOS cannot present anything before then. */
+/**
+ * Defers an action until a sheet or dialog has closed, since iOS cannot present anything before
+ * then.
+ */
 export function useActionAfterClose(closeOverlay: () => void): ActionAfterClose {
   const pendingAction = useRef<() => void>(undefined);
   return {

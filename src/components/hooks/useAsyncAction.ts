@@ -6,7 +6,10 @@ export interface AsyncAction<Arguments extends unknown[]> {
   isRunning: boolean;
 }
 
-/** Ignores calls while `action` is running, so a double tap acts once. A failure goes to `onError`, by default a toast. */
+/**
+ * Ignores calls while `action` is running, so a double tap acts once. A failure goes to `onError`,
+ * by default a toast.
+ */
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => unknown,
   onError: (error: unknown) => void = showErrorToast,

@@ -4,8 +4,8 @@ export type AsyncResult<Value> =
   {status: 'loading'} | {status: 'failed'; error: unknown} | {status: 'loaded'; value: Value};
 
 /**
- * Runs `loadValue` whenever its identity changes (wrap it in `useCallback`), and drops the result of
- * a superseded run. A defined `cachedValue` is returned instead, with no loading state.
+ * Runs `loadValue` whenever its identity changes (wrap it in `useCallback`), and drops the result
+ * of a superseded run. A defined `cachedValue` is returned instead, with no loading state.
  */
 export function useAsyncValue<Value>(
   loadValue: (signal: AbortSignal) => Promise<Value>,

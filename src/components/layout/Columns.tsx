@@ -3,7 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
 import {useIsLandscape} from '../hooks/useIsLandscape';
 
-/** Each child, usually a fragment, is a column in landscape. In portrait they stack, and rotation remounts none. */
+/**
+ * Each child, usually a fragment, is a column in landscape. In portrait they stack, and rotation
+ * remounts none.
+ */
 export function Columns({children}: {children: ReactNode}): ReactElement {
   const isLandscape = useIsLandscape();
   return (

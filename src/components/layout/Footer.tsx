@@ -3,7 +3,10 @@ import {StyleSheet, View, type ViewProps} from 'react-native';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {useIsLandscape} from '../hooks/useIsLandscape';
 
-/** The foot of a screen or sheet. In landscape, the keyboard leaves room for the field being typed in only. */
+/**
+ * The foot of a screen or sheet. In landscape, the keyboard leaves room for the field being typed
+ * in only.
+ */
 export function Footer({style, children}: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isHidden = useIsLandscape() && isKeyboardVisible;

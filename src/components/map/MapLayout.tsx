@@ -14,7 +14,9 @@ const EDGE_CLEARANCE = 40;
 export interface MapLayoutProps {
   /** An `AppMap`. */
   map: ReactNode;
-  /** Floats at the top left and takes the width beside `controls`: a back button, pills, banners. */
+  /**
+   * Floats at the top left and takes the width beside `controls`: a back button, pills, banners.
+   */
   header?: ReactNode;
   /** `MapButton`s, which float in a column at the top right. */
   controls?: ReactNode;
@@ -24,7 +26,10 @@ export interface MapLayoutProps {
   footer?: ReactNode;
 }
 
-/** A full-screen map with a panel: at the foot in portrait, at the side in landscape. Rotation remounts nothing. */
+/**
+ * A full-screen map with a panel: at the foot in portrait, at the side in landscape. Rotation
+ * remounts nothing.
+ */
 export function MapLayout({map, header, controls, children, footer}: MapLayoutProps): ReactElement {
   const isLandscape = useIsLandscape();
   const {top, right, bottom, left} = useScreenInsets();
@@ -59,7 +64,8 @@ export function MapLayout({map, header, controls, children, footer}: MapLayoutPr
         <ScrollView
           tabIndex={0}
           alwaysBounceVertical={false}
-          // A sheet rendered in the panel would otherwise lose its first tap to closing the keyboard.
+          // A sheet rendered in the panel would otherwise lose its first tap to closing the
+          // keyboard.
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           {children}

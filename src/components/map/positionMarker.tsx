@@ -32,7 +32,10 @@ const content = (
   </View>
 );
 
-/** The rider's position. Returns a list, empty while the position is unknown, to spread into `markers`. */
+/**
+ * The rider's position. Returns a list, empty while the position is unknown, to spread into
+ * `markers`.
+ */
 export function createPositionMarkers(point: GeoPoint | undefined): MapMarker[] {
   return point ? [{id: 'position', point, content, size: HALO_SIZE, label: 'Your position'}] : [];
 }

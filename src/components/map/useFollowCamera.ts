@@ -10,7 +10,10 @@ import {headingUpToggled} from '../../store/slices/routesSlice';
 const RIDING_ZOOM = 16;
 
 export interface FollowCamera {
-  /** Pass `camera` and `onPan` to the map. `camera` is undefined after a pan and before the first fix. */
+  /**
+   * Pass `camera` and `onPan` to the map. `camera` is undefined after a pan and before the first
+   * fix.
+   */
   camera: MapCamera | undefined;
   onPan: () => void;
   isFollowing: boolean;
@@ -19,7 +22,10 @@ export interface FollowCamera {
   toggleHeadingUp: () => void;
 }
 
-/** The direction of travel. It comes from positions, because a receiver reports an unknown heading as north. */
+/**
+ * The direction of travel. It comes from positions, because a receiver reports an unknown heading
+ * as north.
+ */
 function useHeadingDeg(position: GeoPoint | undefined): number {
   const [heading, setHeading] = useState<{origin: GeoPoint; degrees: number}>();
   if (position && !heading) {

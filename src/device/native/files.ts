@@ -18,7 +18,10 @@ export async function removeAbsolutePath(absolutePath: string): Promise<void> {
   }
 }
 
-/** Keeps tracks, photos and tiles out of iOS backups, like the records and the sign-in. Android's manifest does the same. */
+/**
+ * Keeps tracks, photos and tiles out of iOS backups, like the records and the sign-in. Android's
+ * manifest does the same.
+ */
 export function excludeFilesFromBackup(): Promise<void> {
   return FileSystem.mkdir(FileSystem.DocumentDirectoryPath, {NSURLIsExcludedFromBackupKey: true});
 }
@@ -69,7 +72,8 @@ export const files: FileDevice = {
       promise.then(({statusCode}) => resolve({status: statusCode}), reject);
     }),
   async appendToForm(form, fieldName, {path, mimeType}) {
-    // React Native's FormData streams a `{uri}` part from disk; the standard types do not know that form.
+    // React Native's FormData streams a `{uri}` part from disk; the standard types do not know that
+    // form.
     form.append(fieldName, {
       uri: toFileUrl(path),
       name: 'upload',

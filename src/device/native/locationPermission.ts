@@ -31,7 +31,8 @@ const iosPermission: PermissionMethods = {
     request(PERMISSIONS.IOS.LOCATION_ALWAYS).then(iosPermission.getPermission),
 };
 
-// Android's check cannot tell "never asked" from "refused", so a refusal is known only after a request.
+// Android's check cannot tell "never asked" from "refused", so a refusal is known only after a
+// request.
 let androidUngrantedState: LocationPermission = 'undetermined';
 
 const androidPermission: PermissionMethods = {

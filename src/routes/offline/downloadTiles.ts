@@ -46,7 +46,10 @@ async function downloadTile(
   return files.getSize(path);
 }
 
-/** Resolves to the last failure, if any. One bad tile does not stop the others, but a run of them does. */
+/**
+ * Resolves to the last failure, if any. One bad tile does not stop the others, but a run of them
+ * does.
+ */
 export async function downloadTiles(download: TileDownload): Promise<DownloadFailure | undefined> {
   const {keys, maxBytes, signal, onStored} = download;
   let nextIndex = 0;

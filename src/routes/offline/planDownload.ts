@@ -21,7 +21,10 @@ export interface DownloadPlan {
   refusal?: DownloadFailure;
 }
 
-/** Lists the route's corridor, keeping what an earlier manifest has verified. Undefined if it is too large. */
+/**
+ * Lists the route's corridor, keeping what an earlier manifest has verified. Undefined if it is too
+ * large.
+ */
 export async function buildManifest(
   account: AccountContext,
   route: Route,
@@ -50,7 +53,10 @@ export function summarizeManifest({layerId, pointsVersion, sizes}: Manifest): Of
   };
 }
 
-/** Estimates what is missing, without reading any tile, and whether it fits. `usedBytes` is the size of all downloads so far. */
+/**
+ * Estimates what is missing, without reading any tile, and whether it fits. `usedBytes` is the size
+ * of all downloads so far.
+ */
 export async function planDownload(
   account: AccountContext,
   route: Route,

@@ -27,12 +27,18 @@ export type DownloadActivity =
   {status: 'downloading'; percent: number} | {status: 'failed'; failure: DownloadFailure};
 
 export interface OfflineMaps {
-  /** Running and failed downloads since the app started, by route id. The store holds what is on disk. */
+  /**
+   * Running and failed downloads since the app started, by route id. The store holds what is on
+   * disk.
+   */
   activities: Observable<Record<string, DownloadActivity | undefined>>;
   /** Undefined until the tiles have been counted. */
   usage: Observable<TileUsage | undefined>;
   estimateDownload(route: Route, layer: MapLayer): Promise<DownloadPlan>;
-  /** Fetches the tiles that are missing, so it also resumes. A failure goes to `activities`; it never rejects. */
+  /**
+   * Fetches the tiles that are missing, so it also resumes. A failure goes to `activities`; it
+   * never rejects.
+   */
   downloadMap(route: Route, layer: MapLayer): Promise<void>;
   /** Keeps the tiles fetched so far. */
   cancelDownload(routeId: string): void;

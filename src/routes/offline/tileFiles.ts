@@ -7,7 +7,10 @@ export type TileSizes = Map<TileKey, number>;
 const SIGNATURE_LENGTH = 12;
 const IMAGE_SIGNATURE = /^(\x89PNG|\xFF\xD8\xFF|RIFF[^]{4}WEBP)/;
 
-/** The iOS map caches error bodies, and a captive portal answers 200, so a file's existence proves nothing. */
+/**
+ * The iOS map caches error bodies, and a captive portal answers 200, so a file's existence proves
+ * nothing.
+ */
 export async function isImageFile(files: FileDevice, path: string): Promise<boolean> {
   const signature = await files.readBytes(path, SIGNATURE_LENGTH);
   return IMAGE_SIGNATURE.test(String.fromCharCode(...signature));

@@ -6,7 +6,10 @@ import {selectRecord} from '../../store/records/selectors';
 
 const NEW_ROUTE_NAME = 'new';
 
-/** The planner's unsaved work: one draft for a new route (`routeId` undefined) and one for each edited route. */
+/**
+ * The planner's unsaved work: one draft for a new route (`routeId` undefined) and one for each
+ * edited route.
+ */
 export interface PlannerDrafts {
   readDraft(routeId: string | undefined): Promise<Plan | undefined>;
   /** An undefined `plan` removes the draft. */

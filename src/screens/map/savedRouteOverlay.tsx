@@ -37,7 +37,9 @@ function selectNearestRoutes(routes: readonly Route[], center: GeoPoint): Route[
     .map(({route}) => route);
 }
 
-/** Shows the rider with the routes nearby; with no position, the area where the first route starts. */
+/**
+ * Shows the rider with the routes nearby; with no position, the area where the first route starts.
+ */
 export function createHomeCamera(
   routes: readonly Route[],
   position: GeoPoint | undefined,

@@ -4,7 +4,10 @@ import {selectUnsyncedCount} from '../../profile/unsyncedEntries';
 import {useAppSelector} from '../../store/hooks';
 import {useObservable} from '../../store/useObservable';
 
-/** Names what the server does not have yet, as in `your ride in progress and 2 unsynced changes`. Empty if it has everything. */
+/**
+ * Names what the server does not have yet, as in `your ride in progress and 2 unsynced changes`.
+ * Empty if it has everything.
+ */
 export function useLocalOnlyWork(): string {
   const {formatCount} = useFormatter();
   const unsyncedCount = useAppSelector(selectUnsyncedCount);

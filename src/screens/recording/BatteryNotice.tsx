@@ -7,7 +7,10 @@ import {useDevices} from '../../device/devices';
 import {useAppDispatch} from '../../store/hooks';
 import {batterySettingsOpened} from '../../store/slices/noticesSlice';
 
-/** Some Android phones stop even a foreground service unless the rider exempts the app from battery saving. */
+/**
+ * Some Android phones stop even a foreground service unless the rider exempts the app from battery
+ * saving.
+ */
 export function BatteryNotice({style}: Pick<NoticeProps, 'style'>): ReactElement | null {
   const dispatch = useAppDispatch();
   const {handoffs} = useDevices();

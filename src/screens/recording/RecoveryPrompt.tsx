@@ -13,7 +13,10 @@ import {useObservable} from '../../store/useObservable';
 import {BatteryNotice} from './BatteryNotice';
 import {useFinishRide} from './useFinishRide';
 
-/** Offers to resume or finish a ride that was recording when the app was killed. Closing it pauses the ride. */
+/**
+ * Offers to resume or finish a ride that was recording when the app was killed. Closing it pauses
+ * the ride.
+ */
 export function RecoveryPrompt(): ReactElement {
   const navigation = useNavigation();
   const {recorder} = useAccount();

@@ -4,7 +4,10 @@ import {useAccount} from '../../account/useAccount';
 import {showErrorToast, showToast} from '../../components/feedback/toast';
 import {type AsyncAction, useAsyncAction} from '../../components/hooks/useAsyncAction';
 
-/** Saves the ride and opens its summary directly over the tabs. Call it in a screen of the root stack. */
+/**
+ * Saves the ride and opens its summary directly over the tabs. Call it in a screen of the root
+ * stack.
+ */
 export function useFinishRide(): AsyncAction<[]> & {fraction: number} {
   const navigation = useNavigation();
   const {recorder} = useAccount();

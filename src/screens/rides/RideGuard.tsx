@@ -8,7 +8,9 @@ interface RideGuardProps {
   children: (ride: Ride) => ReactElement;
 }
 
-/** Renders a ride's screen for as long as the ride exists; another phone can delete it at any time. */
+/**
+ * Renders a ride's screen for as long as the ride exists; another phone can delete it at any time.
+ */
 export function RideGuard({rideId, children}: RideGuardProps): ReactElement {
   const ride = useRecord('rides', rideId);
   return ride ? children(ride) : <DeletedRecordScreen noun="ride" tab="Rides" />;

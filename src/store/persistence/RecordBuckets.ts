@@ -21,7 +21,10 @@ interface Bucket {
   key: string;
   kind: RecordKind;
   items: Map<string, BucketItem>;
-  /** Caches the length of `items` as JSON, so that filling a bucket does not serialise it for each record. */
+  /**
+   * Caches the length of `items` as JSON, so that filling a bucket does not serialise it for each
+   * record.
+   */
   characterCount?: number;
 }
 
@@ -35,7 +38,10 @@ function hasCapacity(bucket: Bucket): boolean {
   );
 }
 
-/** Assigns records to bounded buckets, keyed `records/<kind>/<index>`, and tracks which need writing. */
+/**
+ * Assigns records to bounded buckets, keyed `records/<kind>/<index>`, and tracks which need
+ * writing.
+ */
 export class RecordBuckets {
   /** The state that the buckets reflect. */
   state: RecordsState = createEmptyRecordsState();

@@ -2,7 +2,9 @@ import {type MigrationManifest, type PersistedState, createMigrate} from 'redux-
 
 export const STORAGE_VERSION = 1;
 
-/** Keyed by target version. Each must be idempotent: a kill during the following write repeats it. */
+/**
+ * Keyed by target version. Each must be idempotent: a kill during the following write repeats it.
+ */
 const migrations: MigrationManifest = {};
 
 export async function migrateState(state: PersistedState): Promise<PersistedState> {

@@ -2,7 +2,10 @@ import {type AnyRecord, type RecordKind, getChildReferences} from '@roostline/co
 import isDeepEqual from 'fast-deep-equal';
 import type {QueueEntry, RecordTable, RecordsState} from './state';
 
-/** Builds the next state, copying each table at most once. Immer would proxy and freeze thousands of records per edit. */
+/**
+ * Builds the next state, copying each table at most once. Immer would proxy and freeze thousands of
+ * records per edit.
+ */
 export class RecordsEditor {
   readonly state: RecordsState;
   private readonly original: RecordsState;

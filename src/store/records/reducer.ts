@@ -40,7 +40,8 @@ function applyPulledChanges(editor: RecordsEditor, page: ChangePage): void {
       }
     }
   }
-  // Deletions follow all writes, so a child that moved to another parent is not removed with the old one.
+  // Deletions follow all writes, so a child that moved to another parent is not removed with the
+  // old one.
   for (const kind of RECORD_KINDS) {
     const deletedIds = page.changes
       .filter(change => change.kind === kind && !change.record)

@@ -11,7 +11,10 @@ const NO_RECORDS: readonly AnyRecord[] = [];
 /** The latest group that starts with a given record. */
 const groupsByFirstRecord = new WeakMap<AnyRecord, readonly AnyRecord[]>();
 
-/** Returns the previous array if it has the same elements, so that an edit to one bike does not recompute the others. */
+/**
+ * Returns the previous array if it has the same elements, so that an edit to one bike does not
+ * recompute the others.
+ */
 function reuseEqualGroup(group: [AnyRecord, ...AnyRecord[]]): readonly AnyRecord[] {
   const previous = groupsByFirstRecord.get(group[0]);
   if (
@@ -45,7 +48,10 @@ export function selectRecord<Kind extends RecordKind>(
     : (state.records.tables[kind].get(id) as RecordOf<Kind> | undefined);
 }
 
-/** Unordered. Like the two selectors below, it returns the same array until one of its records changes. */
+/**
+ * Unordered. Like the two selectors below, it returns the same array until one of its records
+ * changes.
+ */
 export function selectRecords<Kind extends RecordKind>(
   state: State,
   kind: Kind,

@@ -4,7 +4,10 @@ import {type AnyRecord, RECORD_KINDS, type RecordKind} from '@roostline/core/rec
 export interface QueueEntry {
   kind: RecordKind;
   id: string;
-  /** `upload` sends the track or photos after a `put`; `restore` fetches the server's version after a discarded edit. */
+  /**
+   * `upload` sends the track or photos after a `put`; `restore` fetches the server's version after
+   * a discarded edit.
+   */
   operation: 'put' | 'delete' | 'upload' | 'restore';
   sequence: number;
   /** True until the server acknowledges the record. Records that refer to it wait until then. */

@@ -15,7 +15,9 @@ export interface RoutesState {
   isHeadingUp: boolean;
   /** Keyed by route id. */
   offlineMaps: Record<string, OfflineMap>;
-  /** Routes saved on this phone with missing heights, which the server has not been asked for yet. */
+  /**
+   * Routes saved on this phone with missing heights, which the server has not been asked for yet.
+   */
   pendingHeightRouteIds: string[];
 }
 

@@ -17,7 +17,9 @@ import {
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 20;
 
-/** A map made of images and SVG, always north-up, for a build that cannot use the system's map view. */
+/**
+ * A map made of images and SVG, always north-up, for a build that cannot use the system's map view.
+ */
 export function PlainMapView({
   layer,
   tileCacheDirectory,

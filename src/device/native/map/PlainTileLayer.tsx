@@ -21,7 +21,9 @@ interface TileImage {
   levelCount: number;
 }
 
-/** In order of preference: the downloaded tile, the provider's, then downloaded tiles further out. */
+/**
+ * In order of preference: the downloaded tile, the provider's, then downloaded tiles further out.
+ */
 function listTileImages({urlTemplate, directory, isOffline, ...tile}: PlainTileProps): TileImage[] {
   const url = buildTileUrl(urlTemplate, getTileKey(tile));
   const getStoredImage = (levelCount: number): TileImage => ({

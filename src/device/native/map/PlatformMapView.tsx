@@ -15,9 +15,11 @@ import {toAbsolutePath} from '../files';
 import {PlatformLine, PlatformMarker, toGeoPoint, toLatLng} from './PlatformOverlays';
 import {type ViewSize, type Viewport, fitViewport, resolveCamera} from './viewport';
 
-// A refresh overwrites a downloaded tile unchecked, so none expires. Unset, Android refreshes on every read.
+// A refresh overwrites a downloaded tile unchecked, so none expires. Unset, Android refreshes on
+// every read.
 const TILE_MAX_AGE_SEC = 2 ** 31 - 1;
-// React Native orders a map's children by zIndex, and would otherwise remount markers among the lines.
+// React Native orders a map's children by zIndex, and would otherwise remount markers among the
+// lines.
 const FIRST_MARKER_Z_INDEX = 100_000;
 /** Camera altitude per metre of visible ground, for Apple Maps' vertical field of view of 30°. */
 const APPLE_ALTITUDE_RATIO = 1.866;
@@ -56,12 +58,18 @@ function toNativeCamera(camera: MapCamera, size: ViewSize): Camera | undefined {
   return viewport && createNativeCamera(viewport.center, viewport.zoom, 0, size);
 }
 
-/** Apple Maps ignores zIndex and draws the last line mounted on top, so lines remount when one is inserted under them. */
+/**
+ * Apple Maps ignores zIndex and draws the last line mounted on top, so lines remount when one is
+ * inserted under them.
+ */
 function getLineKey(id: string, index: number): string {
   return Platform.OS === 'ios' ? `${index}-${id}` : id;
 }
 
-/** Keeps the `initialCamera` given at mount. The library would apply one that arrives later, undoing any move since. */
+/**
+ * Keeps the `initialCamera` given at mount. The library would apply one that arrives later, undoing
+ * any move since.
+ */
 function MountedMapView({
   initialCamera,
   ...props
@@ -95,7 +103,8 @@ export function PlatformMapView(props: MapViewProps & {size: ViewSize}): ReactEl
 
   return (
     <MountedMapView
-      // Changing a mounted map's tile layer is unreliable, so the map remounts at its last viewport.
+      // Changing a mounted map's tile layer is unreliable, so the map remounts at its last
+      // viewport.
       key={layer?.id}
       ref={mapRef}
       initialCamera={viewport && createNativeCamera(viewport.center, viewport.zoom, 0, size)}

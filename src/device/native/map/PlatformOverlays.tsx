@@ -43,7 +43,8 @@ export function PlatformMarker({
   onDragEnd,
   zIndex,
 }: MapMarker & {zIndex: number}): ReactElement {
-  // Android re-rasterises a tracked marker on every frame, so tracking ends once new content is drawn.
+  // Android re-rasterises a tracked marker on every frame, so tracking ends once new content is
+  // drawn.
   const [renderedContent, setRenderedContent] = useState<ReactElement>();
   useEffect(() => {
     const timeout = setTimeout(() => setRenderedContent(content), MARKER_RENDER_MS);

@@ -43,7 +43,10 @@ export function fromScreenPoint(
   return {lat, lon: wrapDegrees(lon)};
 }
 
-/** Returns the viewport that shows all of the camera's points inside its padding; undefined if it has none. */
+/**
+ * Returns the viewport that shows all of the camera's points inside its padding; undefined if it
+ * has none.
+ */
 export function fitViewport(
   {points, padding = NO_PADDING}: Extract<MapCamera, {kind: 'fit'}>,
   size: ViewSize,

@@ -51,7 +51,8 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
   const summary = useBikeSummary(bikeId);
   const logHours = useLogHoursSheet();
   const [query, setQuery] = useState('');
-  // The list would replace its whole window of cards at once, so a new tab starts with one screenful.
+  // The list would replace its whole window of cards at once, so a new tab starts with one
+  // screenful.
   const isSwitchingTab = useDeferredValue(tab) !== tab;
   // An edit changes every card, so the cards follow the overview in a later render.
   const listedSummary = useDeferredValue(summary);

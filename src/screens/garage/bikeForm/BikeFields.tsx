@@ -63,7 +63,10 @@ function MakeField({form}: {form: BikeForm}): ReactElement {
   );
 }
 
-/** Older and competition bikes have shorter frame numbers, so an unusual one gets a hint, not an error. */
+/**
+ * Older and competition bikes have shorter frame numbers, so an unusual one gets a hint, not an
+ * error.
+ */
 function VinField({control}: Pick<BikeForm, 'control'>): ReactElement {
   const vin = useWatch({control, name: 'vin'}).replace(/\s/g, '');
   const hint =

@@ -21,7 +21,10 @@ export interface Suggestions {
   updateDraft: (taskKey: TaskKey, changes: Partial<SuggestionDraft>) => void;
 }
 
-/** The suggested plans for `bikeClass` with the rider's edits, which survive a change of class or use. */
+/**
+ * The suggested plans for `bikeClass` with the rider's edits, which survive a change of class or
+ * use.
+ */
 export function useSuggestions(
   bikeClass: BikeClass | undefined,
   excludedKeys: readonly (TaskKey | undefined)[] = [],

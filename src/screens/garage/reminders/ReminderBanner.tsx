@@ -18,7 +18,9 @@ interface ReminderBannerProps extends Pick<Reminder, 'kind' | 'title' | 'body'> 
   onDismiss: () => void;
 }
 
-/** Covers the header like a system notification, which leaves room below it for a toast with Undo. */
+/**
+ * Covers the header like a system notification, which leaves room below it for a toast with Undo.
+ */
 export function ReminderBanner({
   kind,
   title,

@@ -25,7 +25,10 @@ import {selectHourLedger, selectLastUsedBike} from '../../../garage/selectors';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {BikeChooserSheet} from './BikeChooserSheet';
 
-/** One row for the foot of Ride detail: adds the ride's hours once, and changes its bike. Renders nothing without a bike. */
+/**
+ * One row for the foot of Ride detail: adds the ride's hours once, and changes its bike. Renders
+ * nothing without a bike.
+ */
 export const RideHoursPanel = memo(function RideHoursPanelView({
   ride,
 }: {

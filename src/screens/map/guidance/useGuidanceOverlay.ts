@@ -10,7 +10,9 @@ import {createEndMarkers} from '../shared/routeMarkers';
 const NEAR_POINT_COUNT = 64;
 const NO_LINE: MeasuredLine = [];
 
-/** The route for the Recording screen: grey behind the rider, yellow ahead, and the way back to it. */
+/**
+ * The route for the Recording screen: grey behind the rider, yellow ahead, and the way back to it.
+ */
 export function useGuidanceOverlay(guidance: Guidance | undefined): {
   lines: MapLine[];
   markers: MapMarker[];

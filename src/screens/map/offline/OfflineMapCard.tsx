@@ -22,7 +22,9 @@ export interface OfflineMapCardProps {
   header?: ReactNode;
 }
 
-/** The state of a route's offline map, with the action that starts, cancels or resumes its download. */
+/**
+ * The state of a route's offline map, with the action that starts, cancels or resumes its download.
+ */
 export function OfflineMapCard({route, header}: OfflineMapCardProps): ReactElement {
   const {offlineMaps} = useAccount().routes;
   const activity = useObservable(offlineMaps.activities)[route.id];

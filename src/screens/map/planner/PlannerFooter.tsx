@@ -29,7 +29,9 @@ export function PlannerFooter({routeId, state, editor, onSave}: PlannerFooterPro
     points.some(point => !isSamePoint(point, points[0]!)),
   );
 
-  /** Returns to the route's detail after an edit, and replaces the planner with it after a new plan. */
+  /**
+   * Returns to the route's detail after an edit, and replaces the planner with it after a new plan.
+   */
   function openSavedRoute({id}: Route): void {
     const createAction = routeId ? StackActions.popTo : StackActions.replace;
     navigation.dispatch(createAction('RouteDetail', {routeId: id}));

@@ -71,7 +71,8 @@ function createWaypointMarkers({state, editor}: PlannerMapProps): MapMarker[] {
   const markers = state.anchors.map((point, index): MapMarker => {
     const {lat, lon} = state.waypoints[index]!;
     return {
-      // A drag that snaps back to the same anchor changes no prop, so the id makes the marker return.
+      // A drag that snaps back to the same anchor changes no prop, so the id makes the marker
+      // return.
       id: `waypoint-${index}-${lat}-${lon}`,
       point,
       content: getWaypointPin(index, index === editor.selectedIndex),

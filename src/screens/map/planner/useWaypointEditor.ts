@@ -18,7 +18,9 @@ import type {Planner, PlannerState} from '../../../routes/planner/openPlanner';
 
 export interface WaypointEditor {
   selectedIndex: number | undefined;
-  /** Of the selected waypoint's segment, else of new segments. Undefined for an imported segment. */
+  /**
+   * Of the selected waypoint's segment, else of new segments. Undefined for an imported segment.
+   */
   mode: SegmentMode | undefined;
   canCloseLoop: boolean;
   selectWaypoint: (index: number | undefined) => void;

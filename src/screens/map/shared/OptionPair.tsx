@@ -14,7 +14,10 @@ export interface OptionPairProps<Value> {
   isLarge?: boolean;
 }
 
-/** A choice of two that fills the width. The selection is outlined, so it does not compete with the yellow action. */
+/**
+ * A choice of two that fills the width. The selection is outlined, so it does not compete with the
+ * yellow action.
+ */
 export function OptionPair<Value extends string>({
   label,
   options,

@@ -32,7 +32,9 @@ export interface RouteFormSheetProps<Result> {
   onSaved?: (result: Result) => void;
 }
 
-/** Asks for a route's name and bike. What was typed stays if the sheet is closed and opened again. */
+/**
+ * Asks for a route's name and bike. What was typed stays if the sheet is closed and opened again.
+ */
 export function RouteFormSheet<Result>({
   initialValues: {name, bikeId = ''},
   onSave,

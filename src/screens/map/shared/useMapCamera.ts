@@ -34,7 +34,9 @@ export function useMapCamera(defaultCamera: MapCamera | undefined): MapCameraCon
   };
 }
 
-/** Follows `position` only in long steps, so that a camera built on it does not move with each fix. */
+/**
+ * Follows `position` only in long steps, so that a camera built on it does not move with each fix.
+ */
 export function useCoarsePosition(position: GeoPoint | undefined): GeoPoint | undefined {
   const [coarsePosition, setCoarsePosition] = useState(position);
   if (

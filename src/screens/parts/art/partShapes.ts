@@ -6,7 +6,10 @@ import {buildCircle, buildRays, fillPath, strokePath} from './shapeBuilders';
 const {metal, tire, engine, engineShade, plate} = illustrationColors;
 const {accent, inset} = colors;
 
-/** Drawings for common parts that look unlike their category's. The first pattern that matches the name wins. */
+/**
+ * Drawings for common parts that look unlike their category's. The first pattern that matches the
+ * name wins.
+ */
 const PART_SHAPES: [pattern: RegExp, shapes: PathProps[]][] = [
   [
     /\b(spray|lube|cleaner|grease)\b/i,

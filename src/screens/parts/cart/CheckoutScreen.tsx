@@ -25,7 +25,10 @@ import {EmptyCart} from './EmptyCart';
 import {TotalBar} from './TotalBar';
 import {useCheckoutState} from './useCheckoutState';
 
-/** The order placed from this screen, whether the reply to the request or a later refresh delivered it. */
+/**
+ * The order placed from this screen, whether the reply to the request or a later refresh delivered
+ * it.
+ */
 function usePlacedOrder(): Order | undefined {
   const pendingOrderId = useAppSelector(state => state.parts.pendingOrderId);
   const [orderId, setOrderId] = useState(pendingOrderId);

@@ -25,7 +25,9 @@ interface DeliveredPartsPickerProps {
   onPick: (part: ServiceRecord['parts'][number]) => void;
 }
 
-/** A button that lists the parts of the latest delivered orders. Renders nothing if there are none. */
+/**
+ * A button that lists the parts of the latest delivered orders. Renders nothing if there are none.
+ */
 export function DeliveredPartsPicker({onPick}: DeliveredPartsPickerProps): ReactElement | null {
   const {formatDate} = useFormatter();
   const [isOpen, setIsOpen] = useState(false);

@@ -59,7 +59,8 @@ function InflationFields({form, setup, bikeSetupName}: InflationFieldsProps): Re
   const [inflation, terrain] = useWatch({control: form.control, name: ['inflation', 'terrain']});
   const prefilledText = useRef(form.getValues('pressure'));
 
-  // A prefilled pressure follows the unit. A typed one stays, since it was probably meant in the new unit.
+  // A prefilled pressure follows the unit. A typed one stays, since it was probably meant in the
+  // new unit.
   function selectInflation(newInflation: FittingValues['inflation']): void {
     form.setValue('inflation', newInflation, {shouldDirty: true});
     form.clearErrors('pressure');

@@ -19,7 +19,10 @@ function getTabLabel(bike: Bike, bikes: readonly Bike[]): string {
   return isAmbiguous ? `${name} ${bike.year}` : name;
 }
 
-/** Starts on `requestedBikeId`, else the bike being ridden, else the one ridden last. That bike is the first tab, so it is never scrolled out of view. */
+/**
+ * Starts on `requestedBikeId`, else the bike being ridden, else the one ridden last. That bike is
+ * the first tab, so it is never scrolled out of view.
+ */
 export function useBikeTabs(requestedBikeId: string | undefined): BikeTabs {
   const {recorder, store} = useAccount();
   const [initialId] = useState(

@@ -13,7 +13,10 @@ interface PagedListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
 }
 
-/** Shows the start of a list, so that a day of laps neither slows the screen nor buries what follows it. */
+/**
+ * Shows the start of a list, so that a day of laps neither slows the screen nor buries what follows
+ * it.
+ */
 export function PagedList<Item>({
   items,
   focusIndex = 0,

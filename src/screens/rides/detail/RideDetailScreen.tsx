@@ -33,7 +33,9 @@ import {SummaryHeader} from './SummaryHeader';
 
 const CHART_HEIGHT = 120;
 
-/** The map stays in view while the rest scrolls, because the chart and the lists move its markers. */
+/**
+ * The map stays in view while the rest scrolls, because the chart and the lists move its markers.
+ */
 function RideDetail({ride, isSummary}: {ride: Ride; isSummary?: boolean}): ReactElement {
   const account = useAccount();
   const isLandscape = useIsLandscape();

@@ -11,7 +11,10 @@ import {getRideTitle} from '../../../rides/rideTime';
 import {colors, spacing} from '../../../theme';
 import type {RideView} from '../track/useRideView';
 
-/** Heads the summary after Stop with the ride's name, what the analysis found, and a way to rename it. */
+/**
+ * Heads the summary after Stop with the ride's name, what the analysis found, and a way to rename
+ * it.
+ */
 export function SummaryHeader({view: {ride, events}}: {view: RideView}): ReactElement {
   const navigation = useNavigation();
   const {formatCount} = useFormatter();

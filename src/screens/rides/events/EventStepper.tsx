@@ -13,7 +13,9 @@ import type {RideView} from '../track/useRideView';
 import {formatEventHeadline} from './eventText';
 import {useEventSheet} from './useEventSheet';
 
-/** Steps through the stops and turnarounds in time order. Pressing the focused one edits its label. */
+/**
+ * Steps through the stops and turnarounds in time order. Pressing the focused one edits its label.
+ */
 export function EventStepper({view}: {view: RideView}): ReactElement {
   const formatter = useFormatter();
   const {sheet, openSheet} = useEventSheet();

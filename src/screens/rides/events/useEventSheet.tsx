@@ -38,7 +38,9 @@ export interface EventSheet {
   openSheet: (event: NumberedEvent) => void;
 }
 
-/** Edits an event's label and note. Every way of closing the sheet saves, so nothing typed is lost. */
+/**
+ * Edits an event's label and note. Every way of closing the sheet saves, so nothing typed is lost.
+ */
 export function useEventSheet(): EventSheet {
   const dispatch = useAppDispatch();
   const formatter = useFormatter();

@@ -18,7 +18,10 @@ export interface RideView extends TrackState {
   /** In time order. */
   events: NumberedEvent[];
   focus?: RideFocus;
-  /** The sample under the chart's cursor. Outside React state, so that a drag re-renders only map and chart. */
+  /**
+   * The sample under the chart's cursor. Outside React state, so that a drag re-renders only map
+   * and chart.
+   */
   cursorIndex: WritableObservable<number | undefined>;
   setFocus: (focus: RideFocus | undefined) => void;
   focusEvent: (event: NumberedEvent) => void;

@@ -39,7 +39,10 @@ const getColoredLines = weakMapMemoize((analysis: RideAnalysis, stretch: RideFoc
   };
 });
 
-/** Colours the focused stretch and greys the rest; with a stop or nothing in focus, it colours the ride. */
+/**
+ * Colours the focused stretch and greys the rest; with a stop or nothing in focus, it colours the
+ * ride.
+ */
 export function useTrackDrawing(
   analysis: RideAnalysis,
   focus: RideFocus | undefined,

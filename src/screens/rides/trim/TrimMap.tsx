@@ -12,7 +12,10 @@ interface TrimMapProps {
   last: RideSample;
 }
 
-/** Returns the part of a simplified `line` from `first` to `last`, which need not be among its points. */
+/**
+ * Returns the part of a simplified `line` from `first` to `last`, which need not be among its
+ * points.
+ */
 function clipLine(line: RideSample[], first: RideSample, last: RideSample): RideSample[] {
   const isOnLine = ({t}: RideSample): boolean => t >= line[0]!.t && t <= line.at(-1)!.t;
   return [
