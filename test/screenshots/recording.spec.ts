@@ -83,6 +83,7 @@ test('location switched off', async ({phone, page}) => {
   await phone.evaluate(({simulator}) => simulator.gps.isSwitchedOn.setValue(false));
   await startRecording(phone);
   await expect(phone.getText(/^Location is off/)).toBeVisible();
+  await expect(phone.getText('Not recording')).toBeVisible();
   await captureScreen(page, 'recording-location-off');
 });
 

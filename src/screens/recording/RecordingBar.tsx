@@ -13,8 +13,7 @@ import {useScreenInsets} from '../../components/layout/Screen';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useObservableWhileVisible} from '../../navigation/useObservableWhileVisible';
-import {hasPreciseLocation} from '../../recording/startPositionFeed';
-import {useLocationPermission} from '../../recording/usePosition';
+import {useCanReceiveFixes} from '../../recording/usePosition';
 import {useObservable} from '../../store/useObservable';
 import {colors, sizes, spacing, toneBackgrounds} from '../../theme';
 
@@ -32,7 +31,7 @@ function RideBar({status}: {status: 'recording' | 'paused'}): ReactElement {
   const insets = useScreenInsets();
   const {totals} = useObservableWhileVisible(recorder.progress);
   const isStorageFailing = useObservable(recorder.isStorageFailing);
-  const rideStatus = hasPreciseLocation(useLocationPermission()) ? status : 'noLocation';
+  const rideStatus = useCanReceiveFixes() ? status : 'noLocation';
   useNow(1000);
   const {label, Icon, tone} = APPEARANCES[isStorageFailing ? 'storageFull' : rideStatus];
   const distance = formatter.formatQuantity('distanceM', totals.distanceM).text;

@@ -15,8 +15,7 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import type {RideProgress} from '../../recording/createLiveRide';
 import type {RideDraft} from '../../recording/rideDrafts';
-import {hasPreciseLocation} from '../../recording/startPositionFeed';
-import {useLocationPermission} from '../../recording/usePosition';
+import {useCanReceiveFixes} from '../../recording/usePosition';
 import type {Guidance} from '../../routes/startGuidance';
 import {spacing} from '../../theme';
 import {useGpsQuality} from './useGpsQuality';
@@ -46,7 +45,7 @@ export function RideFigures({
   const {formatQuantity, formatStopwatch} = useFormatter();
   const isLandscape = useIsLandscape();
   const {quality} = useGpsQuality();
-  const hasLocation = hasPreciseLocation(useLocationPermission());
+  const hasLocation = useCanReceiveFixes();
   const hasSpeed =
     hasLocation && status === 'recording' && (quality === 'good' || quality === 'fair');
   const elapsedSec = recorder.getElapsedSec();
