@@ -1,6 +1,6 @@
 import {type ReactNode, useDeferredValue} from 'react';
 
-// A screen opens sooner if its first frame omits pictures, maps and what is out of view. React then
+// A screen opens sooner if its first frame omits pictures, maps and its lower part. React then
 // renders those in short slices, which a touch can interrupt.
 
 function useIsFirstFrame(): boolean {

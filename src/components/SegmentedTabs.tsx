@@ -5,7 +5,7 @@ import {useDeferredItems} from './Deferred';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const VISIBLE_TAB_COUNT = 5;
+const FIRST_FRAME_TAB_COUNT = 5;
 
 export interface SegmentedTabsProps<Value> {
   options: readonly {value: Value; label: string}[];
@@ -19,7 +19,7 @@ export function SegmentedTabs<Value extends string>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
-  const mountedOptions = useDeferredItems(options, VISIBLE_TAB_COUNT);
+  const mountedOptions = useDeferredItems(options, FIRST_FRAME_TAB_COUNT);
   return (
     <View style={styles.frame}>
       <ScrollView

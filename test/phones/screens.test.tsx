@@ -48,7 +48,7 @@ async function collectRouteParams() {
     planId: getFirstRecord('servicePlans').id,
     rideId: getFirstRecord('rides').id,
     routeId: selectRecords(state, 'routes')[0].id,
-    sku: (await fetchFirstItem('/parts')).sku,
+    part: await fetchFirstItem('/parts'),
     orderId: (await fetchFirstItem('/orders')).id,
     file: {path: 'two.gpx', name: 'two.gpx', sizeBytes: 200},
   };

@@ -1,5 +1,5 @@
 import {type ReactElement, useEffect} from 'react';
-import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
+import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -77,12 +77,14 @@ function renderToast({
 const toastConfig: ToastConfig = {message: renderToast, success: () => null};
 const HEADER_HEIGHT = 68;
 
-/**
- * Mounted at the root, and again in each modal, which would cover the root one. Clears the header's
- * buttons.
- */
+/** Mounted at the root, and again in each modal, which would cover the root one. */
 export function ToastHost(): ReactElement {
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
+  const {top} = useSafeAreaInsets();
+  return (
+    <View style={[styles.host, {top: top + HEADER_HEIGHT}]}>
+      <Toast config={toastConfig} topOffset={0} />
+    </View>
+  );
 }
 
 /**
@@ -100,6 +102,15 @@ export function ToastListener(): null {
 }
 
 const styles = StyleSheet.create({
+  // Clipped, so that a toast sliding in or out takes no tap meant for the header.
+  host: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     width: '92%',
     maxWidth: 480,

@@ -1,4 +1,4 @@
-import {type ReactElement, useContext, useMemo} from 'react';
+import {type ReactElement, useContext, useDeferredValue, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../account/useAccount';
 import type {MapViewProps} from '../../device/mapView';
@@ -6,7 +6,6 @@ import {getTileDirectory, selectChosenLayer, selectOfflineLayer} from '../../rou
 import {useAppSelector} from '../../store/hooks';
 import {spacing} from '../../theme';
 import {mapColors} from '../../theme/map';
-import {Deferred} from '../Deferred';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {Text} from '../Text';
 import {MapInsetsContext} from './mapInsets';
@@ -25,8 +24,10 @@ export function AppMap({routeId, camera, ...props}: AppMapProps): ReactElement {
   const {MapView} = account.devices;
   const isOffline = !useIsOnline();
   const {covered, fitPadding} = useContext(MapInsetsContext);
-  const layer = useAppSelector(state =>
-    isOffline ? selectOfflineLayer(state, routeId) : selectChosenLayer(state),
+  const layer = useDeferredValue(
+    useAppSelector(state =>
+      isOffline ? selectOfflineLayer(state, routeId) : selectChosenLayer(state),
+    ),
   );
   const paddedCamera = useMemo(
     () => (camera?.kind === 'fit' ? {padding: fitPadding, ...camera} : camera),
@@ -35,15 +36,13 @@ export function AppMap({routeId, camera, ...props}: AppMapProps): ReactElement {
 
   return (
     <View style={styles.container}>
-      <Deferred>
-        <MapView
-          layer={layer}
-          tileCacheDirectory={layer && getTileDirectory(account, layer.id)}
-          isOffline={isOffline}
-          camera={paddedCamera}
-          {...props}
-        />
-      </Deferred>
+      <MapView
+        layer={layer}
+        tileCacheDirectory={layer && getTileDirectory(account, layer.id)}
+        isOffline={isOffline}
+        camera={paddedCamera}
+        {...props}
+      />
       {layer?.credit ? (
         <View style={[styles.creditRow, {left: covered.left, bottom: covered.bottom}]}>
           <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.credit}>

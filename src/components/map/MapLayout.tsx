@@ -1,6 +1,7 @@
 import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../theme';
+import {mapColors} from '../../theme/map';
 import {Deferred} from '../Deferred';
 import {useIsLandscape} from '../hooks/useIsLandscape';
 import {useScreenInsets} from '../layout/Screen';
@@ -51,14 +52,14 @@ export function MapLayout({map, header, controls, children, footer}: MapLayoutPr
 
   return (
     <View style={[styles.screen, isLandscape && styles.landscape]}>
-      <View style={styles.fill}>
-        <MapInsetsContext value={insets}>{map}</MapInsetsContext>
-        <View style={[styles.overlay, insets.covered]}>
-          <View style={styles.header}>{header}</View>
-          <View style={styles.controls}>
-            <Deferred>{controls}</Deferred>
+      <View style={styles.map}>
+        <Deferred>
+          <MapInsetsContext value={insets}>{map}</MapInsetsContext>
+          <View style={[styles.overlay, insets.covered]}>
+            <View style={styles.header}>{header}</View>
+            <View style={styles.controls}>{controls}</View>
           </View>
-        </View>
+        </Deferred>
       </View>
       <View style={[styles.panel, panelStyle, {paddingRight: right, paddingBottom: bottom}]}>
         <ScrollView
@@ -79,7 +80,7 @@ export function MapLayout({map, header, controls, children, footer}: MapLayoutPr
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
   landscape: {flexDirection: 'row'},
-  fill: {flex: 1},
+  map: {flex: 1, backgroundColor: mapColors.background},
   overlay: {
     position: 'absolute',
     flexDirection: 'row',

@@ -13,7 +13,7 @@ import {useImportGpx} from '../rides/import/useImportGpx';
 import {RouteCard} from './shared/RouteCard';
 
 const MAX_CARD_COUNT = 8;
-const VISIBLE_CARD_COUNT = 2;
+const FIRST_FRAME_CARD_COUNT = 2;
 
 /** The Map tab's short list: a row of cards in portrait, a column in landscape. */
 export const SavedRoutes = memo(function SavedRoutesView({
@@ -25,7 +25,7 @@ export const SavedRoutes = memo(function SavedRoutesView({
   const isLandscape = useIsLandscape();
   const hasCompletedPull = useAppSelector(state => state.records.hasCompletedPull);
   const importGpx = useImportGpx();
-  const listedRoutes = useDeferredItems(routes.slice(0, MAX_CARD_COUNT), VISIBLE_CARD_COUNT);
+  const listedRoutes = useDeferredItems(routes.slice(0, MAX_CARD_COUNT), FIRST_FRAME_CARD_COUNT);
 
   if (routes.length === 0) {
     return (

@@ -1,4 +1,5 @@
 import type {Category} from '@roostline/core/catalogue/categories';
+import type {Part} from '@roostline/core/catalogue/part';
 import type {TireSetup} from '@roostline/core/records/parts';
 import type {TirePosition} from '@roostline/core/tires/tireModel';
 
@@ -14,7 +15,8 @@ export type PartsParams = {
   EditTire: {setupId: string};
   /** `task` is a service plan's task. */
   PartSearch: {bikeId?: string; category?: Category; task?: string};
-  PartDetail: {sku: string; bikeId?: string};
+  /** `part` is the search result, which shows while the details load. */
+  PartDetail: {part: Part; bikeId?: string};
   Cart: undefined;
   DeliveryAddress: {continuesToCheckout: boolean};
   Checkout: undefined;

@@ -39,7 +39,7 @@ export function ProfileScreen(): ReactElement {
           <RiderCard />
           <PreferencesCard />
         </>
-        <>
+        <Deferred>
           <Card>
             <SyncRow />
             <ListRow icon={MapIcon} label="Offline maps" onPress={() => navigate('OfflineMaps')} />
@@ -47,18 +47,16 @@ export function ProfileScreen(): ReactElement {
             <ListRow icon={ShieldCheck} label="Privacy" onPress={() => navigate('Privacy')} />
             <ListRow icon={Info} label="About" onPress={() => navigate('About')} />
           </Card>
-          <Deferred>
-            <Card>
-              <SignOutRow />
-              <ListRow
-                icon={Trash}
-                iconColor="danger"
-                label="Delete account"
-                onPress={() => navigate('DeleteAccount')}
-              />
-            </Card>
-          </Deferred>
-        </>
+          <Card>
+            <SignOutRow />
+            <ListRow
+              icon={Trash}
+              iconColor="danger"
+              label="Delete account"
+              onPress={() => navigate('DeleteAccount')}
+            />
+          </Card>
+        </Deferred>
       </Columns>
     </Screen>
   );

@@ -1,8 +1,8 @@
 import {useAccount} from '../../account/useAccount';
 import {useFormatter} from '../../account/useSettings';
+import {useObservableWhileVisible} from '../../navigation/useObservableWhileVisible';
 import {selectUnsyncedCount} from '../../profile/unsyncedEntries';
 import {useAppSelector} from '../../store/hooks';
-import {useObservable} from '../../store/useObservable';
 
 /**
  * Names what the server does not have yet, as in `your ride in progress and 2 unsynced changes`.
@@ -11,7 +11,7 @@ import {useObservable} from '../../store/useObservable';
 export function useLocalOnlyWork(): string {
   const {formatCount} = useFormatter();
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
-  const ride = useObservable(useAccount().recorder.ride);
+  const ride = useObservableWhileVisible(useAccount().recorder.ride);
   return [
     ride && 'your ride in progress',
     unsyncedCount > 0 && formatCount(unsyncedCount, 'unsynced change'),

@@ -4,6 +4,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {Button} from '../../../components/Button';
+import {Deferred} from '../../../components/Deferred';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {FieldRow} from '../../../components/forms/FieldRow';
 
@@ -27,7 +28,7 @@ export function MaintenanceFooter({summary}: {summary: BikeSummary}): ReactEleme
     </FieldRow>
   );
   if (summary.plans.length > 0) {
-    return buttons;
+    return <Deferred>{buttons}</Deferred>;
   }
   return (
     <EmptyState

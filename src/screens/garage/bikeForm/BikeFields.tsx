@@ -23,7 +23,7 @@ const COMMON_MAKES = [
   'Suzuki',
   'Sherco',
 ];
-const VISIBLE_MAKE_COUNT = 5;
+const FIRST_FRAME_MAKE_COUNT = 5;
 const TYPE_OPTIONS = bikeSchema.shape.type.options.map(value => ({
   value,
   label: BIKE_TYPE_LABELS[value],
@@ -33,7 +33,7 @@ const STANDARD_VIN = /^[A-HJ-NPR-Z0-9]{17}$/i;
 
 function MakeField({form}: {form: BikeForm}): ReactElement {
   const typedMake = useWatch({control: form.control, name: 'make'});
-  const makes = useDeferredItems(COMMON_MAKES, VISIBLE_MAKE_COUNT);
+  const makes = useDeferredItems(COMMON_MAKES, FIRST_FRAME_MAKE_COUNT);
   return (
     <>
       <FormTextField

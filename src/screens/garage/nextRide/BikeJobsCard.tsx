@@ -12,12 +12,14 @@ import {useFormatter} from '../../../account/useSettings';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {useDeferredItems} from '../../../components/Deferred';
 import {ToggleRow} from '../../../components/forms/ToggleRow';
 import {Divider} from '../../../components/layout/Divider';
 import type {Tone} from '../../../theme';
 import {BikeRow} from '../shared/BikeRow';
 import {STATUS_ICONS} from '../shared/StatusBadge';
 
+const FIRST_FRAME_JOB_COUNT = 7;
 const REASONS: Record<RideJob['reason'], {label: string; icon: LucideIcon; tone: Tone}> = {
   overdue: {label: 'Overdue', icon: STATUS_ICONS.overdue, tone: 'danger'},
   dueByDate: {label: 'Due by ride day', icon: CalendarClock, tone: 'warning'},
@@ -37,6 +39,7 @@ export const BikeJobsCard = memo(function BikeJobsCardView({
   const [selectionByPlanId, setSelectionByPlanId] = useState<Record<string, boolean>>({});
   const {bike, currentHours} = summary.ledger;
   const jobs = listRideJobs(summary, ride);
+  const mountedJobs = useDeferredItems(jobs, FIRST_FRAME_JOB_COUNT);
   const planIds = jobs
     .filter(({progress, reason}) => selectionByPlanId[progress.plan.id] ?? reason !== 'dueAfter')
     .map(({progress}) => progress.plan.id);
@@ -60,7 +63,7 @@ export const BikeJobsCard = memo(function BikeJobsCardView({
       {jobs.length > 0 && (
         <>
           <Divider />
-          {jobs.map(({progress, reason}) => (
+          {mountedJobs.map(({progress, reason}) => (
             <ToggleRow
               key={progress.plan.id}
               role="checkbox"

@@ -65,7 +65,11 @@ export function PlanDetailScreen({route, navigation}: ScreenProps<'PlanDetail'>)
       }>
       <Columns>
         <PlanStatusCard progress={progress} summary={summary} />
-        {taskKey && <TaskGuideCard guide={TASK_GUIDES[taskKey]} />}
+        {taskKey && (
+          <Deferred>
+            <TaskGuideCard guide={TASK_GUIDES[taskKey]} />
+          </Deferred>
+        )}
       </Columns>
       <Deferred>
         {recentServices.length > 0 && <SectionHeader title="Done before" />}

@@ -21,7 +21,7 @@ import {PlanFields} from './PlanFields';
 import {usePlanForm} from './usePlanForm';
 import type {SuggestionDraft, Suggestions} from './useSuggestions';
 
-const VISIBLE_DRAFT_COUNT = 7;
+const FIRST_FRAME_DRAFT_COUNT = 7;
 const USE_OPTIONS = [
   {value: 'normal', label: 'Normal'},
   {value: 'race', label: 'Race'},
@@ -82,7 +82,7 @@ export function SuggestionList({
   const formatter = useFormatter();
   const {drafts, updateDraft} = suggestions;
   const [editedKey, setEditedKey] = useState<TaskKey>();
-  const mountedDrafts = useDeferredItems(drafts, VISIBLE_DRAFT_COUNT);
+  const mountedDrafts = useDeferredItems(drafts, FIRST_FRAME_DRAFT_COUNT);
   const editedDraft = drafts.find(draft => draft.taskKey === editedKey);
   return (
     <>

@@ -1,6 +1,6 @@
 import {describeBike, getBikeName} from '@roostline/core/garage/bikeName';
 import type {Bike} from '@roostline/core/records/garage';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, memo} from 'react';
 import {Fill, Row} from '../../../components/layout/Row';
 import {Text} from '../../../components/Text';
 import {BikePicture} from './BikePicture';
@@ -11,7 +11,7 @@ export interface BikeRowProps {
   trailing?: ReactNode;
 }
 
-export function BikeRow({
+export const BikeRow = memo(function BikeRowView({
   bike,
   caption = describeBike(bike),
   trailing,
@@ -30,4 +30,4 @@ export function BikeRow({
       {trailing}
     </Row>
   );
-}
+});

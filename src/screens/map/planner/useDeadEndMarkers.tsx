@@ -3,7 +3,6 @@ import type {GeoPoint} from '@roostline/core/geo/point';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useMemo} from 'react';
 import {useFormatter} from '../../../account/useSettings';
-import {useDeferredItems} from '../../../components/Deferred';
 import {showToast} from '../../../components/feedback/toast';
 import {MapPin} from '../../../components/map/MapPin';
 import type {MapMarker} from '../../../device/mapView';
@@ -22,7 +21,7 @@ export function useDeadEndMarkers(
   onUsePoint: (point: GeoPoint) => void,
 ): MapMarker[] {
   const formatter = useFormatter();
-  const events = useDeferredItems(useRecords('rideEvents'), 0);
+  const events = useRecords('rideEvents');
   const rides = useRecords('rides');
   const newestTurnarounds = useMemo(() => {
     const ridesById = new Map(rides.map(ride => [ride.id, ride]));

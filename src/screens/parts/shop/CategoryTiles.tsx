@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {CATEGORIES} from '@roostline/core/catalogue/categories';
-import type {ReactElement} from 'react';
+import {type ReactElement, memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {useDeferredItems} from '../../../components/Deferred';
@@ -10,12 +10,16 @@ import {colors, radii, spacing} from '../../../theme';
 import {PartPicture} from '../art/PartPicture';
 import {CATEGORY_LABELS} from '../labels';
 
-const VISIBLE_TILE_COUNT = 9;
+const FIRST_FRAME_TILE_COUNT = 6;
 
-export function CategoryTiles({bikeId}: {bikeId: string | undefined}): ReactElement {
+export const CategoryTiles = memo(function CategoryTilesView({
+  bikeId,
+}: {
+  bikeId: string | undefined;
+}): ReactElement {
   const navigation = useNavigation();
   const isLandscape = useIsLandscape();
-  const categories = useDeferredItems(CATEGORIES, VISIBLE_TILE_COUNT);
+  const categories = useDeferredItems(CATEGORIES, FIRST_FRAME_TILE_COUNT);
   return (
     <View style={styles.grid}>
       {categories.map(category => (
@@ -33,7 +37,7 @@ export function CategoryTiles({bikeId}: {bikeId: string | undefined}): ReactElem
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},

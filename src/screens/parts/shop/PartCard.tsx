@@ -30,7 +30,7 @@ export const PartCard = memo(function PartCardView({
   return (
     <Card testID="part" style={styles.card}>
       <Touchable
-        onPress={() => navigation.navigate('PartDetail', {sku: part.sku, bikeId})}
+        onPress={() => navigation.navigate('PartDetail', {part, bikeId})}
         style={styles.summary}>
         <PartPicture
           category={part.category}

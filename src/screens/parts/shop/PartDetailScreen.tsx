@@ -1,5 +1,6 @@
 import {
   type Fitment,
+  type Part,
   type PartDetail,
   type TireFacts,
   partDetailSchema,
@@ -75,45 +76,48 @@ function TireRows({tire}: {tire: TireFacts}): ReactElement {
   );
 }
 
-function PartDescription({part, isForBike}: {part: PartDetail; isForBike: boolean}): ReactElement {
+function PartSummary({part, isForBike}: {part: Part; isForBike: boolean}): ReactElement {
   const {formatMoney} = useFormatter();
-  const partnerName = usePartnerName();
   const pictureSize = useIsLandscape() ? 96 : 160;
   return (
-    <Columns>
-      <Card>
-        <View style={styles.picture}>
-          <PartPicture
-            category={part.category}
-            name={part.name}
-            terrain={part.tire?.terrain[0]}
-            size={pictureSize}
-          />
-        </View>
-        <View>
-          <Text color="muted">{part.brand}</Text>
-          <Text variant="heading">{part.name}</Text>
-        </View>
-        <Row isWrapping>
-          <Text variant="title">{formatMoney(part.price, part.currency)}</Text>
-          <FitBadge part={part} isForBike={isForBike} />
-          <AvailabilityBadge availability={part.availability} />
-        </Row>
-      </Card>
-      <>
-        <Card>
-          {part.description !== '' && <Text>{part.description}</Text>}
-          {part.tire && <TireRows tire={part.tire} />}
-          <DetailRow label="Part number" value={part.sku} />
-          {partnerName && <DetailRow label="Fulfilled by" value={partnerName} />}
-        </Card>
-        {part.fitments.length > 0 && <FitmentCard fitments={part.fitments} />}
-      </>
-    </Columns>
+    <Card>
+      <View style={styles.picture}>
+        <PartPicture
+          category={part.category}
+          name={part.name}
+          terrain={part.tire?.terrain[0]}
+          size={pictureSize}
+        />
+      </View>
+      <View>
+        <Text color="muted">{part.brand}</Text>
+        <Text variant="heading">{part.name}</Text>
+      </View>
+      <Row isWrapping>
+        <Text variant="title">{formatMoney(part.price, part.currency)}</Text>
+        <FitBadge part={part} isForBike={isForBike} />
+        <AvailabilityBadge availability={part.availability} />
+      </Row>
+    </Card>
   );
 }
 
-function AddToCartBar({part}: {part: PartDetail}): ReactElement {
+function PartDescription({part}: {part: PartDetail}): ReactElement {
+  const partnerName = usePartnerName();
+  return (
+    <>
+      <Card>
+        {part.description !== '' && <Text>{part.description}</Text>}
+        {part.tire && <TireRows tire={part.tire} />}
+        <DetailRow label="Part number" value={part.sku} />
+        {partnerName && <DetailRow label="Fulfilled by" value={partnerName} />}
+      </Card>
+      {part.fitments.length > 0 && <FitmentCard fitments={part.fitments} />}
+    </>
+  );
+}
+
+function AddToCartBar({part}: {part: Part}): ReactElement {
   const [quantity, setQuantity] = useState(1);
   const addToCart = useAddToCart();
   return (
@@ -130,7 +134,8 @@ function AddToCartBar({part}: {part: PartDetail}): ReactElement {
 }
 
 export function PartDetailScreen({route}: ScreenProps<'PartDetail'>): ReactElement {
-  const {sku, bikeId} = route.params;
+  const {part: listedPart, bikeId} = route.params;
+  const {sku} = listedPart;
   const {api} = useAccount();
   const result = useAsyncValue(
     useCallback(
@@ -144,17 +149,21 @@ export function PartDetailScreen({route}: ScreenProps<'PartDetail'>): ReactEleme
       [api, sku],
     ),
   );
-  const part = result.status === 'loaded' ? result.value : undefined;
-  const title = part ? CATEGORY_LABELS[part.category] : 'Part';
+  const part = result.status === 'loaded' ? result.value : listedPart;
   return (
     <Screen
-      header={<ScreenHeader title={title} actions={<CartButton />} />}
-      footer={part?.availability === 'inStock' && <AddToCartBar part={part} />}>
-      {result.status === 'loading' && <LoadingState message="Loading the part" />}
-      {result.status === 'failed' && (
-        <ConnectionProblem error={result.error} onRetry={result.reload} />
-      )}
-      {part && <PartDescription part={part} isForBike={bikeId !== undefined} />}
+      header={<ScreenHeader title={CATEGORY_LABELS[part.category]} actions={<CartButton />} />}
+      footer={part.availability === 'inStock' && <AddToCartBar part={part} />}>
+      <Columns>
+        <PartSummary part={part} isForBike={bikeId !== undefined} />
+        <>
+          {result.status === 'loading' && <LoadingState message="Loading the details" />}
+          {result.status === 'failed' && (
+            <ConnectionProblem error={result.error} onRetry={result.reload} />
+          )}
+          {result.status === 'loaded' && <PartDescription part={result.value} />}
+        </>
+      </Columns>
     </Screen>
   );
 }

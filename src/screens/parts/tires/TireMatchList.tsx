@@ -83,7 +83,7 @@ export function TireMatchList({
   return (
     <CardList
       // The fields above leave room for no more.
-      initialNumToRender={2}
+      initialNumToRender={1}
       data={matches}
       keyExtractor={match => match.offer.sku}
       renderItem={({item}) =>

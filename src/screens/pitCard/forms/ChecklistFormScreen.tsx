@@ -19,7 +19,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {saveRecord} from '../../../store/records/edits';
 
 const TITLE = 'Edit checklist';
-const VISIBLE_ROW_COUNT = 7;
+const FIRST_FRAME_ROW_COUNT = 5;
 const formSchema = checklistSchema.pick({items: true});
 
 function ChecklistForm(): ReactElement {
@@ -27,7 +27,7 @@ function ChecklistForm(): ReactElement {
   const {id, items} = useChecklist();
   const form = useForm({resolver: zodResolver(formSchema), defaultValues: {items}});
   const {fields, append, remove, swap} = useFieldArray({control: form.control, name: 'items'});
-  const mountedFields = useDeferredItems(fields, VISIBLE_ROW_COUNT);
+  const mountedFields = useDeferredItems(fields, FIRST_FRAME_ROW_COUNT);
   const isFull = fields.length >= MAX_CHECKLIST_ITEMS;
   return (
     <FormScreen

@@ -101,8 +101,10 @@ export function SetupFormScreen({navigation, route}: ScreenProps<'SetupForm'>): 
           {renderNumberFields('forkCompression', 'forkRebound')}
           {renderNumberFields('forkAirBar', 'forkHeightMm')}
           {renderNumberFields('shockCompression', 'shockHighSpeedTurns')}
-          {renderNumberFields('shockRebound')}
-          {renderNumberFields('riderSagMm', 'staticSagMm')}
+          <Deferred>
+            {renderNumberFields('shockRebound')}
+            {renderNumberFields('riderSagMm', 'staticSagMm')}
+          </Deferred>
         </>
         <Deferred>
           <SectionHeader title="Tires and engine" />

@@ -32,72 +32,79 @@ const PROMPTS = {
   },
 };
 
-export interface EventSheet {
-  /** Render this in the screen. */
-  sheet: ReactElement | undefined;
-  openSheet: (event: NumberedEvent) => void;
+interface EventSheetProps {
+  event: NumberedEvent;
+  onClosed: () => void;
 }
 
-/**
- * Edits an event's label and note. Every way of closing the sheet saves, so nothing typed is lost.
- */
-export function useEventSheet(): EventSheet {
+/** Edits an event's label and note. Every way of closing it saves, so nothing typed is lost. */
+function EventSheet({event, onClosed}: EventSheetProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
-  // The event outlives `isVisible`, for the closing animation.
-  const [event, setEvent] = useState<NumberedEvent>();
-  const [isVisible, setIsVisible] = useState(false);
-  const form = useForm({resolver: zodResolver(formSchema), defaultValues: {label: null, note: ''}});
+  const [isVisible, setIsVisible] = useState(true);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {label: event.label ?? null, note: event.note},
+  });
   const {field: labelField} = useController({control: form.control, name: 'label'});
-
-  function openSheet(openedEvent: NumberedEvent): void {
-    form.reset({label: openedEvent.label ?? null, note: openedEvent.note});
-    setEvent(openedEvent);
-    setIsVisible(true);
-  }
+  const {question, labels, example} = PROMPTS[event.kind];
 
   function saveValues(values: z.output<typeof formSchema>): void {
     const label = values.label ?? undefined;
-    if (event && (label !== event.label || values.note !== event.note)) {
+    if (label !== event.label || values.note !== event.note) {
       dispatch(annotateEvent(event, {label, note: values.note}));
     }
   }
   const save = useSaveAction(saveValues, () => setIsVisible(false));
   const submitForm = form.handleSubmit(save.run);
 
-  if (!event) {
-    return {openSheet, sheet: undefined};
+  // As in `FormScreen`, this saves one render of the fields.
+  if (!form.formState.isReady) {
+    return null;
   }
-  const {question, labels, example} = PROMPTS[event.kind];
+  return (
+    <Sheet
+      title={event.title}
+      isVisible={isVisible}
+      onClosed={onClosed}
+      onClose={submitForm}
+      footer={<Button label="Done" isBusy={save.isRunning} onPress={submitForm} />}>
+      <Text selectable color="muted" align="center">
+        {formatEventHeadline(event, formatter)} · {formatCoordinates(event)}
+      </Text>
+      <ChoiceField
+        label={question}
+        options={labels.map(value => ({
+          value,
+          label: EVENT_LABEL_NAMES[value],
+          icon: EVENT_LABEL_ICONS[value],
+        }))}
+        value={labelField.value}
+        onChange={value => labelField.onChange(value === labelField.value ? null : value)}
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note"
+        placeholder={example}
+        multiline
+      />
+    </Sheet>
+  );
+}
+
+export interface EventSheetControl {
+  /** Render this in the screen. */
+  sheet: ReactElement | undefined;
+  openSheet: (event: NumberedEvent) => void;
+}
+
+export function useEventSheet(): EventSheetControl {
+  const [event, setEvent] = useState<NumberedEvent>();
   return {
-    openSheet,
-    sheet: (
-      <Sheet
-        title={event.title}
-        isVisible={isVisible}
-        onClose={submitForm}
-        footer={<Button label="Done" isBusy={save.isRunning} onPress={submitForm} />}>
-        <Text selectable color="muted" align="center">
-          {formatEventHeadline(event, formatter)} · {formatCoordinates(event)}
-        </Text>
-        <ChoiceField
-          label={question}
-          options={labels.map(value => ({
-            value,
-            label: EVENT_LABEL_NAMES[value],
-            icon: EVENT_LABEL_ICONS[value],
-          }))}
-          value={labelField.value}
-          onChange={value => labelField.onChange(value === labelField.value ? null : value)}
-        />
-        <FormTextField
-          control={form.control}
-          name="note"
-          label="Note"
-          placeholder={example}
-          multiline
-        />
-      </Sheet>
+    sheet: event && (
+      <EventSheet key={event.id} event={event} onClosed={() => setEvent(undefined)} />
     ),
+    openSheet: setEvent,
   };
 }

@@ -6,7 +6,7 @@ import {Chip} from '../../../components/Chip';
 import {useDeferredItems} from '../../../components/Deferred';
 import {spacing} from '../../../theme';
 
-const VISIBLE_BIKE_COUNT = 3;
+const FIRST_FRAME_BIKE_COUNT = 3;
 
 interface BikeFilterProps {
   bikes: readonly Bike[];
@@ -19,7 +19,7 @@ export const BikeFilter = memo(function BikeFilterView({
   bikeId,
   onChange,
 }: BikeFilterProps): ReactElement {
-  const mountedBikes = useDeferredItems(bikes, VISIBLE_BIKE_COUNT);
+  const mountedBikes = useDeferredItems(bikes, FIRST_FRAME_BIKE_COUNT);
   return (
     <ScrollView
       horizontal

@@ -66,6 +66,7 @@ export function MonthList({rides, today, header}: MonthListProps): ReactElement 
       }
       stickySectionHeadersEnabled={false}
       {...cardListProps}
+      initialNumToRender={4}
       keyboardDismissMode="on-drag"
     />
   );
