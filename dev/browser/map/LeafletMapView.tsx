@@ -6,7 +6,6 @@ import {
   useCallback,
   useEffect,
   useEffectEvent,
-  useRef,
   useState,
 } from 'react';
 import {useDevices} from '../../../src/device/devices';
@@ -44,11 +43,6 @@ function getContainerStyle(headingDeg: number): CSSProperties {
   };
 }
 
-function isResized(map: L.Map): boolean {
-  const {clientWidth, clientHeight} = map.getContainer();
-  return !map.getSize().equals([clientWidth, clientHeight]);
-}
-
 function moveCamera(map: L.Map, camera: MapCamera | undefined): void {
   if (camera?.kind === 'center') {
     map.setView(toLatLng(camera.point), camera.zoom ?? map.getZoom(), {animate: false});
@@ -80,7 +74,6 @@ export function LeafletMapView({
   const [map, setMap] = useState<L.Map>();
   const [polylines] = useState(() => new Map<string, L.Polyline>());
   const [pannedCamera, setPannedCamera] = useState<MapCamera>();
-  const appliedCamera = useRef<MapCamera>(undefined);
   const activeCamera = camera === pannedCamera ? undefined : camera;
   const headingDeg = activeCamera?.kind === 'center' ? (activeCamera.headingDeg ?? 0) : 0;
 
@@ -106,13 +99,7 @@ export function LeafletMapView({
   }, []);
 
   const applyCamera = useEffectEvent(() => {
-    // A screen under the top one has no size.
-    if (
-      map &&
-      map.getContainer().clientWidth > 0 &&
-      (camera !== appliedCamera.current || isResized(map))
-    ) {
-      appliedCamera.current = camera;
+    if (map) {
       map.invalidateSize();
       moveCamera(map, activeCamera);
     }

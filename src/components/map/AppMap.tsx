@@ -24,6 +24,7 @@ export function AppMap({routeId, camera, ...props}: AppMapProps): ReactElement {
   const {MapView} = account.devices;
   const isOffline = !useIsOnline();
   const {covered, fitPadding} = useContext(MapInsetsContext);
+  // Deferred, so that the layer sheet answers before the tiles are replaced.
   const layer = useDeferredValue(
     useAppSelector(state =>
       isOffline ? selectOfflineLayer(state, routeId) : selectChosenLayer(state),

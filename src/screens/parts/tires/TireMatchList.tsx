@@ -82,7 +82,7 @@ export function TireMatchList({
 
   return (
     <CardList
-      // The fields above leave room for no more.
+      // The fields above fill most of the first frame.
       initialNumToRender={1}
       data={matches}
       keyExtractor={match => match.offer.sku}
