@@ -54,13 +54,11 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
   // The list would replace its whole window of cards at once, so a new tab starts with one
   // screenful.
   const isSwitchingTab = useDeferredValue(tab) !== tab;
-  // An edit changes every card, so the cards follow the overview in a later render.
-  const listedSummary = useDeferredValue(summary);
-  if (!summary || !listedSummary) {
+  if (!summary) {
     return <DeletedRecordScreen noun="bike" />;
   }
   const {bike} = summary;
-  const items = listTabItems(listedSummary, tab, query);
+  const items = listTabItems(summary, tab, query);
   const mainAction = bike.archivedAt
     ? {
         icon: ArchiveRestore,
@@ -110,9 +108,9 @@ export function BikeDetailScreen({route, navigation}: ScreenProps<'BikeDetail'>)
         keyExtractor={item => ('plan' in item ? item.plan.id : item.id)}
         renderItem={({item}) =>
           'plan' in item ? (
-            <PlanCard progress={item} summary={listedSummary} />
+            <PlanCard progress={item} summary={summary} />
           ) : (
-            <ServiceCard service={item} summary={listedSummary} />
+            <ServiceCard service={item} summary={summary} />
           )
         }
         ListFooterComponent={tab === 'maintenance' ? <MaintenanceFooter summary={summary} /> : null}
