@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {type FieldValues, type UseFormReturn, useFormState} from 'react-hook-form';
 import {Button} from '../Button';
+import {Deferred} from '../Deferred';
 import {ConfirmDialog} from '../feedback/ConfirmDialog';
 import {useSaveAction} from '../hooks/useSaveAction';
 import {Screen} from '../layout/Screen';
@@ -68,7 +69,8 @@ export function FormScreen<Values extends FieldValues, Output>({
       }>
       {children}
       {deletion && (
-        <>
+        // Otherwise the button would first show in the place of deferred fields.
+        <Deferred>
           <Button
             variant="danger"
             icon={Trash}
@@ -89,7 +91,7 @@ export function FormScreen<Values extends FieldValues, Output>({
             }}
             onCancel={() => setIsConfirmingDeletion(false)}
           />
-        </>
+        </Deferred>
       )}
       {guard.dialog}
     </Screen>

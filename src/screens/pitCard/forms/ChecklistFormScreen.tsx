@@ -7,7 +7,7 @@ import type {ReactElement} from 'react';
 import {useFieldArray, useForm} from 'react-hook-form';
 import {v4 as createUuid} from 'uuid';
 import {Button} from '../../../components/Button';
-import {useDeferredItems} from '../../../components/Deferred';
+import {Deferred, useDeferredItems} from '../../../components/Deferred';
 import {FirstSyncGate} from '../../../components/feedback/FirstSyncGate';
 import {FieldListRow} from '../../../components/forms/FieldListRow';
 import {FormTextField} from '../../../components/forms/formFields';
@@ -61,13 +61,15 @@ function ChecklistForm(): ReactElement {
           </Fill>
         </FieldListRow>
       ))}
-      <Button
-        variant="pill"
-        icon={Plus}
-        label={isFull ? `${MAX_CHECKLIST_ITEMS} checks at most` : 'Add a check'}
-        isDisabled={isFull}
-        onPress={() => append({id: createUuid(), text: ''})}
-      />
+      <Deferred>
+        <Button
+          variant="pill"
+          icon={Plus}
+          label={isFull ? `${MAX_CHECKLIST_ITEMS} checks at most` : 'Add a check'}
+          isDisabled={isFull}
+          onPress={() => append({id: createUuid(), text: ''})}
+        />
+      </Deferred>
     </FormScreen>
   );
 }
