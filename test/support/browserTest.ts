@@ -2,6 +2,7 @@ import {test as base, expect} from '@playwright/test';
 import {serveBuiltPreview} from '../../dev/server/previewServer';
 import {signInRider} from '../../dev/server/signInRider';
 import {startTemporaryStack} from '../../dev/server/startTemporaryStack';
+import {clickWhenSettled} from './clickWhenSettled';
 
 export {expect};
 
@@ -69,10 +70,10 @@ function createPhoneDriver(page) {
     getText,
     getField,
     getButton,
-    pressButton: name => getButton(name).click(),
+    pressButton: name => clickWhenSettled(getButton(name)),
     pressDialogButton: name =>
-      page.getByRole('dialog').getByRole('button', {name, exact: true}).click(),
-    chooseOption: name => page.getByRole('radio', {name, exact: true}).click(),
+      clickWhenSettled(page.getByRole('dialog').getByRole('button', {name, exact: true})),
+    chooseOption: name => clickWhenSettled(page.getByRole('radio', {name, exact: true})),
     async fillFields(textByLabel) {
       for (const [label, text] of Object.entries(textByLabel)) {
         await getField(label).fill(text);
@@ -80,7 +81,7 @@ function createPhoneDriver(page) {
     },
     async pickFile(buttonName, file) {
       const chooser = page.waitForEvent('filechooser');
-      await getButton(buttonName).click();
+      await clickWhenSettled(getButton(buttonName));
       await (await chooser).setFiles(file);
     },
     openTab: name => page.getByRole('tab', {name, exact: true}).click(),

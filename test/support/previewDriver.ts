@@ -1,4 +1,5 @@
 import {expect} from './browserTest';
+import {clickWhenSettled} from './clickWhenSettled';
 
 /** Opens the preview page, with `email` signed in if it is given. */
 export async function openPreview(page, email = undefined) {
@@ -10,7 +11,7 @@ export async function openPreview(page, email = undefined) {
   if (email) {
     await page.evaluate(async address => (await window.frames[0].phone).signIn(address), email);
   }
-  const pressAppButton = name => app.getByRole('button', {name, exact: true}).click();
+  const pressAppButton = name => clickWhenSettled(app.getByRole('button', {name, exact: true}));
   return {
     app,
     panel,
